@@ -1,1 +1,2 @@
-export {};
+export * from './numbers/decimal';
+export * from './numbers/typed-number';

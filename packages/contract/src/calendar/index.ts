@@ -1,0 +1,4 @@
+export { addDays } from './dates';
+export * from './sessions';
+export * from './settlement';
+export * from './trading-days';

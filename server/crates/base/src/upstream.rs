@@ -1,0 +1,70 @@
+//! The one way out to other services.
+
+use std::time::Duration;
+
+use bytes::{Bytes, BytesMut};
+use reqwest::{Client, RequestBuilder, Response, redirect};
+use url::Url;
+
+const TIMEOUT: Duration = Duration::from_secs(10);
+
+#[derive(Debug, thiserror::Error)]
+pub enum UpstreamError {
+    #[error("{0}")]
+    Transport(reqwest::Error),
+    #[error("the answer is larger than {0} bytes")]
+    TooLarge(usize),
+}
+
+impl From<reqwest::Error> for UpstreamError {
+    fn from(error: reqwest::Error) -> Self {
+        // Some services take their key in the URL, and errors are logged.
+        Self::Transport(error.without_url())
+    }
+}
+
+#[derive(Clone)]
+pub struct Upstream {
+    client: Client,
+    stand_in: Option<Url>,
+}
+
+impl Upstream {
+    pub fn new(stand_in: Option<Url>) -> reqwest::Result<Self> {
+        let mut builder = Client::builder()
+            .user_agent(concat!("seohak/", env!("CARGO_PKG_VERSION")))
+            .timeout(TIMEOUT);
+        if stand_in.is_some() {
+            // A redirect would lead past the stand-in.
+            builder = builder.redirect(redirect::Policy::none()).no_proxy();
+        }
+        Ok(Self { client: builder.build()?, stand_in })
+    }
+
+    pub fn get(&self, url: &str) -> RequestBuilder {
+        self.client.get(self.route(url))
+    }
+
+    pub fn post(&self, url: &str) -> RequestBuilder {
+        self.client.post(self.route(url))
+    }
+
+    fn route(&self, url: &str) -> String {
+        match (&self.stand_in, url.strip_prefix("https://")) {
+            (Some(base), Some(rest)) => format!("{}/{rest}", base.as_str().trim_end_matches('/')),
+            _ => url.to_owned(),
+        }
+    }
+}
+
+/// Reads a body of at most `limit` bytes, counted after decompression.
+pub async fn read_body(mut response: Response, limit: usize) -> Result<Bytes, UpstreamError> {
+    let mut body = BytesMut::new();
+    while let Some(chunk) = response.chunk().await? {
+        if body.len() + chunk.len() > limit {
+            return Err(UpstreamError::TooLarge(limit));
+        }
+        body.extend_from_slice(&chunk);
+    }
+    Ok(body.freeze())
+}

@@ -1,0 +1,67 @@
+//! Extractors that parse a request and run its `garde` rules.
+
+use std::future::{Ready, ready};
+
+use actix_web::{
+    FromRequest, HttpRequest,
+    dev::Payload,
+    error::JsonPayloadError,
+    web::{JsonBody, Query},
+};
+use futures_util::future::LocalBoxFuture;
+use garde::Validate;
+use serde::de::DeserializeOwned;
+
+use crate::{ApiError, ApiResult, CommonErrorCode};
+
+/// The largest body of a route that states no limit of its own.
+pub const MAX_BODY_BYTES: usize = 32 * 1024;
+
+/// A JSON body of at most `LIMIT` bytes that passed its rules.
+pub struct Valid<T, const LIMIT: usize = MAX_BODY_BYTES>(pub T);
+
+/// A query string that passed its rules.
+pub struct ValidQuery<T>(pub T);
+
+fn checked<T: Validate<Context = ()>>(value: T) -> ApiResult<T> {
+    value.validate().map_err(|report| ApiError::invalid(report.to_string().trim_end()))?;
+    Ok(value)
+}
+
+impl<T, const LIMIT: usize> FromRequest for Valid<T, LIMIT>
+where
+    T: DeserializeOwned + Validate<Context = ()> + 'static,
+{
+    type Error = ApiError;
+    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
+        let body = JsonBody::<T>::new(request, payload, None, false).limit(LIMIT);
+        Box::pin(async move {
+            match body.await {
+                Ok(value) => checked(value).map(Self),
+                Err(
+                    JsonPayloadError::Overflow { .. }
+                    | JsonPayloadError::OverflowKnownLength { .. },
+                ) => Err(ApiError::from(CommonErrorCode::TooLarge)
+                    .saying(format!("The body may hold at most {LIMIT} bytes."))),
+                Err(error) => Err(ApiError::invalid(error)),
+            }
+        })
+    }
+}
+
+impl<T: DeserializeOwned + Validate<Context = ()>> FromRequest for ValidQuery<T> {
+    type Error = ApiError;
+    type Future = Ready<ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
+        let parsed = Query::<T>::from_query(request.query_string()).map_err(ApiError::invalid);
+        ready(parsed.and_then(|query| checked(query.into_inner())).map(Self))
+    }
+}
+
+/// A `garde` rule for text that reaches Postgres, which refuses NUL.
+pub fn no_nul(text: &str, (): &()) -> garde::Result {
+    if text.contains('\0') { Err(garde::Error::new("holds a NUL character")) } else { Ok(()) }
+}

@@ -1,2 +1,4 @@
-export type * from './records';
+export * from './check-entry';
+export * from './entry-draft';
+export * from './records';
 export * from './calendar';

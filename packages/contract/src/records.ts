@@ -46,3 +46,45 @@ export interface UserDocument {
   updated_at: string;
   deleted: boolean;
 }
+
+export type UserRecord = Entry | UserDocument;
+
+export interface VersionedRecord {
+  version: string;
+  record: UserRecord;
+}
+
+export interface Change {
+  operation_id: string;
+  based_on: string[];
+  record: UserRecord;
+}
+
+export type ChangeOutcome =
+  | { status: 'saved'; current: VersionedRecord; replaced: UserRecord | null }
+  | { status: 'superseded'; current: VersionedRecord }
+  | { status: 'refused'; code: string };
+
+export interface Pushed {
+  outcomes: ChangeOutcome[];
+  checkpoint: string | null;
+  previous_revision: number;
+  revision: number;
+}
+
+export interface Pulled {
+  records: VersionedRecord[];
+  checkpoint: string | null;
+  cursor: number;
+  revision: number;
+  server_time: string;
+}
+
+export const syncLimits = {
+  watchlistSymbols: 50,
+  entriesPerUser: 300_000,
+  noteCharacters: 500,
+  documentBytes: 65_536,
+  changesPerPush: 1_000,
+  basesPerChange: 8,
+};

@@ -1,0 +1,60 @@
+import { Editor, UserDataError, type Edits } from '@seohak/sync';
+import { getDefaultStore } from 'jotai';
+import { openStoreAtom, storeFailuresAtom } from './atoms';
+import type { OpenStore } from './open-store';
+import { device } from './replicas';
+
+const atoms = getDefaultStore();
+
+/** The current owner's store, as soon as the session has been read. */
+export function currentStore(): Promise<OpenStore> {
+  return new Promise((resolve) => {
+    const settle = (): void => {
+      const store = atoms.get(openStoreAtom);
+      if (!store) return;
+      unsubscribe();
+      resolve(store);
+    };
+    const unsubscribe = atoms.sub(openStoreAtom, settle);
+    settle();
+  });
+}
+
+async function edit(work: (editor: Editor) => Promise<void>): Promise<void> {
+  const store = await currentStore();
+  try {
+    await work(new Editor(await store.open(), device));
+  } catch (error) {
+    if (error instanceof UserDataError && error.code === 'store_failed') {
+      atoms.set(storeFailuresAtom, (count) => count + 1);
+    }
+    throw error;
+  }
+  store.publish();
+}
+
+const actions = {
+  addSymbol: (symbol: string): Promise<void> => edit((editor) => editor.addSymbol(symbol)),
+  removeSymbol: (symbol: string): Promise<void> => edit((editor) => editor.removeSymbol(symbol)),
+  reorderSymbols: (symbols: readonly string[]): Promise<void> =>
+    edit((editor) => editor.reorderSymbols(symbols)),
+  /** One transaction, of any size. */
+  save: (edits: Edits): Promise<void> => edit((editor) => editor.save(edits)),
+  restoreSetAside: (id: string): Promise<void> => edit((editor) => editor.restore(id)),
+  discardSetAside: (ids: readonly string[]): Promise<void> => edit((editor) => editor.discard(ids)),
+  newId: (): string => device.newId(),
+  /** Count up from it for a batch. */
+  nextSequence(): number {
+    const replica = atoms.get(openStoreAtom)?.replica;
+    return replica ? new Editor(replica, device).nextSequence() : device.now();
+  },
+  /** Tries again after the store failed to open; the status atom gives the result. */
+  reopen(): void {
+    currentStore()
+      .then((store) => store.open())
+      .catch(() => undefined);
+  },
+};
+
+/** Writes resolve once they are on disk, and reject with a `UserDataError` otherwise. */
+export const useUserDataActions = (): typeof actions => actions;

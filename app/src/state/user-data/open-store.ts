@@ -1,0 +1,80 @@
+import {
+  NO_USER_DATA,
+  pendingOf,
+  viewOf,
+  type Pending,
+  type Replica,
+  type SyncProgress,
+  type UserData,
+} from '@seohak/sync';
+import { atom, getDefaultStore } from 'jotai';
+import { GUEST, replicaOf } from './replicas';
+
+export interface Snapshot extends UserData {
+  status: 'loading' | 'ready' | 'failed';
+  pending: Pending;
+  unsentCount: number;
+  progress: SyncProgress | null;
+}
+
+export const LOADING: Snapshot = {
+  ...NO_USER_DATA,
+  status: 'loading',
+  pending: pendingOf([]),
+  unsentCount: 0,
+  progress: null,
+};
+
+/** Mirrors one owner's replica into an atom, for as long as anything reads that atom. */
+export class OpenStore {
+  readonly snapshotAtom = atom(LOADING);
+  /** Null until it has opened. */
+  replica: Replica | null = null;
+
+  constructor(readonly owner: string) {
+    this.snapshotAtom.onMount = () => {
+      const unsubscribe = this.open().then(
+        (replica) =>
+          replica.subscribe(() => {
+            // Figures would be worked out again for each page of a long transfer, and be wrong.
+            if (!this.snapshot.progress) this.publish();
+          }),
+        () => null,
+      );
+      return () => void unsubscribe.then((stop) => stop?.());
+    };
+  }
+
+  async open(): Promise<Replica> {
+    if (this.replica) return this.replica;
+    try {
+      this.replica = await replicaOf(this.owner);
+    } catch (error) {
+      this.update({ status: 'failed' });
+      throw error;
+    }
+    this.publish();
+    return this.replica;
+  }
+
+  publish(): void {
+    if (!this.replica) return;
+    const { state } = this.replica;
+    const unsentCount = this.owner === GUEST ? 0 : state.pendingKeys.size;
+    const pending = unsentCount > 0 ? pendingOf(state.pendingKeys) : LOADING.pending;
+    this.update({ ...viewOf(state, this.snapshot), status: 'ready', pending, unsentCount });
+  }
+
+  showProgress(progress: SyncProgress | null): void {
+    if (!progress && this.snapshot.progress) this.publish();
+    this.update({ progress });
+  }
+
+  private get snapshot(): Snapshot {
+    return getDefaultStore().get(this.snapshotAtom);
+  }
+
+  private update(change: Partial<Snapshot>): void {
+    getDefaultStore().set(this.snapshotAtom, { ...this.snapshot, ...change });
+  }
+}

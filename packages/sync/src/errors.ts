@@ -1,0 +1,11 @@
+export type UserDataErrorCode = 'store_failed' | 'watchlist_full' | 'ledger_full' | 'invalid';
+
+/** An edit was not saved, and nothing of it was. */
+export class UserDataError extends Error {
+  constructor(
+    readonly code: UserDataErrorCode,
+    options?: ErrorOptions,
+  ) {
+    super(`The edit was not saved: ${code}`, options);
+  }
+}

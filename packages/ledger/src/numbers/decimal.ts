@@ -116,7 +116,8 @@ export function toPlain(value: Decimal, places: number = PLACES): string {
 
 /** For pixels only: no amount is counted in floats. */
 export function toFloat(value: Decimal): number {
-  return Number(value) / 1e18;
+  // Hermes before 2023 converts a BigInt above 2^64 wrongly.
+  return Number(value.toString()) / 1e18;
 }
 
 export function decimalPlaces(value: Decimal): number {

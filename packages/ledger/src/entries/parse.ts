@@ -1,0 +1,129 @@
+import type { Entry } from '@seohak/contract';
+import { DEFAULT_ACCOUNT_ID } from '../accounts/accounts';
+import type { Rate } from '../market/base-rates';
+import { dayOf } from '../market/days';
+import {
+  add,
+  divide,
+  multiply,
+  parseDecimal,
+  truncate,
+  ZERO,
+  type Decimal,
+} from '../numbers/decimal';
+
+/** Decimals that a stored quantity may have. */
+export const QUANTITY_PLACES = 6;
+
+/** An entry with its numbers read. */
+export interface ParsedEntry {
+  entry: Entry;
+  /** `unreadable`: a kind from a newer version, or one that lacks what it needs. */
+  kind: 'buy' | 'sell' | 'opening' | 'transfer' | 'dividend' | 'split' | 'rename' | 'unreadable';
+  accountId: string;
+  day: number;
+  /** Splits after this day apply to the quantity. */
+  sharesDay: number;
+  quantity: Decimal;
+  /** Dollars before fees and tax. */
+  amount: Decimal;
+  /** Commission, and on a trade the levies charged with it. */
+  fee: Decimal;
+  /** Tax withheld from a dividend. */
+  withheld: Decimal;
+  paidRate: Rate | null;
+  baseRate: Rate | null;
+}
+
+function read(text: string | null): Decimal | null {
+  return text === null ? null : parseDecimal(text);
+}
+
+function readRate(text: string | null): Rate | null {
+  const value = read(text);
+  return value !== null && value > ZERO ? { value, source: 'entry', isProvisional: false } : null;
+}
+
+function amountOf(entry: Entry, quantity: Decimal | null): Decimal | null {
+  const stated = read(entry.amount_usd);
+  if (stated !== null) return stated;
+  const price = read(entry.unit_price_usd);
+  return quantity === null || price === null ? null : multiply(quantity, price);
+}
+
+/** An entry's dollars before fees and tax: its exact total, else quantity × price. */
+export function entryAmount(entry: Entry): Decimal | null {
+  return amountOf(entry, read(entry.quantity));
+}
+
+/** The shares that an amount buys, cut to six decimals as brokers do. */
+export function quantityForAmount(amount: Decimal, price: Decimal): Decimal | null {
+  return price > ZERO ? truncate(divide(amount, price), QUANTITY_PLACES) : null;
+}
+
+function isRatioTerm(term: number | null): boolean {
+  return term !== null && Number.isSafeInteger(term) && term > 0;
+}
+
+function kindOf(entry: Entry, quantity: Decimal, amount: Decimal | null): ParsedEntry['kind'] {
+  switch (entry.kind) {
+    case 'buy':
+    case 'sell':
+    case 'opening':
+      return quantity > ZERO && amount !== null ? entry.kind : 'unreadable';
+    case 'transfer':
+      return quantity > ZERO ? 'transfer' : 'unreadable';
+    case 'dividend':
+      return amount === null ? 'unreadable' : 'dividend';
+    case 'split':
+      return isRatioTerm(entry.ratio_new) && isRatioTerm(entry.ratio_old) ? 'split' : 'unreadable';
+    case 'rename':
+      return entry.to_symbol ? 'rename' : 'unreadable';
+    default:
+      return 'unreadable';
+  }
+}
+
+function parseEntry(entry: Entry): ParsedEntry {
+  const quantity = read(entry.quantity);
+  const amount = amountOf(entry, quantity);
+  const day = dayOf(entry.purchased_on);
+  const kind = Number.isNaN(day) ? 'unreadable' : kindOf(entry, quantity ?? ZERO, amount);
+  const fee = read(entry.fee_usd) ?? ZERO;
+  const tax = read(entry.tax_usd) ?? ZERO;
+  return {
+    entry,
+    kind,
+    accountId: entry.account_id ?? DEFAULT_ACCOUNT_ID,
+    day,
+    sharesDay: entry.shares_as_of === null ? day : dayOf(entry.shares_as_of),
+    quantity: quantity ?? ZERO,
+    amount: amount ?? ZERO,
+    fee: kind === 'dividend' ? fee : add(fee, tax),
+    withheld: kind === 'dividend' ? tax : ZERO,
+    paidRate: readRate(entry.rate),
+    baseRate: readRate(entry.base_rate),
+  };
+}
+
+export function compareEntries(a: ParsedEntry, b: ParsedEntry): number {
+  return a.day - b.day || a.entry.sequence - b.entry.sequence || (a.entry.id < b.entry.id ? -1 : 1);
+}
+
+// Entries are immutable, so an edit to one leaves the rest parsed.
+const parsed = new WeakMap<Entry, ParsedEntry>();
+
+/** The entries that are not deleted, in ledger order. */
+export function parseEntries(entries: readonly Entry[]): ParsedEntry[] {
+  const live: ParsedEntry[] = [];
+  for (const entry of entries) {
+    if (entry.deleted) continue;
+    let result = parsed.get(entry);
+    if (!result) {
+      result = parseEntry(entry);
+      parsed.set(entry, result);
+    }
+    live.push(result);
+  }
+  return live.sort(compareEntries);
+}

@@ -1,0 +1,53 @@
+import type { Entry } from '@seohak/contract';
+import type { KnownSplit } from '../entries/splits';
+import { dayOf } from '../market/days';
+import { valueOn, type DailySeries } from '../market/series';
+import { decimal, divide, max, min, prorate, ZERO, type Decimal } from '../numbers/decimal';
+import type { Security } from './types';
+
+/**
+ * A trade whose price fits shares after a later split. To answer, save the entry with
+ * `shares_as_of` set to the split's date (it is restated) or to its own date (it is not).
+ */
+export interface RestatementQuestion {
+  entry: Entry;
+  split: KnownSplit;
+  /** The close that day, as shares then stood. */
+  closeThen: Decimal;
+}
+
+/** A fill lies within this factor of the day's close. */
+const NEAR_CLOSE = decimal('1.2');
+
+/** Closes are adjusted for every split up to their last day. */
+export function factorOfCloses(security: Security, closes: DailySeries): bigint {
+  return security.scale.on(closes.days[closes.days.length - 1] ?? Infinity);
+}
+
+function distance(a: Decimal, b: Decimal): Decimal | null {
+  return min(a, b) > ZERO ? divide(max(a, b), min(a, b)) : null;
+}
+
+export function restatementQuestions(
+  security: Security,
+  closes: DailySeries,
+): RestatementQuestion[] {
+  const { splits, scale } = security;
+  if (splits.length === 0) return [];
+  const closesFactor = factorOfCloses(security, closes);
+  return security.movements.flatMap(({ parsed }) => {
+    const { entry, kind, day } = parsed;
+    if ((kind !== 'buy' && kind !== 'sell') || entry.shares_as_of !== null) return [];
+    const later = splits.filter((split) => dayOf(split.date) > day);
+    const close = later.length > 0 && valueOn(closes, day)?.value;
+    if (!close) return [];
+    const closeAsOf = (asOf: number): Decimal => prorate(close, scale.on(asOf), closesFactor);
+    const price = divide(parsed.amount, parsed.quantity);
+    const fits = (asOf: number): boolean => {
+      const apart = distance(price, closeAsOf(asOf));
+      return apart !== null && apart <= NEAR_CLOSE;
+    };
+    const split = fits(day) ? undefined : later.reverse().find(({ date }) => fits(dayOf(date)));
+    return split ? [{ entry, split, closeThen: closeAsOf(day) }] : [];
+  });
+}

@@ -1,0 +1,69 @@
+import type { Entry } from '@seohak/contract';
+import type { Account } from '../accounts/accounts';
+import type { ParsedEntry } from '../entries/parse';
+import type { AppliedSplit, ShareScale } from '../entries/splits';
+import type { BaseRates, Rate } from '../market/base-rates';
+import type { Decimal } from '../numbers/decimal';
+
+/** What one purchase, sale, transfer, opening position or dividend did. */
+export interface Movement {
+  parsed: ParsedEntry;
+  /** The entry's own settlement date, else the calendar's. */
+  settledOn: string;
+  /** The entry's own base rate, else the series' on the settlement date. */
+  baseRate: Rate | null;
+  /** Shares that moved, in the units of the security's `ShareScale`. */
+  units: bigint;
+  /** Units that the entry gives up beyond what the account held. */
+  missingUnits: bigint;
+  /** Dollar cost that entered or left the account. */
+  cost: Decimal;
+  /** Won paid for that cost. */
+  paidKrw: Decimal | null;
+}
+
+/** One account's running totals in one security. */
+export interface Position {
+  units: bigint;
+  cost: Decimal;
+  paidKrw: Decimal | null;
+  /** The least reliable source among the rates behind `paidKrw`. */
+  rateDoubt: RateDoubt | null;
+  realized: Decimal;
+  realizedKrw: Decimal | null;
+  fees: Decimal;
+  dividends: Decimal;
+  withheld: Decimal;
+}
+
+export type RateDoubt = 'provisional' | 'estimated' | 'sample';
+
+/** A sale or transfer of more than the account held. */
+export interface Oversale {
+  entry: Entry;
+  accountId: string;
+  /** Shares held just before it, counted as the entry counts them. */
+  available: Decimal;
+}
+
+export interface Security {
+  /** Its symbol after every rename. */
+  symbol: string;
+  /** Every entry about it, of any kind and earlier symbol, oldest first. */
+  entries: readonly ParsedEntry[];
+  /** Those that changed the count of some entry, or that the user recorded. */
+  splits: readonly AppliedSplit[];
+  scale: ShareScale;
+  movements: readonly Movement[];
+  positions: ReadonlyMap<string, Position>;
+  oversales: readonly Oversale[];
+}
+
+/** The result of a replay. Every other figure is read from it. */
+export interface Ledger {
+  securities: ReadonlyMap<string, Security>;
+  accounts: ReadonlyMap<string, Account>;
+  rates: BaseRates;
+  /** Kept but not counted: a kind from a newer version, or one that lacks its numbers. */
+  unreadable: readonly Entry[];
+}

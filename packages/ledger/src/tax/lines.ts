@@ -1,0 +1,177 @@
+import { methodOf } from '../accounts/accounts';
+import type { CostMethod } from '../accounts/brokers';
+import { toShares } from '../entries/splits';
+import { addKnown, inWon, subtractKnown } from '../holdings/position';
+import { receivingAccountOf } from '../holdings/replay';
+import type { Ledger, Movement, Security } from '../holdings/types';
+import { yearOf } from '../market/days';
+import { memoize } from '../memoize';
+import { prorate, round, truncate, type Decimal } from '../numbers/decimal';
+import { doubtsOf, mergeDoubts, taxRate, type TaxDoubt } from './doubts';
+import { LotQueue, type Lot } from './lots';
+
+/** Whole won; null without a rate, or for shares that were never bought. */
+export interface LineAmounts {
+  proceedsKrw: Decimal | null;
+  costKrw: Decimal | null;
+  expensesKrw: Decimal | null;
+  gainKrw: Decimal | null;
+}
+
+/** One lot's part in a sale, as a broker's 양도소득세 계산내역 lists it. */
+export interface TaxLine extends LineAmounts {
+  entryId: string;
+  accountId: string;
+  /** The security's current symbol. */
+  symbol: string;
+  method: CostMethod;
+  tradedOn: string;
+  settledOn: string;
+  /** The purchase's settlement date; null for an average over several. */
+  acquiredOn: string | null;
+  /** As shares stood at the sale. */
+  quantity: Decimal;
+  units: bigint;
+  saleRate: Decimal | null;
+  doubts: readonly TaxDoubt[];
+}
+
+/** Every sale matched with its lots. It changes with the entries, not with prices. */
+export interface TaxBook {
+  ledger: Ledger;
+  /** By the year of settlement, oldest first. */
+  linesByYear: ReadonlyMap<number, readonly TaxLine[]>;
+  /** What is left, by symbol and then by account. */
+  openLots: ReadonlyMap<string, ReadonlyMap<string, LotQueue>>;
+  /** Null where the account does not say, and FIFO is assumed. */
+  methodIn: (accountId: string, year: number) => CostMethod | null;
+}
+
+/** Pro-rata shares carry noise near 10^-18, which must not turn 100 won into 99. */
+const TRUSTED_PLACES = 9;
+
+export function wholeWon(won: Decimal): Decimal {
+  return truncate(round(won, TRUSTED_PLACES), 0);
+}
+
+export function lineAmounts(lot: Lot, proceeds: Decimal | null, fee: Decimal | null): LineAmounts {
+  const whole = (won: Decimal | null): Decimal | null => (won === null ? null : wholeWon(won));
+  const proceedsKrw = whole(proceeds);
+  const costKrw = whole(lot.costKrw);
+  const expensesKrw = whole(addKnown(lot.feeKrw, fee));
+  const gainKrw = subtractKnown(proceedsKrw, addKnown(costKrw, expensesKrw));
+  return { proceedsKrw, costKrw, expensesKrw, gainKrw };
+}
+
+function lotOf(movement: Movement): Lot {
+  const { kind, amount, fee, day } = movement.parsed;
+  const rate = taxRate(movement)?.value;
+  return {
+    units: movement.units,
+    costKrw: inWon(amount, rate),
+    feeKrw: inWon(fee, rate),
+    acquiredOn: movement.settledOn,
+    order: kind === 'opening' ? -Infinity : day,
+    doubts: doubtsOf(movement),
+  };
+}
+
+function unboughtLot(units: bigint): Lot {
+  return { units, costKrw: null, feeKrw: null, acquiredOn: null, order: 0, doubts: ['oversold'] };
+}
+
+function saleLines(
+  security: Security,
+  sale: Movement,
+  lots: readonly Lot[],
+  known: Pick<TaxLine, 'method' | 'doubts'>,
+): TaxLine[] {
+  const { entry, accountId, amount, fee, sharesDay } = sale.parsed;
+  const saleRate = sale.baseRate?.value ?? null;
+  const proceedsKrw = inWon(amount, saleRate);
+  const feeKrw = inWon(fee, saleRate);
+  const sold = sale.units + sale.missingUnits;
+  return lots.map((lot) => {
+    const share = (won: Decimal | null): Decimal | null =>
+      won === null ? null : prorate(won, lot.units, sold);
+    return {
+      entryId: entry.id,
+      accountId,
+      symbol: security.symbol,
+      method: known.method,
+      tradedOn: entry.purchased_on,
+      settledOn: sale.settledOn,
+      acquiredOn: lot.acquiredOn,
+      quantity: toShares(lot.units, security.scale.on(sharesDay)),
+      units: lot.units,
+      saleRate,
+      doubts: mergeDoubts(known.doubts, lot.doubts),
+      ...lineAmounts(lot, share(proceedsKrw), share(feeKrw)),
+    };
+  });
+}
+
+function matchLots(
+  security: Security,
+  methodIn: TaxBook['methodIn'],
+  record: (line: TaxLine) => void,
+): Map<string, LotQueue> {
+  const queues = new Map([...security.positions.keys()].map((id) => [id, new LotQueue()]));
+  const dayKey = ({ parsed, settledOn }: Movement): string => parsed.accountId + settledOn;
+  // Walking backwards, a sale learns whether a purchase follows it on its settlement day.
+  const boughtOn = new Set<string>();
+  const repurchased = new Set<Movement>();
+  for (const movement of [...security.movements].reverse()) {
+    if (movement.parsed.kind === 'buy') boughtOn.add(dayKey(movement));
+    else if (boughtOn.has(dayKey(movement))) repurchased.add(movement);
+  }
+
+  for (const movement of security.movements) {
+    const { kind, accountId } = movement.parsed;
+    const queue = queues.get(accountId);
+    if (kind === 'buy' || kind === 'opening') queue?.add(lotOf(movement));
+    if (!queue || (kind !== 'sell' && kind !== 'transfer')) continue;
+
+    const chosen = methodIn(accountId, yearOf(movement.settledOn));
+    const method = chosen ?? 'fifo';
+    const lots = queue.take(movement.units, method);
+    if (kind === 'transfer') {
+      for (const lot of lots) queues.get(receivingAccountOf(movement))?.add(lot);
+      continue;
+    }
+    if (movement.missingUnits > 0n) lots.push(unboughtLot(movement.missingUnits));
+    const doubts = [...doubtsOf(movement)];
+    if (!chosen) doubts.push('assumedMethod');
+    if (method === 'average' && repurchased.has(movement)) doubts.push('sameDayRepurchase');
+    saleLines(security, movement, lots, { method, doubts }).forEach(record);
+  }
+  return queues;
+}
+
+/** `forcedMethod` overrides every account's own. */
+export function taxBook(ledger: Ledger, forcedMethod?: CostMethod): TaxBook {
+  const methodsOf = memoize((accountId: string) =>
+    memoize((year: number) => forcedMethod ?? methodOf(ledger.accounts.get(accountId), year)),
+  );
+  const methodIn: TaxBook['methodIn'] = (accountId, year) => methodsOf(accountId)(year);
+  const linesByYear = new Map<number, TaxLine[]>();
+  const record = (line: TaxLine): void => {
+    const year = yearOf(line.settledOn);
+    const lines = linesByYear.get(year);
+    if (lines) lines.push(line);
+    else linesByYear.set(year, [line]);
+  };
+  const openLots = new Map<string, Map<string, LotQueue>>();
+  for (const security of ledger.securities.values()) {
+    openLots.set(security.symbol, matchLots(security, methodIn, record));
+  }
+  for (const lines of linesByYear.values()) {
+    lines.sort((a, b) => (a.settledOn === b.settledOn ? 0 : a.settledOn < b.settledOn ? -1 : 1));
+  }
+  return { ledger, linesByYear, openLots, methodIn };
+}
+
+/** The years in which a sale settled, oldest first. */
+export function taxYears(book: TaxBook): number[] {
+  return [...book.linesByYear.keys()].sort((a, b) => a - b);
+}

@@ -1,0 +1,33 @@
+import type { UserDocument } from '@seohak/contract';
+import * as v from 'valibot';
+import { decimalText, readDocuments } from '../documents';
+import { ZERO, type Decimal } from '../numbers/decimal';
+
+const KEY_PREFIX = 'tax/year/';
+
+/** The won amounts that the user types for a year. */
+export const TYPED_AMOUNTS = [
+  /** Taxable gain, or loss, at brokers that are not recorded here. */
+  'otherGain',
+  'hedgeDeduction',
+  /** Net purchases of foreign-share products held elsewhere, for each RIA period. */
+  'riaOutside1',
+  'riaOutside2',
+  'riaOutside3',
+  /** Interest and dividends that are not recorded here, before tax. */
+  'otherIncome',
+] as const;
+
+export type TypedAmount = (typeof TYPED_AMOUNTS)[number];
+export type TypedAmounts = (year: number, name: TypedAmount) => Decimal;
+
+/** Each amount is a document of its own, a decimal string, so that two devices never clash. */
+export function typedAmountKey(year: number, name: TypedAmount): string {
+  return `${KEY_PREFIX}${year}/${name}`;
+}
+
+/** An amount that was never typed is zero. */
+export function readTypedAmounts(documents: readonly UserDocument[]): TypedAmounts {
+  const amounts = readDocuments(documents, KEY_PREFIX, decimalText);
+  return (year, name) => amounts.get(`${year}/${name}`) ?? ZERO;
+}

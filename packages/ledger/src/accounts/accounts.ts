@@ -1,6 +1,5 @@
-import type { UserDocument } from '@seohak/contract';
 import * as v from 'valibot';
-import { readDocuments } from '../documents';
+import { readDocuments, type Documents } from '../documents';
 import { BROKER_IDS, BROKERS, COST_METHODS, type CostMethod } from './brokers';
 
 /** Stands for an entry's null `account_id`. */
@@ -32,7 +31,7 @@ export function blankAccount(id: string): Account {
 }
 
 /** The default account, then the user's by name. */
-export function readAccounts(documents: readonly UserDocument[]): Account[] {
+export function readAccounts(documents: Documents): Account[] {
   const stored = readDocuments(documents, KEY_PREFIX, accountSchema);
   const named = [...stored]
     .filter(([id]) => id !== DEFAULT_ACCOUNT_ID)

@@ -1,6 +1,5 @@
-import type { UserDocument } from '@seohak/contract';
 import * as v from 'valibot';
-import { readDocuments } from '../documents';
+import { readDocuments, type Documents } from '../documents';
 import { memoize } from '../memoize';
 import type { Decimal } from '../numbers/decimal';
 import { dayOf } from './days';
@@ -49,7 +48,7 @@ const KEY_PREFIX = 'tax/rates/';
 const yearOfRates = v.record(v.string(), v.string());
 
 /** The official rates that the user has loaded. */
-export function readLoadedRates(documents: readonly UserDocument[]): RateTable {
+export function readLoadedRates(documents: Documents): RateTable {
   const rows = [...readDocuments(documents, KEY_PREFIX, yearOfRates)].flatMap(([year, rates]) =>
     Object.entries(rates).map(([day, rate]): DatedValue => [`${year}-${day}`, rate]),
   );
@@ -58,7 +57,7 @@ export function readLoadedRates(documents: readonly UserDocument[]): RateTable {
 
 /** The documents to save, one a year, so that `rows` join the rates already loaded. */
 export function loadedRateDocuments(
-  documents: readonly UserDocument[],
+  documents: Documents,
   rows: readonly DatedValue[],
 ): { key: string; value: Record<string, string> }[] {
   const stored = readDocuments(documents, KEY_PREFIX, yearOfRates);

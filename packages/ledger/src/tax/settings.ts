@@ -1,6 +1,5 @@
-import type { UserDocument } from '@seohak/contract';
 import * as v from 'valibot';
-import { decimalText, readDocuments } from '../documents';
+import { decimalText, readDocuments, type Documents } from '../documents';
 import { ZERO, type Decimal } from '../numbers/decimal';
 
 const KEY_PREFIX = 'tax/year/';
@@ -27,7 +26,7 @@ export function typedAmountKey(year: number, name: TypedAmount): string {
 }
 
 /** An amount that was never typed is zero. */
-export function readTypedAmounts(documents: readonly UserDocument[]): TypedAmounts {
+export function readTypedAmounts(documents: Documents): TypedAmounts {
   const amounts = readDocuments(documents, KEY_PREFIX, decimalText);
   return (year, name) => amounts.get(`${year}/${name}`) ?? ZERO;
 }

@@ -1,37 +1,73 @@
 //! Sign-in, sessions and profiles.
 
+mod apple;
+mod email;
+mod housekeeping;
+mod identity;
+mod keys;
+mod legal;
+mod limits;
+mod profile;
+mod provider;
+mod refusal;
+pub mod schema;
+mod session;
+mod settings;
+mod sql;
+
+use std::sync::Arc;
+
 use actix_web::web::Data;
-use base::{Limits, Services};
+use anyhow::Context;
+use base::Services;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-#[derive(Clone, clap::Args)]
-#[group(id = "accounts")]
-pub struct Settings {}
-
-impl Settings {
-    pub fn production_faults(&self) -> Vec<&'static str> {
-        Vec::new()
-    }
-}
-
-pub const LIMITS: Limits = &[];
+use crate::{email::EmailSignIn, keys::Keys, legal::Operator, provider::Providers};
+pub use limits::LIMITS;
+pub use session::SignedIn;
+pub use settings::Settings;
 
 /// Schemas that no route names.
 #[derive(utoipa::OpenApi)]
+#[openapi(components(schemas(refusal::AccountErrorCode, legal::LegalPage, legal::PageLanguage)))]
 pub struct ApiDoc;
 
 #[derive(Clone)]
-pub struct Accounts {}
+pub struct Accounts {
+    keys: Arc<Keys>,
+    email: Data<EmailSignIn>,
+    providers: Data<Providers>,
+    operator: Data<Operator>,
+}
 
 impl Accounts {
-    pub async fn start(_services: &Services, _settings: &Settings) -> anyhow::Result<Self> {
-        Ok(Self {})
+    pub async fn start(services: &Services, settings: &Settings) -> anyhow::Result<Self> {
+        let secret = settings.secret_key.as_deref().context("SECRET_KEY is not set")?;
+        let keys = Arc::new(Keys::derive(secret)?);
+        let providers = Data::new(Providers::new(services, settings, &keys)?);
+        housekeeping::start(services, providers.clone());
+        Ok(Self {
+            keys,
+            email: Data::new(EmailSignIn::new(settings)?),
+            providers,
+            operator: Data::new(settings.operator.clone()),
+        })
     }
 
     /// Hands each worker what the handlers extract.
     pub fn share(&self, config: &mut ServiceConfig) {
-        config.app_data(Data::new(self.clone()));
+        config
+            .app_data(Data::from(Arc::clone(&self.keys)))
+            .app_data(self.email.clone())
+            .app_data(self.providers.clone())
+            .app_data(self.operator.clone());
     }
 }
 
-pub fn routes(_config: &mut ServiceConfig) {}
+pub fn routes(config: &mut ServiceConfig) {
+    profile::routes(config);
+    email::routes(config);
+    provider::routes(config);
+    apple::routes(config);
+    config.service(session::sign_out).service(legal::legal_page);
+}

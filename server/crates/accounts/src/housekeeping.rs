@@ -1,0 +1,36 @@
+//! Removes what has expired. Every step can be repeated, so every instance runs them.
+
+use std::time::Duration;
+
+use actix_web::web::Data;
+use base::{ApiResult, Connection, Services};
+use diesel::dsl::IntervalDsl;
+use diesel::prelude::*;
+use diesel_async::RunQueryDsl;
+
+use crate::schema::{sessions, sign_in_codes, spent_nonces};
+use crate::{apple, limits::SESSION_LIFETIME_DAYS, provider::Providers, sql::now};
+
+const PAUSE: Duration = Duration::from_secs(10 * 60);
+
+pub fn start(services: &Services, providers: Data<Providers>) {
+    let database = services.database.clone();
+    services.repeat("tidy accounts", PAUSE, async move || {
+        database.run(prune).await?;
+        if let Some(apple) = &providers.apple {
+            apple::grants::revoke_leftovers(&database, apple).await?;
+        }
+        Ok(())
+    });
+}
+
+async fn prune(connection: &mut Connection) -> ApiResult<()> {
+    let codes = sign_in_codes::table.filter(sign_in_codes::created_at.lt(now() - 1.days()));
+    diesel::delete(codes).execute(connection).await?;
+    let nonces = spent_nonces::table.filter(spent_nonces::expires_at.lt(now()));
+    diesel::delete(nonces).execute(connection).await?;
+    let expired = sessions::table
+        .filter(sessions::created_at.lt(now() - (SESSION_LIFETIME_DAYS as i32).days()));
+    diesel::delete(expired).execute(connection).await?;
+    Ok(())
+}

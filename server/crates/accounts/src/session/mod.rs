@@ -1,0 +1,67 @@
+//! One session for each sign-in on a device.
+
+mod signed_in;
+mod token;
+
+use actix_web::{HttpResponse, post, web::Data};
+use base::{ApiError, ApiResult, Connection, Services};
+use diesel::prelude::*;
+use diesel_async::RunQueryDsl;
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::{
+    identity::Identity, keys::Keys, limits::SESSIONS_PER_USER, profile::Profile, schema::sessions,
+};
+pub use signed_in::SignedIn;
+
+#[derive(Serialize, ToSchema)]
+pub struct NewSession {
+    /// Sent back as `Authorization: Bearer`.
+    token: String,
+    pub profile: Profile,
+}
+
+/// Signs `identity` in, creating its account the first time. Call it inside a transaction.
+pub async fn open(
+    connection: &mut Connection,
+    keys: &Keys,
+    identity: Identity<'_>,
+) -> ApiResult<NewSession> {
+    let user_id = identity.find_or_create_account(connection).await?;
+    end_oldest(connection, user_id).await?;
+    let session_id = Uuid::new_v4();
+    diesel::insert_into(sessions::table)
+        .values((sessions::id.eq(session_id), sessions::user_id.eq(user_id)))
+        .execute(connection)
+        .await?;
+    Ok(NewSession {
+        token: token::issue(keys, user_id, session_id).map_err(ApiError::internal)?,
+        profile: Profile::load(connection, user_id).await?,
+    })
+}
+
+/// Makes room for one more session.
+async fn end_oldest(connection: &mut Connection, user_id: Uuid) -> QueryResult<()> {
+    let surplus: Vec<Uuid> = sessions::table
+        .filter(sessions::user_id.eq(user_id))
+        .order(sessions::created_at.desc())
+        .offset(SESSIONS_PER_USER as i64 - 1)
+        .select(sessions::id)
+        .load(connection)
+        .await?;
+    diesel::delete(sessions::table.filter(sessions::id.eq_any(surplus)))
+        .execute(connection)
+        .await
+        .map(drop)
+}
+
+/// Ends the caller's session. Other devices stay signed in.
+#[utoipa::path(tag = "accounts", security(("bearer" = [])), responses((status = 204)))]
+#[post("/auth/sign-out")]
+pub async fn sign_out(user: SignedIn, services: Data<Services>) -> ApiResult<HttpResponse> {
+    let end = diesel::delete(sessions::table.find(user.session_id));
+    services.database.run(async |connection| Ok(end.execute(connection).await?)).await?;
+    Ok(HttpResponse::NoContent().finish())
+}

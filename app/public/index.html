@@ -1,0 +1,54 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      @font-face {
+        font-family: Pretendard;
+        font-weight: 400;
+        font-display: swap;
+        src: url('/app/fonts/Pretendard-Regular.subset.woff2') format('woff2');
+      }
+      @font-face {
+        font-family: Pretendard;
+        font-weight: 600;
+        font-display: swap;
+        src: url('/app/fonts/Pretendard-SemiBold.subset.woff2') format('woff2');
+      }
+      @font-face {
+        font-family: Pretendard;
+        font-weight: 700;
+        font-display: swap;
+        src: url('/app/fonts/Pretendard-Bold.subset.woff2') format('woff2');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f3f4f7;
+        word-break: keep-all;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0e1013;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>서학을 쓰려면 JavaScript를 켜 주세요. Seohak needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,3 @@
+import type { brokerAccounts as ko } from '../ko/broker-accounts';
+
+export const brokerAccounts: typeof ko = {};

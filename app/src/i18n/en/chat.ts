@@ -1,0 +1,3 @@
+import type { chat as ko } from '../ko/chat';
+
+export const chat: typeof ko = {};

@@ -1,0 +1,3 @@
+import type { entryForm as ko } from '../ko/entry-form';
+
+export const entryForm: typeof ko = {};

@@ -1,0 +1,3 @@
+import type { importing as ko } from '../ko/import';
+
+export const importing: typeof ko = {};

@@ -1,0 +1,3 @@
+import type { market as ko } from '../ko/market';
+
+export const market: typeof ko = {};

@@ -1,0 +1,3 @@
+import type { news as ko } from '../ko/news';
+
+export const news: typeof ko = {};

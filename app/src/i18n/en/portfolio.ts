@@ -1,0 +1,3 @@
+import type { portfolio as ko } from '../ko/portfolio';
+
+export const portfolio: typeof ko = {};

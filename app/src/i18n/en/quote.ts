@@ -1,0 +1,3 @@
+import type { quote as ko } from '../ko/quote';
+
+export const quote: typeof ko = {};

@@ -1,0 +1,3 @@
+import type { search as ko } from '../ko/search';
+
+export const search: typeof ko = {};

@@ -1,0 +1,3 @@
+import type { settings as ko } from '../ko/settings';
+
+export const settings: typeof ko = {};

@@ -1,0 +1,3 @@
+import type { sync as ko } from '../ko/sync';
+
+export const sync: typeof ko = {};

@@ -1,0 +1,82 @@
+// Drawn in SVG: a browser allows about 16 WebGL canvases, too few for one in each row.
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+
+import {
+  candlePaths,
+  linePath,
+  mergeCandles,
+  type Size,
+  type SparkCandle,
+  verticalScale,
+} from './sparkline-paths';
+import { useTheme } from './theme';
+
+interface SparklineProps extends Size {
+  /** The previous close, drawn as a dashed line. */
+  baseline?: number | null;
+  testID?: string;
+}
+
+const CANDLE_STEP = 3.2;
+
+function Baseline({ y, width }: { y: number; width: number }): ReactElement {
+  const stroke = useTheme().colors.muted;
+  return (
+    <Line x1={0} x2={width} y1={y} y2={y} stroke={stroke} strokeDasharray="2 3" opacity={0.6} />
+  );
+}
+
+export const CandleSparkline = memo(function CandleSparkline({
+  candles,
+  baseline,
+  width,
+  height,
+  testID,
+}: SparklineProps & { candles: readonly SparkCandle[] }): ReactElement {
+  const { colors } = useTheme();
+  if (candles.length === 0) return <View style={{ width, height }} />;
+  const merged = mergeCandles(candles, Math.floor(width / CANDLE_STEP));
+  const prices = merged.flatMap(({ high, low }) => [high, low]);
+  const y = verticalScale(baseline == null ? prices : [...prices, baseline], height);
+  const paths = candlePaths(merged, Math.min(width / merged.length, 2 * CANDLE_STEP), y);
+  return (
+    <View aria-hidden testID={testID}>
+      <Svg width={width} height={height}>
+        {baseline != null && <Baseline y={y(baseline)} width={width} />}
+        <Path d={paths.up} fill={colors.up} />
+        <Path d={paths.down} fill={colors.down} />
+      </Svg>
+    </View>
+  );
+});
+
+export const AreaSparkline = memo(function AreaSparkline({
+  values,
+  baseline,
+  tone,
+  width,
+  height,
+  testID,
+}: SparklineProps & {
+  values: readonly number[];
+  /** By default, whether the last value is above the baseline, or else above the first. */
+  tone?: 'up' | 'down' | 'muted';
+}): ReactElement {
+  const { colors } = useTheme();
+  if (values.length < 2) return <View style={{ width, height }} />;
+  const y = verticalScale(baseline == null ? values : [...values, baseline], height);
+  const rose = (values.at(-1) ?? 0) >= (baseline ?? values[0] ?? 0);
+  const color = colors[tone ?? (rose ? 'up' : 'down')];
+  const line = linePath(values, width, y);
+  return (
+    <View aria-hidden testID={testID}>
+      <Svg width={width} height={height}>
+        <Path d={`${line}V${height}H0z`} fill={color} opacity={0.1} />
+        {baseline != null && <Baseline y={y(baseline)} width={width} />}
+        <Path d={line} fill="none" stroke={color} strokeWidth={1.6} strokeLinejoin="round" />
+      </Svg>
+    </View>
+  );
+});

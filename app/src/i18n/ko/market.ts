@@ -1,1 +1,20 @@
-export const market = {};
+export const market = {
+  sessions: { PRE: '프리마켓', REGULAR: '정규장', POST: '애프터마켓', CLOSED: '장 마감' },
+  extended: { PRE: '프리', POST: '애프터' },
+  nextSession: (session: string, when: string): string => `${session} ${when}`,
+  today: (time: string): string => `오늘 ${time}`,
+  tomorrow: (time: string): string => `내일 ${time}`,
+  startsIn: (wait: string): string => `${wait} 뒤`,
+  koreaTime: '한국 시간 기준',
+  indices: { NASDAQ: '나스닥', SP500: 'S&P 500', DOW: '다우존스' },
+  sources: { INDEX: '지수', FUTURES: '선물' },
+  nasdaqMeasures: { INDEX: '종합', FUTURES: '나스닥 100' },
+  fx: '원/달러 환율',
+  delayedBy: (minutes: number): string => `${minutes}분 지연`,
+  noQuote: '시세 없음',
+  offline: '오프라인',
+  delayed: '시세 지연',
+  quotesDelayed: '시세가 지연되고 있어요',
+  lastUpdated: (time: string): string => `마지막 업데이트 ${time}`,
+  sampleData: '샘플 데이터',
+};

@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactElement, use } from 'react';
+
+import { type Feature, FeaturesContext } from '../navigation';
+import { ScreenBoundary } from './ScreenBoundary';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+interface StackScreen {
+  path: string;
+  component: ComponentType<object>;
+}
+
+/** Each feature's types have already tied its screens to their parameters. */
+export function stackScreens(features: readonly Feature[]): [string, StackScreen][] {
+  return features.flatMap(({ screens = {} }) =>
+    Object.entries(screens as Record<string, StackScreen>),
+  );
+}
+
+function Tabs(): ReactElement {
+  const tabs = use(FeaturesContext).flatMap(({ tab }) => tab ?? []);
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {tabs.map(({ name, component: Component }) => (
+        <Tab.Screen key={name} name={name}>
+          {() => (
+            <ScreenBoundary tab>
+              <Component />
+            </ScreenBoundary>
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {stackScreens(use(FeaturesContext)).map(([name, { component: Component }]) => (
+        <Stack.Screen key={name} name={name}>
+          {({ route }) => (
+            <ScreenBoundary key={JSON.stringify(route.params)}>
+              <Component {...route.params} />
+            </ScreenBoundary>
+          )}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+}

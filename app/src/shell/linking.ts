@@ -1,0 +1,31 @@
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import type { Feature } from '../navigation';
+import { stackScreens } from './Navigator';
+
+/** The server serves the web app under this path. */
+const BASE_PATH = Platform.OS === 'web' ? '/app' : '';
+
+/** Gives every screen an address: `/app/quote/NVDA` in a browser, `seohak://quote/NVDA` on a phone. */
+export function createLinking(features: readonly Feature[]): LinkingOptions<ParamListBase> {
+  const tabs = features.flatMap(({ tab }) => (tab ? [[tab.name, tab.path] as const] : []));
+  const screens = stackScreens(features).map(([name, { path }]) => [name, path] as const);
+  return {
+    prefixes: [createURL('/')],
+    config: {
+      // A link opens above the tabs, so that going back stays in the app.
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: Object.fromEntries(tabs) }, ...Object.fromEntries(screens) },
+    },
+    getStateFromPath: (path, config) =>
+      getStateFromPath(path.startsWith(BASE_PATH) ? path.slice(BASE_PATH.length) : path, config),
+    getPathFromState: (state, config) => BASE_PATH + getPathFromState(state, config),
+  };
+}

@@ -1,0 +1,130 @@
+import { getDefaultStore } from 'jotai';
+
+import { api, unwrap } from '../api';
+import { foregroundAtom, onlineAtom, serverReachableAtom } from '../network';
+import { answeredSymbolsAtom, feedStateAtom, overviewAtom, quotesAtom, updatedAtAtom } from './atoms';
+import { clockShiftAtom, marketNow, tickClock } from './clock';
+import { clockShift } from './clock-shift';
+import { Demand, inBatches } from './demand';
+import { mergeQuotes } from './merge-quotes';
+import { providerAtom } from './provider-cache';
+import { restoreSnapshot, saveSnapshot } from './snapshot';
+
+const POLL_MS = 15_000;
+/** The server prices a symbol that is new to it within this time. */
+const FIRST_PRICE_MS = 2000;
+const SYMBOLS_PER_REQUEST = 300;
+
+const store = getDefaultStore();
+
+/** The server's revision at which each held quote was last confirmed. */
+const revisions = new Map<string, number>();
+let restored = Promise.resolve();
+
+async function adoptProvider(provider: string): Promise<void> {
+  await restored;
+  if (provider === store.get(providerAtom)) return;
+  revisions.clear();
+  restored = restoreSnapshot(provider);
+  await restored;
+}
+
+/** Resolves to whether the server calls the prices stale. */
+async function loadOverview(): Promise<boolean> {
+  const overview = await unwrap(api.GET('/market'));
+  await adoptProvider(overview.provider);
+  store.set(overviewAtom, overview);
+  store.set(clockShiftAtom, clockShift(overview, Date.now()));
+  tickClock();
+  return overview.stale;
+}
+
+async function loadQuotes(symbols: string[], since?: number): Promise<boolean> {
+  const { quotes, provider, revision, stale } = await unwrap(
+    api.GET('/quotes', { params: { query: { symbols: symbols.join(','), since } } }),
+  );
+  await adoptProvider(provider);
+  const priced = new Set(quotes.map(({ symbol }) => symbol));
+  const unpriced = since === undefined ? symbols.filter((symbol) => !priced.has(symbol)) : [];
+  for (const symbol of symbols) revisions.set(symbol, revision);
+  for (const symbol of unpriced) revisions.delete(symbol);
+  store.set(quotesAtom, (held) => mergeQuotes(held, quotes, stale ? [] : unpriced));
+  store.set(answeredSymbolsAtom, (answered) =>
+    symbols.every((symbol) => answered.has(symbol)) ? answered : new Set([...answered, ...symbols]),
+  );
+  return stale;
+}
+
+/** Asks for whole quotes where none is held, and only for the changed ones among the rest. */
+function requestQuotes(symbols: string[]): Promise<boolean>[] {
+  const batches = (confirmed: boolean): string[][] =>
+    inBatches(
+      symbols.filter((symbol) => revisions.has(symbol) === confirmed),
+      SYMBOLS_PER_REQUEST,
+    );
+  return [
+    ...batches(false).map((batch) => loadQuotes(batch)),
+    ...batches(true).map((batch) =>
+      loadQuotes(batch, Math.min(...batch.map((symbol) => revisions.get(symbol) ?? 0))),
+    ),
+  ];
+}
+
+async function poll(): Promise<void> {
+  const answers = await Promise.allSettled([loadOverview(), ...requestQuotes(quoteDemand.symbols)]);
+  await restored;
+  if (answers.every((answer) => answer.status === 'fulfilled' && !answer.value)) {
+    store.set(feedStateAtom, 'live');
+    store.set(updatedAtAtom, marketNow());
+  } else {
+    store.set(feedStateAtom, store.get(serverReachableAtom) ? 'delayed' : 'unreachable');
+  }
+  await saveSnapshot();
+}
+
+/** A failure here is left for the next poll to report. */
+async function loadNewlyNeeded(symbols: string[]): Promise<void> {
+  await Promise.allSettled(requestQuotes(symbols));
+  await saveSnapshot();
+  const unpriced = symbols.filter((symbol) => !revisions.has(symbol));
+  if (unpriced.length === 0 || !store.get(onlineAtom)) return;
+  setTimeout(() => void Promise.allSettled(requestQuotes(unpriced)), FIRST_PRICE_MS);
+}
+
+export const quoteDemand = new Demand((symbols) => void loadNewlyNeeded(symbols));
+
+/** Fetches every price on screen afresh. It never rejects: `feedStateAtom` tells how it went. */
+export function refreshMarket(): Promise<void> {
+  revisions.clear();
+  return poll();
+}
+
+/** Paints the saved prices, then polls while the app is in the foreground. Returns its stop. */
+export function startFeed(): () => void {
+  const provider = store.get(providerAtom);
+  if (provider !== null) restored = restoreSnapshot(provider);
+
+  let timers: ReturnType<typeof setInterval>[] = [];
+  const pause = (): void => {
+    timers.forEach(clearInterval);
+    timers = [];
+  };
+  const resume = (): void => {
+    pause();
+    if (!store.get(foregroundAtom)) return;
+    timers = [setInterval(() => void poll(), POLL_MS), setInterval(tickClock, 1000)];
+    tickClock();
+    void refreshMarket();
+  };
+  const stops = [
+    pause,
+    store.sub(foregroundAtom, resume),
+    store.sub(onlineAtom, () => {
+      if (store.get(onlineAtom)) resume();
+    }),
+  ];
+  resume();
+  return () => {
+    for (const stop of stops) stop();
+  };
+}

@@ -1,0 +1,13 @@
+export * from './atoms';
+export { marketMinuteAtom, marketNow, sessionAtom } from './clock';
+export { refreshMarket, startFeed } from './feed';
+export { providerAtom, providerCache, useCachedQuery } from './provider-cache';
+export * from './quotes';
+export { useSymbolSearch } from './search';
+export {
+  displayName,
+  knownSymbolsAtom,
+  rememberSymbols,
+  useSymbolInfo,
+  useSymbolName,
+} from './symbols';

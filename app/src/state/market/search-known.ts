@@ -1,0 +1,26 @@
+import type { SymbolInfo } from '@seohak/contract';
+
+const MAX_RESULTS = 30;
+
+function fold(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.\-/$]/g, '');
+}
+
+/** A plain search for when the server's cannot be reached: the exact symbol, then any that match. */
+export function searchKnown(known: Iterable<SymbolInfo>, text: string): SymbolInfo[] {
+  const wanted = fold(text);
+  if (wanted === '') return [];
+  const isExact = ({ symbol }: SymbolInfo): number => Number(fold(symbol) === wanted);
+  return [...known]
+    .filter(
+      ({ symbol, name, name_ko }) =>
+        fold(symbol).startsWith(wanted) ||
+        fold(name).includes(wanted) ||
+        fold(name_ko ?? '').includes(wanted),
+    )
+    .sort((a, b) => isExact(b) - isExact(a))
+    .slice(0, MAX_RESULTS);
+}

@@ -1,0 +1,42 @@
+import type { MarketOverview, Quote } from '@seohak/contract';
+import { getDefaultStore } from 'jotai';
+
+import { answeredSymbolsAtom, overviewAtom, quotesAtom, updatedAtAtom } from './atoms';
+import { clockShiftAtom, tickClock } from './clock';
+import { providerAtom, providerCache } from './provider-cache';
+
+interface Snapshot {
+  overview: MarketOverview | undefined;
+  quotes: Quote[];
+  updatedAt: number | null;
+  clockShift: number;
+}
+
+/** Above a full watchlist and the largest portfolio together. The oldest are dropped. */
+const MAX_SAVED_QUOTES = 1000;
+
+const store = getDefaultStore();
+const cache = providerCache<Snapshot>('market');
+
+export async function saveSnapshot(): Promise<void> {
+  const provider = store.get(providerAtom);
+  if (provider === null) return;
+  await cache.write(provider, {
+    overview: store.get(overviewAtom),
+    quotes: [...store.get(quotesAtom).values()].slice(-MAX_SAVED_QUOTES),
+    updatedAt: store.get(updatedAtAtom),
+    clockShift: store.get(clockShiftAtom),
+  });
+}
+
+/** Replaces all market data in memory with what the device holds from this provider. */
+export async function restoreSnapshot(provider: string): Promise<void> {
+  const saved = await cache.read(provider);
+  store.set(providerAtom, provider);
+  store.set(overviewAtom, saved?.overview);
+  store.set(quotesAtom, new Map(saved?.quotes.map((quote) => [quote.symbol, quote])));
+  store.set(answeredSymbolsAtom, new Set());
+  store.set(updatedAtAtom, saved?.updatedAt ?? null);
+  store.set(clockShiftAtom, saved?.clockShift ?? 0);
+  tickClock();
+}

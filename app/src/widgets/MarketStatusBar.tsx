@@ -1,0 +1,72 @@
+import { useAtomValue } from 'jotai';
+import Clock from 'lucide-react-native/icons/clock';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import { formatKoreaDateTime, formatKoreaTime, koreaDate, useLanguage, useMessages } from '../i18n';
+import { feedStateAtom, marketMinuteAtom, providerAtom, updatedAtAtom } from '../state/market';
+import { onlineAtom } from '../state/network';
+import { makeStyles, radius, Row, space, Stack, Text, useTheme } from '../ui';
+
+function LastUpdated(): ReactElement | null {
+  const t = useMessages('market');
+  const language = useLanguage();
+  const updatedAt = useAtomValue(updatedAtAtom);
+  const now = useAtomValue(marketMinuteAtom);
+  if (updatedAt === null) return null;
+  const isToday = koreaDate(updatedAt) === koreaDate(now);
+  return (
+    <Text variant="caption" tone="muted" testID="last-updated">
+      {t.lastUpdated(
+        isToday ? formatKoreaTime(updatedAt) : formatKoreaDateTime(updatedAt, language),
+      )}
+    </Text>
+  );
+}
+
+/** Says when the prices on a screen are not live and real: offline, delayed or sample data. */
+export function MarketStatusBar(): ReactElement | null {
+  const t = useMessages('market');
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isOnline = useAtomValue(onlineAtom);
+  const isDelayed = useAtomValue(feedStateAtom) === 'delayed';
+  const isSample = useAtomValue(providerAtom) === 'sample';
+  const isOld = !isOnline || isDelayed;
+  if (!isOld && !isSample) return null;
+  const Icon = isOnline ? Clock : WifiOff;
+  return (
+    <Stack gap={6} style={styles.frame}>
+      {isOld && (
+        <Row wrap gap={6} role="status" testID={isOnline ? 'delayed-bar' : 'offline-bar'} style={styles.bar}>
+          <Icon size={14} color={colors.ink} />
+          <Text variant="label" style={styles.cause}>
+            {isOnline ? t.delayed : t.offline}
+          </Text>
+          <LastUpdated />
+        </Row>
+      )}
+      {isSample && (
+        <Row gap={space.xs} style={styles.sample}>
+          <FlaskConical size={12} color={colors.muted} />
+          <Text variant="micro" tone="muted" testID="sample-data">
+            {t.sampleData}
+          </Text>
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  bar: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
+  cause: { flexGrow: 1 },
+  sample: { paddingHorizontal: space.xs },
+}));

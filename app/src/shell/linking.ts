@@ -19,6 +19,8 @@ export function createLinking(features: readonly Feature[]): LinkingOptions<Para
   const screens = stackScreens(features).map(([name, { path }]) => [name, path] as const);
   return {
     prefixes: [createURL('/')],
+    // Google's sign-in returns through a link that is not a screen.
+    filter: (url) => !url.includes('oauthredirect'),
     config: {
       // A link opens above the tabs, so that going back stays in the app.
       initialRouteName: 'Tabs',

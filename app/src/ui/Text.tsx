@@ -25,15 +25,7 @@ const variantStyles = StyleSheet.create(variants);
 
 export type TextVariant = keyof typeof variants;
 export type Tone =
-  | 'ink'
-  | 'muted'
-  | 'up'
-  | 'down'
-  | 'accent'
-  | 'danger'
-  | 'warning'
-  | 'success'
-  | 'onInk';
+  'ink' | 'muted' | 'up' | 'down' | 'accent' | 'danger' | 'warning' | 'success' | 'onInk';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

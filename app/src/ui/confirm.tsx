@@ -1,4 +1,11 @@
-import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useState,
+} from 'react';
 
 import { useMessages } from '../i18n';
 import { Button } from './Button';

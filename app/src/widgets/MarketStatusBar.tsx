@@ -39,7 +39,13 @@ export function MarketStatusBar(): ReactElement | null {
   return (
     <Stack gap={6} style={styles.frame}>
       {isOld && (
-        <Row wrap gap={6} role="status" testID={isOnline ? 'delayed-bar' : 'offline-bar'} style={styles.bar}>
+        <Row
+          wrap
+          gap={6}
+          role="status"
+          testID={isOnline ? 'delayed-bar' : 'offline-bar'}
+          style={styles.bar}
+        >
           <Icon size={14} color={colors.ink} />
           <Text variant="label" style={styles.cause}>
             {isOnline ? t.delayed : t.offline}

@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation';
+import { MarketFeed } from './MarketFeed';
 
-export const market: Feature = {};
+export const market: Feature = { Background: MarketFeed };

@@ -2,6 +2,7 @@ export {};
 
 declare module '../../navigation/routes' {
   interface Routes {
-    HoldingDetail: { symbol: string }; ClosedPositions: undefined;
+    HoldingDetail: { symbol: string };
+    ClosedPositions: undefined;
   }
 }

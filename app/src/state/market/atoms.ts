@@ -1,8 +1,9 @@
-import type { MarketOverview, Quote } from '@seohak/contract';
 import { decimal } from '@seohak/ledger';
 import { atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import { selectAtom } from 'jotai/utils';
+
+import type { MarketOverview, Quote } from './types';
 
 /** Every quote held. A quote keeps its identity for as long as its content is the same. */
 export const quotesAtom = atom<ReadonlyMap<string, Quote>>(new Map());

@@ -1,4 +1,4 @@
-import type { MarketOverview } from '@seohak/contract';
+import type { MarketOverview } from './types';
 
 const CLOCK_TOLERANCE_MS = 5 * 60_000;
 

@@ -1,8 +1,15 @@
+import { answerOf } from '@seohak/contract';
 import { getDefaultStore } from 'jotai';
 
-import { api, unwrap } from '../api';
+import { api } from '../api';
 import { foregroundAtom, onlineAtom, serverReachableAtom } from '../network';
-import { answeredSymbolsAtom, feedStateAtom, overviewAtom, quotesAtom, updatedAtAtom } from './atoms';
+import {
+  answeredSymbolsAtom,
+  feedStateAtom,
+  overviewAtom,
+  quotesAtom,
+  updatedAtAtom,
+} from './atoms';
 import { clockShiftAtom, marketNow, tickClock } from './clock';
 import { clockShift } from './clock-shift';
 import { Demand, inBatches } from './demand';
@@ -31,7 +38,7 @@ async function adoptProvider(provider: string): Promise<void> {
 
 /** Resolves to whether the server calls the prices stale. */
 async function loadOverview(): Promise<boolean> {
-  const overview = await unwrap(api.GET('/market'));
+  const overview = await answerOf(api.GET('/market'));
   await adoptProvider(overview.provider);
   store.set(overviewAtom, overview);
   store.set(clockShiftAtom, clockShift(overview, Date.now()));
@@ -40,7 +47,7 @@ async function loadOverview(): Promise<boolean> {
 }
 
 async function loadQuotes(symbols: string[], since?: number): Promise<boolean> {
-  const { quotes, provider, revision, stale } = await unwrap(
+  const { quotes, provider, revision, stale } = await answerOf(
     api.GET('/quotes', { params: { query: { symbols: symbols.join(','), since } } }),
   );
   await adoptProvider(provider);

@@ -11,3 +11,4 @@ export {
   useSymbolInfo,
   useSymbolName,
 } from './symbols';
+export type * from './types';

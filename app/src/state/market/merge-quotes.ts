@@ -1,5 +1,6 @@
-import type { Quote } from '@seohak/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
+
+import type { Quote } from './types';
 
 /** Unchanged quotes keep their identity, and so does the map when nothing changed. */
 export function mergeQuotes(

@@ -1,4 +1,3 @@
-import type { Quote } from '@seohak/contract';
 import { type Decimal, decimal, ratio } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
@@ -7,6 +6,7 @@ import { useEffect } from 'react';
 import { answeredSymbolsAtom, feedStateAtom, quoteAtom } from './atoms';
 import { extendedSinceAtom } from './clock';
 import { quoteDemand } from './feed';
+import type { Quote } from './types';
 
 /** Keeps these symbols' quotes fresh while the component is mounted, without re-rendering it. */
 export function useLiveQuotes(symbols: readonly string[]): void {

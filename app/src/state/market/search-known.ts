@@ -1,4 +1,4 @@
-import type { SymbolInfo } from '@seohak/contract';
+import type { SymbolInfo } from './types';
 
 const MAX_RESULTS = 30;
 

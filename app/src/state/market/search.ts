@@ -1,11 +1,12 @@
-import type { SymbolInfo } from '@seohak/contract';
+import { answerOf } from '@seohak/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useDebounce } from 'use-debounce';
 
-import { api, unwrap } from '../api';
+import { api } from '../api';
 import { searchKnown } from './search-known';
 import { knownSymbolsAtom } from './symbols';
+import type { SymbolInfo } from './types';
 
 const DEBOUNCE_MS = 200;
 
@@ -23,7 +24,7 @@ export function useSymbolSearch(text: string): SymbolSearch {
   const known = useAtomValue(knownSymbolsAtom);
   const { data, isError, isPending, isPlaceholderData } = useQuery({
     queryKey: ['symbols', q],
-    queryFn: () => unwrap(api.GET('/symbols', { params: { query: { q } } })),
+    queryFn: () => answerOf(api.GET('/symbols', { params: { query: { q } } })),
     enabled: q !== '',
     placeholderData: keepPreviousData,
     staleTime: 60_000,

@@ -1,9 +1,9 @@
-import type { MarketOverview, Quote } from '@seohak/contract';
 import { getDefaultStore } from 'jotai';
 
 import { answeredSymbolsAtom, overviewAtom, quotesAtom, updatedAtAtom } from './atoms';
 import { clockShiftAtom, tickClock } from './clock';
 import { providerAtom, providerCache } from './provider-cache';
+import type { MarketOverview, Quote } from './types';
 
 interface Snapshot {
   overview: MarketOverview | undefined;

@@ -1,14 +1,15 @@
-import type { SymbolInfo } from '@seohak/contract';
+import { answerOf } from '@seohak/contract';
 import { bundledSymbols } from '@seohak/contract/symbols';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import { useEffect } from 'react';
 
 import { type Language, useLanguage } from '../../i18n';
-import { api, unwrap } from '../api';
+import { api } from '../api';
 import { onlineAtom } from '../network';
 import { storedAtom } from '../preferences';
 import { Demand, inBatches } from './demand';
+import type { SymbolInfo } from './types';
 
 const MAX_REMEMBERED = 1000;
 const SYMBOLS_PER_LOOKUP = 50;
@@ -36,7 +37,7 @@ export function rememberSymbols(infos: readonly SymbolInfo[]): void {
 
 async function lookUp(symbols: string[]): Promise<void> {
   const query = { symbols: symbols.join(',') };
-  rememberSymbols((await unwrap(api.GET('/symbols/lookup', { params: { query } }))).items);
+  rememberSymbols((await answerOf(api.GET('/symbols/lookup', { params: { query } }))).items);
 }
 
 // Where a look-up fails, the symbol stands in for its name.

@@ -1,0 +1,5 @@
+import type { Schemas } from '@seohak/contract';
+
+export type Quote = Schemas['Quote'];
+export type MarketOverview = Schemas['MarketOverview'];
+export type SymbolInfo = Schemas['SymbolInfo'];

@@ -1,20 +1,15 @@
-import {
-  getPathFromState,
-  getStateFromPath,
-  type LinkingOptions,
-  type ParamListBase,
-} from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import type { Feature } from '../navigation';
+import type { Feature, RouteParams } from '../navigation';
 import { stackScreens } from './Navigator';
 
 /** The server serves the web app under this path. */
 const BASE_PATH = Platform.OS === 'web' ? '/app' : '';
 
 /** Gives every screen an address: `/app/quote/NVDA` in a browser, `seohak://quote/NVDA` on a phone. */
-export function createLinking(features: readonly Feature[]): LinkingOptions<ParamListBase> {
+export function createLinking(features: readonly Feature[]): LinkingOptions<RouteParams> {
   const tabs = features.flatMap(({ tab }) => (tab ? [[tab.name, tab.path] as const] : []));
   const screens = stackScreens(features).map(([name, { path }]) => [name, path] as const);
   return {

@@ -7,7 +7,7 @@ CREATE TABLE profiles (
     nickname_chosen boolean NOT NULL DEFAULT false,
     is_moderator boolean NOT NULL DEFAULT false,
     muted_until timestamptz,
-    default_currency text NOT NULL DEFAULT 'KRW' CHECK (default_currency IN ('USD', 'KRW')),
+    default_currency text NOT NULL DEFAULT 'USD' CHECK (default_currency IN ('USD', 'KRW')),
     created_at timestamptz NOT NULL DEFAULT now()
 );
 

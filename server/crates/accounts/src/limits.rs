@@ -18,9 +18,9 @@ pub const SESSIONS_PER_USER: usize = 50;
 
 /// The limits that the app has to know.
 pub const LIMITS: base::Limits = &[
-    ("nickname_min_chars", NICKNAME_MIN_CHARS),
-    ("nickname_max_chars", NICKNAME_MAX_CHARS),
-    ("sign_in_code_digits", CODE_DIGITS),
-    ("sign_in_code_lifetime_minutes", CODE_LIFETIME_MINUTES),
-    ("sign_in_code_cooldown_seconds", CODE_COOLDOWN_SECONDS),
+    ("NICKNAME_MIN_CHARS", NICKNAME_MIN_CHARS),
+    ("NICKNAME_MAX_CHARS", NICKNAME_MAX_CHARS),
+    ("SIGN_IN_CODE_DIGITS", CODE_DIGITS),
+    ("SIGN_IN_CODE_LIFETIME_MINUTES", CODE_LIFETIME_MINUTES),
+    ("SIGN_IN_CODE_COOLDOWN_SECONDS", CODE_COOLDOWN_SECONDS),
 ];

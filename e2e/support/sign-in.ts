@@ -8,11 +8,20 @@ export type TestUser = Awaited<ReturnType<typeof signIn>>;
 export const newEmail = () => `${randomUUID()}@example.com`;
 
 /** Does `request`, and returns the code that the development mailer logs for `email` as a result. */
-export async function codeLoggedBy(server: TestServer, email: string, request: () => Promise<unknown>) {
+export async function codeLoggedBy(
+  server: TestServer,
+  email: string,
+  request: () => Promise<unknown>,
+) {
   const start = server.log().length;
   await request();
   const prefix = `sign-in code for ${email.toLowerCase()}: `;
-  const find = () => server.log().slice(start).split(prefix)[1]?.match(/^\d{8}/)?.[0];
+  const find = () =>
+    server
+      .log()
+      .slice(start)
+      .split(prefix)[1]
+      ?.match(/^\d{8}/)?.[0];
   await pWaitFor(() => find() !== undefined, { interval: 10, timeout: 30_000 });
   return find()!;
 }
@@ -26,12 +35,17 @@ export async function requestCode(server: TestServer, email: string) {
 }
 
 /** Signs a new user in, or with the `email` of an earlier one, that user's next device. */
-export async function signIn(server: TestServer, options: { email?: string; nickname?: string } = {}) {
+export async function signIn(
+  server: TestServer,
+  options: { email?: string; nickname?: string } = {},
+) {
   const { email = newEmail(), nickname } = options;
   const body = await requestCode(server, email);
   const session = await answerOf(server.api.POST('/auth/verify', { body }));
   const { token } = session;
   const api = createClient({ baseUrl: server.url, token: () => token });
-  const profile = nickname ? await answerOf(api.PATCH('/me', { body: { nickname } })) : session.profile;
+  const profile = nickname
+    ? await answerOf(api.PATCH('/me', { body: { nickname } }))
+    : session.profile;
   return { email, token, profile, api };
 }

@@ -1,0 +1,10 @@
+export {
+  credentialsAtom,
+  profileAtom,
+  type Session,
+  sessionExpiredAtom,
+  signedOutByServerAtom,
+  startSessionAtom,
+} from './atoms';
+export { changeNickname, refreshProfileAtom, syncProfile } from './profile';
+export { deleteAccountOnServer, endSession, endTokenOnServer, tokensToEndAtom } from './sign-out';

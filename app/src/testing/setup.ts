@@ -1,0 +1,37 @@
+import type * as SyncTesting from '@seohak/sync/testing';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { answerRequest } from './fake-server';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual<object>('expo-crypto'),
+  randomUUID: jest.requireActual<Crypto>('node:crypto').randomUUID.bind(null),
+}));
+jest.mock('expo-linking', () => ({ createURL: (path: string) => `seohak://${path}` }));
+jest.mock('expo-sqlite/kv-store', () => {
+  const values = new Map<string, string>();
+  return {
+    getItemSync: (key: string) => values.get(key) ?? null,
+    setItemSync: (key: string, value: string) => values.set(key, value),
+    removeItemSync: (key: string) => values.delete(key),
+    getItemAsync: (key: string) => Promise.resolve(values.get(key) ?? null),
+    setItemAsync: (key: string, value: string) => Promise.resolve(void values.set(key, value)),
+  };
+});
+jest.mock('../platform/store', () => {
+  const { MemoryJournal } = jest.requireActual<typeof SyncTesting>('@seohak/sync/testing');
+  return { openJournal: () => Promise.resolve(new MemoryJournal()) };
+});
+
+globalThis.fetch = answerRequest;
+setUpTests();
+configure({ asyncUtilTimeout: 60_000 });

@@ -1,0 +1,3 @@
+import type { Scenario } from '../driver';
+
+export const syncScenarios: Scenario[] = [];

@@ -1,4 +1,5 @@
 const project = (os) => ({
+  displayName: os,
   preset: `jest-expo/${os}`,
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   testEnvironment: './jest.environment.js',

@@ -17,9 +17,9 @@ export interface AppliedSplit extends KnownSplit {
 }
 
 /** Brokers book a split up to this long after its ex-date. */
-const BOOKING_DELAY_DAYS = 10;
+export const BOOKING_DELAY_DAYS = 10;
 
-function isSameSplit(a: KnownSplit, b: KnownSplit): boolean {
+export function isSameSplit(a: KnownSplit, b: KnownSplit): boolean {
   return (
     Math.abs(dayOf(a.date) - dayOf(b.date)) <= BOOKING_DELAY_DAYS &&
     BigInt(a.ratio_new) * BigInt(b.ratio_old) === BigInt(b.ratio_new) * BigInt(a.ratio_old)

@@ -16,8 +16,10 @@ export interface RestatementQuestion {
   closeThen: Decimal;
 }
 
-/** A fill lies within this factor of the day's close. */
-const NEAR_CLOSE = decimal('1.2');
+/** A price within this factor of the day's close needs no explaining. */
+const ORDINARY_DISTANCE = decimal('1.2');
+/** Beyond this factor a split does not explain it either. */
+const FARTHEST_DISTANCE = decimal('1.6');
 
 /** Closes are adjusted for every split up to their last day. */
 export function factorOfCloses(security: Security, closes: DailySeries): bigint {
@@ -43,11 +45,14 @@ export function restatementQuestions(
     if (!close) return [];
     const closeAsOf = (asOf: number): Decimal => prorate(close, scale.on(asOf), closesFactor);
     const price = divide(parsed.amount, parsed.quantity);
-    const fits = (asOf: number): boolean => {
-      const apart = distance(price, closeAsOf(asOf));
-      return apart !== null && apart <= NEAR_CLOSE;
-    };
-    const split = fits(day) ? undefined : later.reverse().find(({ date }) => fits(dayOf(date)));
+    const own = distance(price, closeAsOf(day));
+    if (own === null || own <= ORDINARY_DISTANCE) return [];
+    let nearest = min(own, FARTHEST_DISTANCE);
+    let split: KnownSplit | undefined;
+    for (const candidate of later) {
+      const apart = distance(price, closeAsOf(dayOf(candidate.date)));
+      if (apart !== null && apart < nearest) [nearest, split] = [apart, candidate];
+    }
     return split ? [{ entry, split, closeThen: closeAsOf(day) }] : [];
   });
 }

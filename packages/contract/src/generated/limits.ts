@@ -1,0 +1,3 @@
+// Generated from the server by `npm run generate`.
+
+export {};

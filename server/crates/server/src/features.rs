@@ -10,7 +10,6 @@ use crate::settings::Settings;
 pub struct Features {
     market: market::Market,
     accounts: accounts::Accounts,
-    sync: sync::UserData,
     chat: chat::Chat,
     news: news::News,
 }
@@ -20,7 +19,6 @@ impl Features {
         let market = market::Market::start(services, &settings.market).await?;
         Ok(Self {
             accounts: accounts::Accounts::start(services, &settings.accounts).await?,
-            sync: sync::UserData::start(services, &settings.sync, &market).await?,
             chat: chat::Chat::start(services, &settings.chat, &market).await?,
             news: news::News::start(services, &settings.news, &market).await?,
             market,
@@ -30,7 +28,6 @@ impl Features {
     pub fn share(&self, config: &mut ServiceConfig) {
         self.market.share(config);
         self.accounts.share(config);
-        self.sync.share(config);
         self.chat.share(config);
         self.news.share(config);
     }

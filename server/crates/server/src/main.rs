@@ -32,8 +32,6 @@ enum Command {
     Contract,
     #[command(flatten)]
     Chat(chat::Command),
-    #[command(flatten)]
-    Sync(sync::Command),
 }
 
 #[actix_web::main]
@@ -43,6 +41,5 @@ async fn main() -> anyhow::Result<()> {
         None => serve::run(settings).await,
         Some(Command::Contract) => contract::print(),
         Some(Command::Chat(command)) => command.run(&Services::new(&settings.base)?).await,
-        Some(Command::Sync(command)) => command.run(&Services::new(&settings.base)?).await,
     }
 }

@@ -49,8 +49,6 @@ pub struct Settings {
     #[command(flatten)]
     pub accounts: accounts::Settings,
     #[command(flatten)]
-    pub sync: sync::Settings,
-    #[command(flatten)]
     pub chat: chat::Settings,
     #[command(flatten)]
     pub news: news::Settings,
@@ -63,7 +61,6 @@ impl Settings {
             self.base.production_faults(),
             self.market.production_faults(),
             self.accounts.production_faults(),
-            self.sync.production_faults(),
             self.chat.production_faults(),
             self.news.production_faults(),
         ]

@@ -1,50 +1,31 @@
 //! Keeps a user's watchlist and ledger the same on every device.
 
-use actix_web::web::Data;
-use base::{Limits, Services};
-use utoipa_actix_web::service_config::ServiceConfig;
+mod checkpoint;
+mod conflict;
+mod limits;
+mod record;
+mod routes;
+mod schema;
+mod skeleton;
+mod storage;
+mod writer;
 
-#[derive(Clone, clap::Args)]
-#[group(id = "sync")]
-pub struct Settings {}
+pub use limits::LIMITS;
+pub use routes::routes;
+pub use skeleton::*;
 
-impl Settings {
-    pub fn production_faults(&self) -> Vec<&'static str> {
-        Vec::new()
+base::refusals! {
+    pub enum SyncErrorCode {
+        HistoryChanged = (CONFLICT, "history_changed", "The server does not know this checkpoint."),
+        StaleWatchlist = (CONFLICT, "stale_watchlist", "The watchlist has changed since base_rev."),
+        InvalidRecord = (BAD_REQUEST, "invalid_record", "The record is not valid."),
+        WatchlistFull = (BAD_REQUEST, "watchlist_full", "The watchlist is full."),
+        LedgerFull = (BAD_REQUEST, "ledger_full", "The ledger is full."),
+        DocumentsFull = (BAD_REQUEST, "documents_full", "There is no room for more documents."),
     }
 }
-
-pub const LIMITS: Limits = &[];
 
 /// Schemas that no route names.
 #[derive(utoipa::OpenApi)]
+#[openapi(components(schemas(SyncErrorCode, record::EntryKind)))]
 pub struct ApiDoc;
-
-#[derive(Clone)]
-pub struct UserData {}
-
-impl UserData {
-    pub async fn start(
-        _services: &Services,
-        _settings: &Settings,
-        _market: &market::Market,
-    ) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
-
-    /// Hands each worker what the handlers extract.
-    pub fn share(&self, config: &mut ServiceConfig) {
-        config.app_data(Data::new(self.clone()));
-    }
-}
-
-pub fn routes(_config: &mut ServiceConfig) {}
-
-#[derive(clap::Subcommand)]
-pub enum Command {}
-
-impl Command {
-    pub async fn run(self, _services: &Services) -> anyhow::Result<()> {
-        Ok(())
-    }
-}

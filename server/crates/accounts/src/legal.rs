@@ -24,7 +24,11 @@ pub struct Operator {
 }
 
 impl Operator {
-    pub fn is_named(&self) -> bool {
+    pub fn email(&self) -> Option<&str> {
+        self.operator_email.as_ref().map(AsRef::as_ref)
+    }
+
+    pub(crate) fn is_named(&self) -> bool {
         self.operator_name.is_some() && self.operator_email.is_some()
     }
 }
@@ -91,7 +95,7 @@ pub async fn legal_page(
         ("{{language}}", Some(tag)),
         ("{{title}}", Some(title)),
         ("{{operator}}", operator.operator_name.as_deref()),
-        ("{{contact}}", operator.operator_email.as_ref().map(AsRef::as_ref)),
+        ("{{contact}}", operator.email()),
         ("{{processors}}", operator.data_processors.as_deref()),
     ];
     let template = include_str!("../pages/layout.html").replace("{{content}}", content);

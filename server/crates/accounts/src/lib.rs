@@ -22,7 +22,8 @@ use anyhow::Context;
 use base::Services;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{email::EmailSignIn, keys::Keys, legal::Operator, provider::Providers};
+use crate::{email::EmailSignIn, keys::Keys, provider::Providers};
+pub use legal::Operator;
 pub use limits::LIMITS;
 pub use session::SignedIn;
 pub use settings::Settings;

@@ -1,3 +1,30 @@
 import type { history as ko } from '../ko/history';
 
-export const history: typeof ko = {};
+export const history: typeof ko = {
+  title: 'History',
+  chartUnavailable: 'The chart cannot be drawn',
+  chart: 'Chart of value and money put in',
+  range: 'Range',
+  ranges: { month: '1M', quarter: '3M', year: '1Y', fiveYears: '5Y', all: 'All' },
+  valueOn: (date) => `Value on ${date}`,
+  gain: (amount) => `${amount} in this range`,
+  value: 'Value',
+  putIn: 'Money put in',
+  putInHint: 'Purchases and fees, less what sales and dividends paid out.',
+  benchmark: 'S&P 500',
+  returns: 'Return in this range',
+  timeWeighted: 'Time-weighted',
+  timeWeightedHint: 'How your stocks did, whenever you added or took out money.',
+  moneyWeighted: 'Money-weighted',
+  moneyWeightedHint: 'How your money did, counting when and how much you put in.',
+  annual: 'Money-weighted, a year',
+  comparison: 'The same money in the S&P 500',
+  benchmarkValue: 'Would be worth',
+  benchmarkReturn: 'Index return',
+  estimated: (symbols) => `Days without a close use the last known price: ${symbols}`,
+  missingRate: 'Some days have no exchange rate, so some won amounts cannot be shown.',
+  estimatedRates: 'Won amounts are estimated from ECB rates.',
+  stale: 'The latest closes did not arrive. This uses the saved ones.',
+  emptyTitle: 'No history yet',
+  emptyMessage: 'Record a purchase, and its history is drawn from the next trading day.',
+};

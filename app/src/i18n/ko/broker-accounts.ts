@@ -1,1 +1,25 @@
-export const brokerAccounts = {};
+export const brokerAccounts = {
+  title: '증권사 관리',
+  emptyTitle: '증권사를 여러 곳 쓰시나요?',
+  emptyMessage: '증권사별로 나눠 기록하면 평균단가와 세금이 각 증권사의 계산과 맞아요.',
+  add: '증권사 추가',
+  editTitle: '계좌 수정',
+  entries: (count: number): string => `기록 ${count}건`,
+  filter: '계좌 선택',
+  all: '전체',
+  broker: '증권사',
+  name: '이름',
+  nameHint: '같은 증권사를 여러 개 쓴다면 구분되게 적어 주세요.',
+  ria: '국내시장 복귀계좌(RIA)',
+  riaDetail: '2026년 양도소득세 공제에 반영해요.',
+  problems: {
+    noBroker: '증권사를 골라 주세요.',
+    noName: '이름을 적어 주세요.',
+    longName: (most: number): string => `${most}자까지 쓸 수 있어요.`,
+    takenName: '이미 쓰고 있는 이름이에요.',
+  },
+  gone: '이 계좌는 삭제됐어요',
+  deleteTitle: (name: string): string => `${name} 계좌를 삭제할까요?`,
+  deleteEntries: (count: number): string => `이 계좌의 기록 ${count}건도 함께 삭제돼요.`,
+  hasTransfers: '다른 계좌와 주고받은 이동 기록을 먼저 삭제해 주세요.',
+};

@@ -1,0 +1,5 @@
+import type * as Plots from './plots';
+
+export function loadPlots(): Promise<typeof Plots> {
+  return import('./plots');
+}

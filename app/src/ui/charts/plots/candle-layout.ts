@@ -1,0 +1,41 @@
+import type { CandleSeries, Size } from '../types';
+import { axisWidth, slotScale, TIME_AXIS_HEIGHT, valueScale, type Scale } from './geometry';
+
+const VOLUME_SHARE = 0.14;
+/** Room above and below the candles for the marks of trades. */
+const MARK_ROOM = 16;
+const TICKS = 4;
+
+export interface CandleLayout {
+  x: Scale;
+  y: Scale;
+  ticks: number[];
+  plot: Size;
+  volumeHeight: number;
+  candleWidth: number;
+}
+
+export function layOutCandles(
+  {
+    candles,
+    previousClose,
+    formatPrice,
+  }: Pick<CandleSeries, 'candles' | 'previousClose' | 'formatPrice'>,
+  size: Size,
+): CandleLayout {
+  const height = size.height - TIME_AXIS_HEIGHT;
+  const volumeHeight = candles.some(({ volume }) => volume > 0) ? height * VOLUME_SHARE : 0;
+  const prices = candles.flatMap(({ high, low }) => [high, low]);
+  if (previousClose != null) prices.push(previousClose);
+  const y = valueScale(prices, MARK_ROOM, height - volumeHeight - MARK_ROOM);
+  const ticks = y.ticks(TICKS);
+  const width = size.width - axisWidth(ticks.map(formatPrice));
+  return {
+    x: slotScale(candles.length, width),
+    y,
+    ticks,
+    plot: { width, height },
+    volumeHeight,
+    candleWidth: Math.max(0.8, Math.min(12, (width / candles.length) * 0.68)),
+  };
+}

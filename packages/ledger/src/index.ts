@@ -19,7 +19,14 @@ export type * from './holdings/types';
 export * from './holdings/valuation';
 export * from './market/base-rates';
 export { dayOf, yearOf } from './market/days';
-export { dailySeries, type DailySeries, type DatedValue } from './market/series';
+export {
+  calendarSeries,
+  dailySeries,
+  extendCalendar,
+  type CalendarValues,
+  type DailySeries,
+  type DatedValue,
+} from './market/series';
 export { defaultSettlementDate } from './market/settlement';
 export * from './numbers/decimal';
 export * from './numbers/typed-number';

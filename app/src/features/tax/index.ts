@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation';
+import { ReferenceData } from '../../state/ledger';
 
-export const tax: Feature = {};
+export const tax: Feature = { Background: ReferenceData };

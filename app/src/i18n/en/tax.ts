@@ -1,3 +1,6 @@
 import type { tax as ko } from '../ko/tax';
 
-export const tax: typeof ko = {};
+export const tax: typeof ko = {
+  defaultAccount: 'Default account',
+  unnamedAccount: 'Unnamed account',
+};

@@ -2,6 +2,7 @@ import type { Entry } from '@seohak/contract';
 import { DEFAULT_ACCOUNT_ID } from '../accounts/accounts';
 import type { Rate } from '../market/base-rates';
 import { dayOf } from '../market/days';
+import { parsePositive } from '../market/series';
 import {
   add,
   divide,
@@ -40,8 +41,8 @@ function read(text: string | null): Decimal | null {
 }
 
 function readRate(text: string | null): Rate | null {
-  const value = read(text);
-  return value !== null && value > ZERO ? { value, source: 'entry', isProvisional: false } : null;
+  const value = parsePositive(text);
+  return value === null ? null : { value, source: 'entry', isProvisional: false };
 }
 
 function amountOf(entry: Entry, quantity: Decimal | null): Decimal | null {

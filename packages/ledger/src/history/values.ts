@@ -81,15 +81,15 @@ function addSecurity(
       nextMovement += 1;
       nextMovementDay = movements[nextMovement]?.parsed.day ?? Infinity;
       const direction = directionOf(movement, filter);
-      if (direction === 0) continue;
+      if (direction === 0 || movement.units === 0n) continue;
       units = direction > 0 ? units + movement.units : units - movement.units;
       shares = toShares(units, factor);
       isHeld = units > 0n;
-      if (lacksClose && movement.units > 0n) {
-        const { kind, amount } = movement.parsed;
-        const traded = movement.units + (kind === 'sell' ? movement.missingUnits : 0n);
-        price = prorate(kind === 'sell' ? amount : movement.cost, ONE * factor, traded);
-      }
+      // Until the day has a close, a trade's own price is the latest known.
+      const { kind, amount } = movement.parsed;
+      if (closeDay < day && (kind === 'buy' || kind === 'sell')) {
+        price = prorate(amount, ONE * factor, movement.units + movement.missingUnits);
+      } else if (price === ZERO) price = prorate(movement.cost, ONE * factor, movement.units);
     }
     if (!isHeld) continue;
     totals[at] = (totals[at] as bigint) + shares * price;

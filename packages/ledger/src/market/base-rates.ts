@@ -3,7 +3,7 @@ import { readDocuments, type Documents } from '../documents';
 import { memoize } from '../memoize';
 import type { Decimal } from '../numbers/decimal';
 import { dayOf } from './days';
-import { dailySeries, valueOn, type DatedValue } from './series';
+import { LONGEST_GAP_DAYS, parsePositive, type CalendarValues, type DatedValue } from './series';
 
 /** `entry`: typed or imported with the entry. `estimated`: a market rate standing in for 기준환율. */
 export type RateSource = 'entry' | 'official' | 'estimated' | 'sample';
@@ -15,28 +15,41 @@ export interface Rate {
   isProvisional: boolean;
 }
 
-export interface RateTable {
-  source: Exclude<RateSource, 'entry'>;
+export interface RateRows {
   rows: readonly DatedValue[];
 }
+
+export type RateTable = { source: Exclude<RateSource, 'entry'> } & (RateRows | CalendarValues);
 
 /** The base rate of a day, counted from 1970-01-01. */
 export type BaseRates = (day: number) => Rate | null;
 
-/** The nearest day wins; on the same day, the earlier table. */
+/** A table holds decades of rates, so only the days asked for are parsed. */
+function indexByDay(table: RateTable): { on: (day: number) => Decimal | null; lastDay: number } {
+  if ('rows' in table) {
+    const texts = new Map(table.rows.map(([date, text]) => [dayOf(date), text]));
+    const lastDay = [...texts.keys()].reduce((last, day) => (day > last ? day : last), -Infinity);
+    return { on: (day) => parsePositive(texts.get(day)), lastDay };
+  }
+  const firstDay = table.start === null ? 0 : dayOf(table.start);
+  let length = table.values.length;
+  while (table.values[length - 1] === null) length -= 1;
+  const on = (day: number): Decimal | null => parsePositive(table.values[day - firstDay]);
+  return { on, lastDay: firstDay + length - 1 };
+}
+
+/** That day's rate or the latest within ten days before it; on one day, the earlier table's. */
 export function baseRates(tables: readonly RateTable[]): BaseRates {
-  const all = tables.map(({ source, rows }) => ({ source, series: dailySeries(rows) }));
-  const lastDay = Math.max(...all.map(({ series }) => series.days[series.days.length - 1] ?? 0));
+  const indexed = tables.map((table) => ({ source: table.source, ...indexByDay(table) }));
+  const lastDay = Math.max(...indexed.map((table) => table.lastDay));
   return memoize((day) => {
-    let best: Rate | null = null;
-    let bestDay = -Infinity;
-    for (const { source, series } of all) {
-      const found = valueOn(series, day);
-      if (!found || found.day <= bestDay) continue;
-      best = { value: found.value, source, isProvisional: day > lastDay };
-      bestDay = found.day;
+    for (let earlier = day; earlier >= day - LONGEST_GAP_DAYS; earlier -= 1) {
+      for (const { source, on } of indexed) {
+        const value = on(earlier);
+        if (value !== null) return { value, source, isProvisional: day > lastDay };
+      }
     }
-    return best;
+    return null;
   });
 }
 
@@ -48,7 +61,7 @@ const KEY_PREFIX = 'tax/rates/';
 const yearOfRates = v.record(v.string(), v.string());
 
 /** The official rates that the user has loaded. */
-export function readLoadedRates(documents: Documents): RateTable {
+export function readLoadedRates(documents: Documents): RateTable & RateRows {
   const rows = [...readDocuments(documents, KEY_PREFIX, yearOfRates)].flatMap(([year, rates]) =>
     Object.entries(rates).map(([day, rate]): DatedValue => [`${year}-${day}`, rate]),
   );

@@ -45,7 +45,9 @@ function readRate(text: string | null): Rate | null {
   return value === null ? null : { value, source: 'entry', isProvisional: false };
 }
 
-function amountOf(entry: Entry, quantity: Decimal | null): Decimal | null {
+type Priced = Pick<Entry, 'quantity' | 'unit_price_usd' | 'amount_usd'>;
+
+function amountOf(entry: Priced, quantity: Decimal | null): Decimal | null {
   const stated = read(entry.amount_usd);
   if (stated !== null) return stated;
   const price = read(entry.unit_price_usd);
@@ -53,7 +55,7 @@ function amountOf(entry: Entry, quantity: Decimal | null): Decimal | null {
 }
 
 /** An entry's dollars before fees and tax: its exact total, else quantity × price. */
-export function entryAmount(entry: Entry): Decimal | null {
+export function entryAmount(entry: Priced): Decimal | null {
   return amountOf(entry, read(entry.quantity));
 }
 

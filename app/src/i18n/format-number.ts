@@ -74,6 +74,11 @@ export function formatPercent(
   return `${write(multiply(fraction, HUNDRED), places, '', { signed })}%`;
 }
 
+/** An amount with its percentage, as in "+$3.27 (+2.41%)". */
+export function formatChange(amount: string, fraction: Figure): string {
+  return fraction == null ? amount : `${amount} (${formatPercent(fraction)})`;
+}
+
 export function formatQuantity(value: Figure): string {
   if (value == null) return MISSING;
   return `${value < ZERO ? MINUS : ''}${group(toPlain(abs(value), 6))}`;

@@ -15,6 +15,7 @@ export type RouteParams = { [Name in keyof Routes]: Routes[Name] };
 export interface Slots {
   quoteDetail: { symbol: string };
   holdingDetail: { symbol: string };
+  market: object;
   portfolio: object;
   portfolioEmpty: object;
   settings: object;

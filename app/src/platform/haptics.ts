@@ -9,10 +9,10 @@ function play(feedback: () => Promise<void>): void {
 }
 
 export const haptics = {
-  drag(): void {
+  drag: (): void => {
     play(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light));
   },
-  saved(): void {
+  saved: (): void => {
     play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success));
   },
 };

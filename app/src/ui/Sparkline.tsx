@@ -19,7 +19,7 @@ interface SparklineProps extends Size {
   testID?: string;
 }
 
-const CANDLE_STEP = 3.2;
+const MIN_CANDLE_STEP = 2.4;
 
 function Baseline({ y, width }: { y: number; width: number }): ReactElement {
   const stroke = useTheme().colors.muted;
@@ -30,17 +30,23 @@ function Baseline({ y, width }: { y: number; width: number }): ReactElement {
 
 export const CandleSparkline = memo(function CandleSparkline({
   candles,
+  slots = candles.length,
   baseline,
   width,
   height,
   testID,
-}: SparklineProps & { candles: readonly SparkCandle[] }): ReactElement {
+}: SparklineProps & {
+ candles: readonly SparkCandle[];
+ /** The candles of a whole day, so that a day under way fills only its part. */
+ slots?: number }): ReactElement {
   const { colors } = useTheme();
   if (candles.length === 0) return <View style={{ width, height }} />;
-  const merged = mergeCandles(candles, Math.floor(width / CANDLE_STEP));
+  const whole = Math.max(slots, candles.length);
+  const size = Math.ceil((whole * MIN_CANDLE_STEP) / width);
+  const merged = mergeCandles(candles, size);
   const prices = merged.flatMap(({ high, low }) => [high, low]);
   const y = verticalScale(baseline == null ? prices : [...prices, baseline], height);
-  const paths = candlePaths(merged, Math.min(width / merged.length, 2 * CANDLE_STEP), y);
+  const paths = candlePaths(merged, width / Math.ceil(whole / size), y);
   return (
     <View aria-hidden testID={testID}>
       <Svg width={width} height={height}>

@@ -19,6 +19,7 @@ const variants = {
   body: { ...fonts.regular, fontSize: 15, lineHeight: 22 },
   label: { ...fonts.semibold, fontSize: 13, lineHeight: 18 },
   caption: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
+  small: { ...fonts.regular, fontSize: 12, lineHeight: 17 },
   micro: { ...fonts.semibold, fontSize: 11, lineHeight: 15 },
 };
 const variantStyles = StyleSheet.create(variants);

@@ -24,9 +24,8 @@ export function verticalScale(
     span === 0 ? height / 2 : MARGIN + ((high - price) / span) * (height - 2 * MARGIN);
 }
 
-/** Joins neighbours until at most `limit` candles are left. */
-export function mergeCandles(candles: readonly SparkCandle[], limit: number): SparkCandle[] {
-  const size = Math.ceil(candles.length / limit);
+/** Joins each `size` neighbours into one candle. */
+export function mergeCandles(candles: readonly SparkCandle[], size: number): SparkCandle[] {
   const merged: SparkCandle[] = [];
   candles.forEach(({ open, high, low, close }, index) => {
     const last = index % size === 0 ? undefined : merged.pop();

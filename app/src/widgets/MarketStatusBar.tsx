@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import Clock from 'lucide-react-native/icons/clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { formatKoreaDateTime, formatKoreaTime, koreaDate, useLanguage, useMessages } from '../i18n';
 import { feedStateAtom, marketMinuteAtom, providerAtom, updatedAtAtom } from '../state/market';
@@ -26,7 +26,7 @@ function LastUpdated(): ReactElement | null {
 }
 
 /** Says when the prices on a screen are not live and real: offline, delayed or sample data. */
-export function MarketStatusBar(): ReactElement | null {
+export function MarketStatusBar({ actions }: { actions?: ReactNode }): ReactElement | null {
   const t = useMessages('market');
   const { colors } = useTheme();
   const styles = useStyles();
@@ -34,10 +34,10 @@ export function MarketStatusBar(): ReactElement | null {
   const isDelayed = useAtomValue(feedStateAtom) === 'delayed';
   const isSample = useAtomValue(providerAtom) === 'sample';
   const isOld = !isOnline || isDelayed;
-  if (!isOld && !isSample) return null;
+  if (!isOld && !isSample && !actions) return null;
   const Icon = isOnline ? Clock : WifiOff;
   return (
-    <Stack gap={6} style={styles.frame}>
+    <Stack gap={6} style={[styles.frame, !!actions && styles.aboveList]}>
       {isOld && (
         <Row
           wrap
@@ -53,12 +53,17 @@ export function MarketStatusBar(): ReactElement | null {
           <LastUpdated />
         </Row>
       )}
-      {isSample && (
-        <Row gap={space.xs} style={styles.sample}>
-          <FlaskConical size={12} color={colors.muted} />
-          <Text variant="micro" tone="muted" testID="sample-data">
-            {t.sampleData}
-          </Text>
+      {(isSample || !!actions) && (
+        <Row>
+          {isSample && (
+            <Row gap={space.xs} style={styles.sample}>
+              <FlaskConical size={12} color={colors.muted} />
+              <Text variant="micro" tone="muted" testID="sample-data">
+                {t.sampleData}
+              </Text>
+            </Row>
+          )}
+          <Row gap={0} style={styles.actions}>{actions}</Row>
         </Row>
       )}
     </Stack>
@@ -73,6 +78,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.fill,
   },
+  aboveList: { gap: 0, paddingBottom: 0 },
+  actions: { marginLeft: 'auto', marginRight: -10 },
   cause: { flexGrow: 1 },
   sample: { paddingHorizontal: space.xs },
 }));

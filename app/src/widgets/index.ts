@@ -1,5 +1,7 @@
 export { CurrencyToggle } from './CurrencyToggle';
+export { IndexName } from './IndexName';
 export { MarketStatusBar } from './MarketStatusBar';
 export { SymbolPicker, SymbolSearchSheet } from './SymbolPicker';
 export { SymbolSearchList } from './SymbolSearchList';
 export { TickerChip } from './TickerChip';
+export { useWatchlistEdits } from './useWatchlistEdits';

@@ -1,3 +1,10 @@
-import type { Feature } from '../../navigation';
+import Star from 'lucide-react-native/icons/star';
 
-export const watchlist: Feature = {};
+import type { Feature } from '../../navigation';
+import { Invitation } from './Invitation';
+import { WatchlistScreen } from './WatchlistScreen';
+
+export const watchlist: Feature = {
+  tab: { name: 'Watchlist', path: 'watchlist', icon: Star, component: WatchlistScreen },
+  sections: { market: Invitation },
+};

@@ -1,3 +1,21 @@
+import { MAX_WATCHLIST_ITEMS } from '@seohak/contract';
+
 import type { watchlist as ko } from '../ko/watchlist';
 
-export const watchlist: typeof ko = {};
+export const watchlist: typeof ko = {
+  add: 'Add a stock',
+  emptyTitle: 'Add your first stock',
+  emptyMessage: 'See its price and how the day is going at a glance.',
+  search: 'Search',
+  popular: 'Popular stocks',
+  inviteTitle: 'Start your watchlist',
+  openWatchlist: 'Open watchlist',
+  full: `A watchlist holds up to ${MAX_WATCHLIST_ITEMS} stocks.`,
+  remove: (symbol) => `Delete ${symbol}`,
+  removed: (symbol) => `Removed ${symbol}`,
+  undo: 'Undo',
+  move: (symbol) => `Move ${symbol}`,
+  moves: { top: 'Move to top', up: 'Move up', down: 'Move down', bottom: 'Move to bottom' },
+  pending: 'Waiting to sync',
+  unreadable: 'The watchlist saved on this device could not be read.',
+};

@@ -1,1 +1,20 @@
-export const quote = {};
+export const quote = {
+  range: '차트 기간',
+  ranges: { '1d': '1일', '1w': '1주', '1m': '1달', '3m': '3달', '1y': '1년', '5y': '5년' },
+  chart: (name: string, range: string): string => `${name} ${range} 캔들 차트`,
+  chartFailed: '차트를 불러오지 못했어요',
+  noCandles: '이 기간에는 거래가 없어요',
+  chartDelayed: '차트가 최신이 아닐 수 있어요',
+  open: '시가',
+  high: '고가',
+  low: '저가',
+  previousClose: '전일 종가',
+  volume: '거래량',
+  myAverageCost: '내 평균단가',
+  asOf: (time: string): string => `${time} 기준`,
+  addToWatchlist: '관심종목 추가',
+  removeFromWatchlist: '관심종목 해제',
+  recordPurchase: '매수 기록',
+  unknownTitle: '시세를 찾지 못했어요',
+  unknownMessage: '상장 폐지됐거나 티커가 바뀐 종목일 수 있어요.',
+};

@@ -16,8 +16,10 @@ import { Demand, inBatches } from './demand';
 import { mergeQuotes } from './merge-quotes';
 import { providerAtom } from './provider-cache';
 import { restoreSnapshot, saveSnapshot } from './snapshot';
+import { loadSparklines, sparklineDemand } from './sparklines';
 
 const POLL_MS = 15_000;
+const SPARKLINE_POLL_MS = 120_000;
 /** The server prices a symbol that is new to it within this time. */
 const FIRST_PRICE_MS = 2000;
 const SYMBOLS_PER_REQUEST = 300;
@@ -34,6 +36,7 @@ async function adoptProvider(provider: string): Promise<void> {
   revisions.clear();
   restored = restoreSnapshot(provider);
   await restored;
+  void refreshSparklines();
 }
 
 /** Resolves to whether the server calls the prices stale. */
@@ -100,10 +103,14 @@ async function loadNewlyNeeded(symbols: string[]): Promise<void> {
 
 export const quoteDemand = new Demand((symbols) => void loadNewlyNeeded(symbols));
 
+async function refreshSparklines(): Promise<void> {
+  await loadSparklines(sparklineDemand.symbols);
+}
+
 /** Fetches every price on screen afresh. It never rejects: `feedStateAtom` tells how it went. */
-export function refreshMarket(): Promise<void> {
+export async function refreshMarket(): Promise<void> {
   revisions.clear();
-  return poll();
+  await Promise.all([poll(), refreshSparklines()]);
 }
 
 /** Paints the saved prices, then polls while the app is in the foreground. Returns its stop. */
@@ -119,7 +126,7 @@ export function startFeed(): () => void {
   const resume = (): void => {
     pause();
     if (!store.get(foregroundAtom)) return;
-    timers = [setInterval(() => void poll(), POLL_MS), setInterval(tickClock, 1000)];
+    timers = [setInterval(() => void poll(), POLL_MS), setInterval(() => void refreshSparklines(), SPARKLINE_POLL_MS), setInterval(tickClock, 1000)];
     tickClock();
     void refreshMarket();
   };

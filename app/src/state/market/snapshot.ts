@@ -3,17 +3,20 @@ import { getDefaultStore } from 'jotai';
 import { answeredSymbolsAtom, overviewAtom, quotesAtom, updatedAtAtom } from './atoms';
 import { clockShiftAtom, tickClock } from './clock';
 import { providerAtom, providerCache } from './provider-cache';
+import { type Sparkline, sparklinesAtom } from './sparklines';
 import type { MarketOverview, Quote } from './types';
 
 interface Snapshot {
   overview: MarketOverview | undefined;
   quotes: Quote[];
+  sparklines: Partial<Record<string, Sparkline>>;
   updatedAt: number | null;
   clockShift: number;
 }
 
 /** Above a full watchlist and the largest portfolio together. The oldest are dropped. */
 const MAX_SAVED_QUOTES = 1000;
+const MAX_SAVED_SPARKLINES = 120;
 
 const store = getDefaultStore();
 const cache = providerCache<Snapshot>('market');
@@ -21,9 +24,12 @@ const cache = providerCache<Snapshot>('market');
 export async function saveSnapshot(): Promise<void> {
   const provider = store.get(providerAtom);
   if (provider === null) return;
+  const sparklines = store.get(sparklinesAtom);
   await cache.write(provider, {
     overview: store.get(overviewAtom),
     quotes: [...store.get(quotesAtom).values()].slice(-MAX_SAVED_QUOTES),
+    sparklines: Object.fromEntries(
+ Object.entries(sparklines).slice(-MAX_SAVED_SPARKLINES)),
     updatedAt: store.get(updatedAtAtom),
     clockShift: store.get(clockShiftAtom),
   });
@@ -35,6 +41,7 @@ export async function restoreSnapshot(provider: string): Promise<void> {
   store.set(providerAtom, provider);
   store.set(overviewAtom, saved?.overview);
   store.set(quotesAtom, new Map(saved?.quotes.map((quote) => [quote.symbol, quote])));
+  store.set(sparklinesAtom, saved?.sparklines ?? {});
   store.set(answeredSymbolsAtom, new Set());
   store.set(updatedAtAtom, saved?.updatedAt ?? null);
   store.set(clockShiftAtom, saved?.clockShift ?? 0);

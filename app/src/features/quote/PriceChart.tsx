@@ -1,0 +1,111 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ApiError } from '@seohak/contract';
+import { decimal, toFloat } from '@seohak/ledger';
+import { useAtomValue } from 'jotai';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLanguage, useMessages } from '../../i18n';
+import { quoteAtom } from '../../state/market';
+import { onlineAtom } from '../../state/network';
+import { EmptyState, ErrorState, Segmented, Skeleton, Text } from '../../ui';
+import { CandleChart } from '../../ui/charts';
+import { type CandleSeries, type Range, RANGES, timeFormats, useCandles } from './candles';
+import { useOwnPosition } from './useOwnPosition';
+import { usePriceFormat } from './usePriceFormat';
+
+const HEIGHT = 280;
+
+interface PlotProps {
+  series: CandleSeries;
+  range: Range;
+  previousClose: string | null | undefined;
+}
+
+// Plotted in dollars whatever the currency: only the labels are converted.
+const Plot = memo(function Plot({ series, range, previousClose }: PlotProps): ReactElement {
+  const t = useMessages('quote');
+  const language = useLanguage();
+  const format = usePriceFormat(series.symbol);
+  const { averageCost, trades } = useOwnPosition(series.symbol);
+  const candles = useMemo(
+    () =>
+      series.candles.map((candle) => ({
+        time: Date.parse(candle.t),
+        open: Number(candle.o),
+        high: Number(candle.h),
+        low: Number(candle.l),
+        close: Number(candle.c),
+        volume: candle.v,
+      })),
+    [series],
+  );
+  return (
+    <CandleChart
+      candles={candles}
+      previousClose={range === '1d' && previousClose ? Number(previousClose) : null}
+      averageCost={
+        averageCost === null ? null : { price: toFloat(averageCost), label: t.myAverageCost }
+      }
+      // A trade has a date but no time of day, so it has no place within one day.
+      trades={range === '1d' ? undefined : trades}
+      formatPrice={(price) => format(decimal(price))}
+      {...timeFormats(series.interval, range, language)}
+      label={t.chart(series.symbol, t.ranges[range])}
+      height={HEIGHT}
+    />
+  );
+});
+
+function Candles({ symbol, range }: { symbol: string; range: Range }): ReactElement {
+  const t = useMessages('quote');
+  const common = useMessages('common');
+  const isOnline = useAtomValue(onlineAtom);
+  const previousClose = useAtomValue(quoteAtom(symbol))?.prev_close;
+  const { data: series, error, refetch } = useCandles(symbol, range, useIsFocused());
+  if (series?.candles.length === 0) return <EmptyState title={t.noCandles} />;
+  if (series) {
+    return (
+      <>
+        <Plot series={series} range={range} previousClose={previousClose} />
+        {series.stale && (
+          <Text variant="small" tone="muted" align="center">
+            {t.chartDelayed}
+          </Text>
+        )}
+      </>
+    );
+  }
+  if (!error) return <Skeleton height={HEIGHT} />;
+  if (error instanceof ApiError && [400, 404, 422].includes(error.status)) {
+    return <EmptyState icon={SearchX} title={t.unknownTitle} message={t.unknownMessage} />;
+  }
+  return (
+    <ErrorState
+      title={t.chartFailed}
+      message={isOnline ? common.serverError : common.offlineError}
+      onRetry={() => void refetch()}
+    />
+  );
+}
+
+export function PriceChart({ symbol }: { symbol: string }): ReactElement {
+  const t = useMessages('quote');
+  const [range, setRange] = useState<Range>('1d');
+  return (
+    <>
+      <View testID="quote-chart" style={styles.chart}>
+        <Candles symbol={symbol} range={range} />
+      </View>
+      <Segmented
+        label={t.range}
+        options={RANGES.map((value) => ({ value, label: t.ranges[value], testID: `range-${value}` }))}
+        value={range}
+        onChange={setRange}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { minHeight: HEIGHT, justifyContent: 'center' } });

@@ -1,0 +1,109 @@
+import { toFloat } from '@seohak/ledger';
+import { useAtomValue } from 'jotai';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { formatPercent, useMessages } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
+import {
+  extendedPriceAtom,
+  optionalDecimal,
+  percentAsFraction,
+  quoteAtom,
+  quoteLoadingAtom,
+  useQuote,
+  useSparkline,
+} from '../../state/market';
+import { useMoney } from '../../state/money';
+import {
+  Badge,
+  CandleSparkline,
+  ChangeText,
+  Row,
+  Skeleton,
+  space,
+  Text,
+  TickTint,
+  Touchable,
+} from '../../ui';
+import { RowName, useRowStyles } from './row-parts';
+
+interface Props {
+  symbol: string;
+}
+
+function DayCandles({ symbol, width }: Props & { width: number }): ReactElement {
+  const sparkline = useSparkline(symbol);
+  const previousClose = optionalDecimal(useAtomValue(quoteAtom(symbol))?.prev_close);
+  if (!sparkline) return <View style={{ width }} />;
+  return (
+    <CandleSparkline
+      {...sparkline}
+      baseline={previousClose === null ? null : toFloat(previousClose)}
+      width={width}
+      height={34}
+      testID={`watch-sparkline-${symbol}`}
+    />
+  );
+}
+
+function Prices({ symbol }: Props): ReactElement {
+  const t = useMessages('market');
+  const money = useMoney();
+  const quote = useQuote(symbol);
+  const extended = useAtomValue(extendedPriceAtom(symbol));
+  const price = optionalDecimal(quote?.price);
+  if (useAtomValue(quoteLoadingAtom(symbol))) return <Skeleton width={96} />;
+  return (
+    <>
+      <Row wrap gap={space.xs} justify="flex-end" style={styles.line}>
+        <TickTint value={price}>
+          <Text variant="row" testID={`watch-price-${symbol}`}>
+            {money.price(price)}
+          </Text>
+        </TickTint>
+        {quote && <ChangeText text={formatPercent(percentAsFraction(quote.change_pct))} />}
+      </Row>
+      {!quote && (
+        <Text variant="small" tone="muted">
+          {t.noQuote}
+        </Text>
+      )}
+      {extended && (
+        <Row wrap gap={space.xs} justify="flex-end" testID={`watch-extended-${symbol}`} style={styles.line}>
+          <Badge label={t.extended[extended.session]} />
+          <Text variant="small" tone="muted">
+            {`${money.price(extended.price)} ${formatPercent(extended.change)}`}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}
+
+/** Reads no price itself, so that a tick redraws only the figures that changed. */
+export const QuoteRow = memo(function QuoteRow({ symbol }: Props): ReactElement {
+  const rowStyles = useRowStyles();
+  const navigation = useAppNavigation();
+  const isNarrow = useWindowDimensions().width < 360;
+  return (
+    <Touchable
+      testID={`watch-row-${symbol}`}
+      style={rowStyles.row}
+      onPress={() => {
+        navigation.navigate('QuoteDetail', { symbol });
+      }}
+    >
+      <RowName symbol={symbol} />
+      <DayCandles symbol={symbol} width={isNarrow ? 40 : 66} />
+      <View style={[styles.prices, { width: isNarrow ? '51%' : '46%' }]}>
+        <Prices symbol={symbol} />
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  prices: { alignItems: 'flex-end', gap: 1 },
+  line: { rowGap: 0, maxWidth: '100%' },
+});

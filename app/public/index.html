@@ -7,6 +7,11 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <meta name="description" content="미국 주식 시세, 포트폴리오, 양도소득세를 한곳에서" />
+    <meta name="theme-color" content="#F3F4F7" />
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="icon" href="/app/icons/rounded-192.png" />
+    <link rel="apple-touch-icon" href="/app/icons/square-512.png" />
     <style>
       @font-face {
         font-family: Pretendard;

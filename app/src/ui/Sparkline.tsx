@@ -36,9 +36,10 @@ export const CandleSparkline = memo(function CandleSparkline({
   height,
   testID,
 }: SparklineProps & {
- candles: readonly SparkCandle[];
- /** The candles of a whole day, so that a day under way fills only its part. */
- slots?: number }): ReactElement {
+  candles: readonly SparkCandle[];
+  /** The candles of a whole day, so that a day under way fills only its part. */
+  slots?: number;
+}): ReactElement {
   const { colors } = useTheme();
   if (candles.length === 0) return <View style={{ width, height }} />;
   const whole = Math.max(slots, candles.length);

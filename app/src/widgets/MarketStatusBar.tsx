@@ -63,7 +63,9 @@ export function MarketStatusBar({ actions }: { actions?: ReactNode }): ReactElem
               </Text>
             </Row>
           )}
-          <Row gap={0} style={styles.actions}>{actions}</Row>
+          <Row gap={0} style={styles.actions}>
+            {actions}
+          </Row>
         </Row>
       )}
     </Stack>

@@ -61,14 +61,24 @@ export function SessionBanner(): ReactElement {
           {useNextSessionText()}
         </Text>
       </Row>
-      <Row gap={3} role="img" aria-label={t.timeline(formatKoreaTime(hours.open), formatKoreaTime(hours.close))}>
+      <Row
+        gap={3}
+        role="img"
+        aria-label={t.timeline(formatKoreaTime(hours.open), formatKoreaTime(hours.close))}
+      >
         {spans.map(({ name, start, end }) => {
           const passed = Math.min(1, Math.max(0, (now - start) / (end - start)));
           const color = name === session ? colors[SESSION_COLORS[name]] : colors.muted;
           return (
             <Stack key={name} grow gap={6}>
               <View style={styles.track}>
-                <View style={[styles.passed, { width: `${passed * 100}%`, backgroundColor: color }, name !== session && styles.over]} />
+                <View
+                  style={[
+                    styles.passed,
+                    { width: `${passed * 100}%`, backgroundColor: color },
+                    name !== session && styles.over,
+                  ]}
+                />
               </View>
               <Row gap={0} justify="space-between">
                 {(name === 'POST' ? [start, end] : [start]).map((instant) => (

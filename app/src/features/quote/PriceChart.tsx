@@ -100,7 +100,11 @@ export function PriceChart({ symbol }: { symbol: string }): ReactElement {
       </View>
       <Segmented
         label={t.range}
-        options={RANGES.map((value) => ({ value, label: t.ranges[value], testID: `range-${value}` }))}
+        options={RANGES.map((value) => ({
+          value,
+          label: t.ranges[value],
+          testID: `range-${value}`,
+        }))}
         value={range}
         onChange={setRange}
       />

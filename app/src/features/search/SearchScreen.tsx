@@ -15,7 +15,12 @@ function AddButton({ symbol }: { symbol: string }): ReactElement {
   const { colors } = useTheme();
   const { add } = useWatchlistEdits();
   return useAtomValue(watchlistAtom).includes(symbol) ? (
-    <View role="img" aria-label={t.added(symbol)} testID={`search-added-${symbol}`} style={styles.mark}>
+    <View
+      role="img"
+      aria-label={t.added(symbol)}
+      testID={`search-added-${symbol}`}
+      style={styles.mark}
+    >
       <Check size={22} color={colors.success} />
     </View>
   ) : (

@@ -70,7 +70,13 @@ function Prices({ symbol }: Props): ReactElement {
         </Text>
       )}
       {extended && (
-        <Row wrap gap={space.xs} justify="flex-end" testID={`watch-extended-${symbol}`} style={styles.line}>
+        <Row
+          wrap
+          gap={space.xs}
+          justify="flex-end"
+          testID={`watch-extended-${symbol}`}
+          style={styles.line}
+        >
           <Badge label={t.extended[extended.session]} />
           <Text variant="small" tone="muted">
             {`${money.price(extended.price)} ${formatPercent(extended.change)}`}

@@ -8,7 +8,12 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { refreshMarket } from '../../state/market';
-import { syncNow, userDataStatusAtom, useUserDataActions, watchlistAtom } from '../../state/user-data';
+import {
+  syncNow,
+  userDataStatusAtom,
+  useUserDataActions,
+  watchlistAtom,
+} from '../../state/user-data';
 import {
   Button,
   EmptyState,

@@ -5,7 +5,8 @@ export const market = {
   today: (time: string): string => `오늘 ${time}`,
   tomorrow: (time: string): string => `내일 ${time}`,
   startsIn: (wait: string): string => `${wait} 뒤`,
-  timeline: (open: string, close: string): string => `정규장은 한국 시간 ${open}부터 ${close}까지예요`,
+  timeline: (open: string, close: string): string =>
+    `정규장은 한국 시간 ${open}부터 ${close}까지예요`,
   indices: { NASDAQ: '나스닥', SP500: 'S&P 500', DOW: '다우존스' },
   sources: { INDEX: '지수', FUTURES: '선물' },
   nasdaqMeasures: { INDEX: '종합', FUTURES: '나스닥 100' },

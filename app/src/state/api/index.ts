@@ -12,7 +12,7 @@ const store = getDefaultStore();
 /** The sign-in token that requests carry. The session sets it. */
 export const tokenAtom = atom<string | null>(null);
 
-async function fetchAndReport(request: Request): Promise<Response> {
+export async function fetchAndReport(request: Request): Promise<Response> {
   try {
     const response = await fetch(request);
     store.set(serverReachableAtom, true);

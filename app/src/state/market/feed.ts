@@ -126,7 +126,11 @@ export function startFeed(): () => void {
   const resume = (): void => {
     pause();
     if (!store.get(foregroundAtom)) return;
-    timers = [setInterval(() => void poll(), POLL_MS), setInterval(() => void refreshSparklines(), SPARKLINE_POLL_MS), setInterval(tickClock, 1000)];
+    timers = [
+      setInterval(() => void poll(), POLL_MS),
+      setInterval(() => void refreshSparklines(), SPARKLINE_POLL_MS),
+      setInterval(tickClock, 1000),
+    ];
     tickClock();
     void refreshMarket();
   };

@@ -28,8 +28,7 @@ export async function saveSnapshot(): Promise<void> {
   await cache.write(provider, {
     overview: store.get(overviewAtom),
     quotes: [...store.get(quotesAtom).values()].slice(-MAX_SAVED_QUOTES),
-    sparklines: Object.fromEntries(
- Object.entries(sparklines).slice(-MAX_SAVED_SPARKLINES)),
+    sparklines: Object.fromEntries(Object.entries(sparklines).slice(-MAX_SAVED_SPARKLINES)),
     updatedAt: store.get(updatedAtAtom),
     clockShift: store.get(clockShiftAtom),
   });

@@ -18,7 +18,9 @@ export interface Money {
   usd: Format;
 }
 
-const mask: Format = () => '••••';
+export const MASK = '••••';
+
+const mask: Format = () => MASK;
 
 // Null while dollars are shown, so that a move of the won then re-renders nothing.
 const shownRateAtom = atom((get) => (get(currencyAtom) === 'KRW' ? get(usdKrwAtom) : null));

@@ -1,0 +1,45 @@
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
+import canvasKit from 'canvaskit-wasm/package.json' with { type: 'json' };
+import { generateSW } from 'workbox-build';
+
+const dist = fileURLToPath(new URL('../dist/', import.meta.url));
+const page = await readFile(`${dist}index.html`, 'utf8');
+const firstScripts = [...page.matchAll(/<script src="\/app\/([^"]+)"/g)].flatMap(
+  ([, path]) => path ?? [],
+);
+
+// The first screen's files are saved at once. Charts and importers are saved when first used.
+const { warnings } = await generateSW({
+  swDest: `${dist}service-worker.js`,
+  globDirectory: dist,
+  globPatterns: ['index.html', 'manifest.json', 'fonts/*.woff2', 'icons/*', ...firstScripts],
+  dontCacheBustURLsMatching: /^_expo\//,
+  maximumFileSizeToCacheInBytes: 10_000_000,
+  directoryIndex: null,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  skipWaiting: true,
+  clientsClaim: true,
+  cleanupOutdatedCaches: true,
+  runtimeCaching: [
+    {
+      // The server's page comes first, so that a new release shows on the next visit.
+      urlPattern: ({ request }) => request.mode === 'navigate',
+      handler: 'NetworkOnly',
+      options: { precacheFallback: { fallbackURL: 'index.html' } },
+    },
+    {
+      urlPattern: /\/app\/(_expo|assets)\//,
+      handler: 'CacheFirst',
+      options: { cacheName: 'later-code', expiration: { maxEntries: 30 } },
+    },
+    {
+      urlPattern: /\/app\/canvaskit\.wasm$/,
+      handler: 'CacheFirst',
+      options: { cacheName: `canvaskit-${canvasKit.version}` },
+    },
+  ],
+});
+if (warnings.length > 0) throw new Error(warnings.join('\n'));

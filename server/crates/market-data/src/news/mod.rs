@@ -1,0 +1,63 @@
+//! Headlines: what a provider's `news` method reads.
+
+mod feed;
+mod plain_text;
+mod sample;
+
+use anyhow::ensure;
+use base::{Upstream, read_body};
+use jiff::Timestamp;
+use reqwest::header::USER_AGENT;
+use url::Url;
+
+pub use sample::sample_headlines;
+
+const SYMBOL_FEED: &str = "https://feeds.finance.yahoo.com/rss/2.0/headline";
+const MAX_FEED_BYTES: usize = 2 * 1024 * 1024;
+
+#[derive(Debug, Clone, PartialEq, Eq, Hash)]
+pub enum Topic {
+    /// A market-wide RSS feed.
+    Market(Url),
+    Symbol(String),
+}
+
+/// One story, as plain text.
+#[derive(Debug, Clone, PartialEq)]
+pub struct Headline {
+    /// The same for the same link, whichever feed carries it.
+    pub id: String,
+    pub title: String,
+    /// Empty where the feed has none.
+    pub summary: String,
+    pub source: String,
+    /// Always http or https.
+    pub url: String,
+    /// As the feed spells them, unchecked.
+    pub tickers: Vec<String>,
+    pub published_at: Option<Timestamp>,
+}
+
+pub async fn fetch_headlines(
+    upstream: &Upstream,
+    user_agent: &str,
+    topic: &Topic,
+    yahoo_spelling: impl Fn(&str) -> String,
+) -> anyhow::Result<Vec<Headline>> {
+    let request = match topic {
+        Topic::Market(feed) => upstream.get(feed.as_str()),
+        Topic::Symbol(symbol) => upstream.get(SYMBOL_FEED).query(&[
+            ("s", yahoo_spelling(symbol).as_str()),
+            ("region", "US"),
+            ("lang", "en-US"),
+        ]),
+    };
+    let response = request.header(USER_AGENT, user_agent).send().await?;
+    ensure!(response.status().is_success(), "the feed answered {}", response.status());
+    let mut headlines = feed::read(&read_body(response, MAX_FEED_BYTES).await?)?;
+    if let Topic::Symbol(symbol) = topic {
+        // Yahoo's items name no ticker.
+        headlines.iter_mut().for_each(|headline| headline.tickers.insert(0, symbol.clone()));
+    }
+    Ok(headlines)
+}

@@ -3,5 +3,6 @@ export {};
 declare module '../../navigation/routes' {
   interface Routes {
     BrokerAccounts: undefined;
+    BrokerAccountForm: { accountId?: string } | undefined;
   }
 }

@@ -1,3 +1,6 @@
 import type { Feature } from '../../navigation';
+import { EntryFormScreen } from './EntryFormScreen';
 
-export const entryForm: Feature = {};
+export const entryForm: Feature = {
+  screens: { EntryForm: { path: 'entry', component: EntryFormScreen } },
+};

@@ -1,0 +1,116 @@
+import { usTradeDate } from '@seohak/contract';
+import { defaultSettlementDate, isForeignAccount } from '@seohak/ledger';
+import { useAtomValue } from 'jotai';
+import type { ReactElement, Ref } from 'react';
+import type { TextInput } from 'react-native';
+
+import { formatDate, koreaDate, useLanguage, useMessages } from '../../i18n';
+import { accountsAtom, useAccountName } from '../../state/ledger';
+import { marketMinuteAtom } from '../../state/market';
+import { Chip, DateField, Field as FieldFrame, Row, Stack, TextField } from '../../ui';
+import { SymbolPicker } from '../../widgets';
+import { hintOf, labelOf, unitOf } from './field-text';
+import { withField } from './model/changes';
+import type { Field } from './model/values';
+import { QuantityShortcuts } from './QuantityShortcuts';
+import type { EntryFormState } from './useEntryForm';
+
+interface EntryFieldProps {
+  field: Field;
+  form: EntryFormState;
+  isNew: boolean;
+  inputRef: Ref<TextInput>;
+  onSubmit: () => void;
+}
+
+export function EntryField({
+  field,
+  form,
+  isNew,
+  inputRef,
+  onSubmit,
+}: EntryFieldProps): ReactElement | null {
+  const t = useMessages('entryForm');
+  const language = useLanguage();
+  const accounts = useAtomValue(accountsAtom);
+  const now = useAtomValue(marketMinuteAtom);
+  const nameOf = useAccountName();
+  const { values } = form;
+  const value = values[field];
+  const onChange = (text: string): void => form.change(withField(values, field, text));
+  const frame = {
+    label: labelOf(field, values.kind, t),
+    hint: hintOf(field, values.kind, t),
+    error: form.errors[field],
+    testID: `entry-${field}`,
+  };
+
+  switch (field) {
+    case 'account_id':
+    case 'to_account_id':
+      if (accounts.length < 2 && values.kind !== 'transfer') return null;
+      return (
+        <FieldFrame {...frame}>
+          <Row wrap gap={6} role="group" aria-label={frame.label} style={{ rowGap: 0 }}>
+            {accounts.map(({ id }) => (
+              <Chip
+                key={id}
+                label={nameOf(id)}
+                selected={id === value}
+                onPress={() => onChange(id)}
+              />
+            ))}
+          </Row>
+        </FieldFrame>
+      );
+    case 'to_symbol':
+      return <SymbolPicker {...frame} value={value} onChange={onChange} />;
+    case 'purchased_on':
+      return <DateField {...frame} value={value} max={koreaDate(now)} onChange={onChange} />;
+    case 'settled_on': {
+      const isForeign = isForeignAccount(accounts.find(({ id }) => id === values.account_id));
+      const isDated = /^(19|20)\d\d-/.test(values.purchased_on);
+      const traded = isDated ? values.purchased_on : usTradeDate(now);
+      const usual = defaultSettlementDate(values.kind, traded, isForeign);
+      return (
+        <Stack gap={0} align="stretch">
+          <DateField
+            {...frame}
+            hint={t.settlementHint(formatDate(usual, language))}
+            value={value}
+            min={traded}
+            onChange={onChange}
+          />
+          {value !== '' && (
+            <Row>
+              <Chip label={t.clearDate} onPress={() => onChange('')} />
+            </Row>
+          )}
+        </Stack>
+      );
+    }
+    case 'note':
+      return (
+        <TextField {...frame} multiline ref={inputRef} value={value} onChangeText={onChange} />
+      );
+    default:
+      return (
+        <Stack gap={0}>
+          <TextField
+            {...frame}
+            ref={inputRef}
+            inputMode={field.startsWith('ratio') ? 'numeric' : 'decimal'}
+            autoComplete="off"
+            prefix={unitOf(field)}
+            suffix={field === 'quantity' ? t.sharesUnit : undefined}
+            value={value}
+            onChangeText={onChange}
+            onSubmitEditing={onSubmit}
+          />
+          {(field === 'quantity' || field === 'amount_usd') && (
+            <QuantityShortcuts form={form} isNew={isNew} />
+          )}
+        </Stack>
+      );
+  }
+}

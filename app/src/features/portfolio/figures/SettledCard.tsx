@@ -1,0 +1,53 @@
+import { type Settled, ZERO } from '@seohak/ledger';
+import type { ReactElement } from 'react';
+
+import { useMessages } from '../../../i18n';
+import { useMoney } from '../../../state/money';
+import { Card } from '../../../ui';
+import { FigureLine } from './FigureLine';
+import { SIGNED } from './text';
+
+/** Money that has already moved. It stays in dollars: today's rate has no bearing on it. */
+export function SettledCard({
+  settled,
+  scope,
+}: {
+  settled: Settled;
+  scope: string;
+}): ReactElement | null {
+  const t = useMessages('portfolio');
+  const money = useMoney();
+  const hasSales = settled.realized !== ZERO || settled.realizedKrw !== ZERO;
+  const others = (['dividends', 'withheld', 'fees'] as const).filter(
+    (name) => settled[name] !== ZERO,
+  );
+  if (!hasSales && others.length === 0) return null;
+  return (
+    <Card title={t.settled}>
+      {hasSales && (
+        <FigureLine
+          isChange
+          label={t.realized}
+          value={money.usd(settled.realized, SIGNED)}
+          testID={`${scope}-realized`}
+        />
+      )}
+      {hasSales && money.currency === 'KRW' && (
+        <FigureLine
+          isChange
+          label={t.realizedInWon}
+          value={money.krw(settled.realizedKrw, SIGNED)}
+          testID={`${scope}-realized-won`}
+        />
+      )}
+      {others.map((name) => (
+        <FigureLine
+          key={name}
+          label={t[name]}
+          value={money.usd(settled[name])}
+          testID={`${scope}-${name}`}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { addDays } from '@seohak/contract';
+import { historyRange, toFloat } from '@seohak/ledger';
+import { atom, useAtomValue } from 'jotai';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
+
+import { useMessages } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
+import { holdingsAtom, tradingDayAtom, useHistory } from '../../../state/ledger';
+import { currencyAtom } from '../../../state/preferences';
+import { AreaSparkline, Skeleton, Touchable } from '../../../ui';
+
+const HEIGHT = 64;
+const DAYS_SHOWN = 365;
+/** Long enough for the figures to be painted before the history is worked out. */
+const START_DELAY_MS = 250;
+
+const hasPastAtom = atom((get) =>
+  get(holdingsAtom).open.some(({ security: { movements } }) => {
+    const first = movements[0]?.parsed.entry.purchased_on;
+    return first !== undefined && first < get(tradingDayAtom);
+  }),
+);
+
+function Line({ width }: { width: number }): ReactElement {
+  const { history, status } = useHistory(useAtomValue(currencyAtom));
+  const tradingDay = useAtomValue(tradingDayAtom);
+  const values = useMemo(
+    () =>
+      historyRange(history, addDays(tradingDay, -DAYS_SHOWN)).points.flatMap(({ value }) =>
+        value === null ? [] : toFloat(value),
+      ),
+    [history, tradingDay],
+  );
+  return status === 'loading' ? (
+    <Skeleton width="100%" height={HEIGHT} />
+  ) : (
+    <AreaSparkline values={values} width={width} height={HEIGHT} testID="history-line" />
+  );
+}
+
+/** The last year's value, which opens History. */
+export const HistoryLine = memo(function HistoryLine(): ReactElement | null {
+  const t = useMessages('portfolio');
+  const navigation = useAppNavigation();
+  const hasPast = useAtomValue(hasPastAtom);
+  const [width, setWidth] = useState(0);
+  const [hasStarted, setStarted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setStarted, START_DELAY_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!hasPast) return null;
+  return (
+    <Touchable
+      label={t.history}
+      style={{ height: HEIGHT }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onPress={() => navigation.navigate('History')}
+    >
+      {hasStarted && width > 0 && <Line width={width} />}
+    </Touchable>
+  );
+});

@@ -1,0 +1,107 @@
+import { atom, useAtomValue } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactElement } from 'react';
+
+import { useMessages } from '../../../i18n';
+import { Sections, useAppNavigation } from '../../../navigation';
+import { holdingsAtom, pricedSymbolsAtom, shownLedgerAtom } from '../../../state/ledger';
+import { refreshMarket, useLiveQuotes } from '../../../state/market';
+import { Card, EmptyState, IconButton, Screen, useRefresh } from '../../../ui';
+import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
+import { AccountFilter } from '../../../widgets/AccountFilter';
+import { UserDataGate } from '../../../widgets/UserDataGate';
+import { CardList } from '../CardList';
+import { DemoNotice, isDemoAtom } from '../demo/DemoPortfolio';
+import { SettledCard } from '../figures/SettledCard';
+import { AllocationCard } from './AllocationCard';
+import { orderedSymbolsAtom } from './atoms';
+import { FirstSteps } from './FirstSteps';
+import { HoldingRow } from './HoldingRow';
+import { HoldingsHeading } from './HoldingsHeading';
+import { PortfolioLinks } from './PortfolioLinks';
+import { PortfolioNotices } from './PortfolioNotices';
+import { SummaryCard } from './SummaryCard';
+
+const isEmptyAtom = atom((get) => get(shownLedgerAtom).securities.size === 0);
+
+const Overview = memo(function Overview(): ReactElement {
+  const t = useMessages('portfolio');
+  const { open } = useAtomValue(holdingsAtom);
+  return (
+    <>
+      <DemoNotice />
+      <AccountFilter />
+      {open.length > 0 ? (
+        <SummaryCard />
+      ) : (
+        <Card>
+          <EmptyState title={t.nothingHeld} testID="nothing-held" />
+        </Card>
+      )}
+      <PortfolioNotices />
+      <AllocationCard />
+    </>
+  );
+});
+
+const More = memo(function More(): ReactElement {
+  const holdings = useAtomValue(holdingsAtom);
+  const isDemo = useAtomValue(isDemoAtom);
+  return (
+    <>
+      <SettledCard settled={holdings} scope="total" />
+      {!isDemo && <Sections slot="portfolio" />}
+      <PortfolioLinks />
+    </>
+  );
+});
+
+function Holdings(): ReactElement {
+  useLiveQuotes(useAtomValue(pricedSymbolsAtom));
+  const symbols = useAtomValue(orderedSymbolsAtom);
+  const refresh = useRefresh(refreshMarket);
+  return (
+    <CardList
+      testID="holdings-list"
+      items={symbols}
+      keyOf={(symbol) => symbol}
+      renderRow={(symbol) => <HoldingRow symbol={symbol} />}
+      heading={<HoldingsHeading count={symbols.length} />}
+      before={<Overview />}
+      after={<More />}
+      refreshControl={refresh.control}
+    />
+  );
+}
+
+export function PortfolioScreen(): ReactElement {
+  const t = useMessages('portfolio');
+  const title = useMessages('common').tabs.Portfolio;
+  const navigation = useAppNavigation();
+  const isEmpty = useAtomValue(isEmptyAtom);
+  const actions = (
+    <>
+      <CurrencyToggle />
+      <IconButton
+        icon={Plus}
+        label={t.recordPurchase}
+        testID="add-entry"
+        onPress={() => navigation.navigate('EntryForm')}
+      />
+    </>
+  );
+  return (
+    <UserDataGate tab title={title}>
+      <Screen
+        tab
+        title={title}
+        actions={actions}
+        banner={<MarketStatusBar />}
+        scroll={isEmpty}
+        testID="portfolio"
+      >
+        {isEmpty ? <FirstSteps /> : <Holdings />}
+      </Screen>
+    </UserDataGate>
+  );
+}

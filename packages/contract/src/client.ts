@@ -28,7 +28,7 @@ export interface ClientOptions {
 }
 
 /** Well past the server's own deadline, so that its 503 arrives first. */
-const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 30_000;
 
 function isErrorBody(body: unknown): body is Schemas['ErrorBody'] {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
@@ -42,7 +42,10 @@ export function createClient({ baseUrl, token, fetch: send }: ClientOptions): Ap
     const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
     request.signal.addEventListener('abort', () => abort.abort());
     try {
-      return await (send ?? fetch)(new Request(request, { signal: abort.signal }));
+      const response = await (send ?? fetch)(new Request(request, { signal: abort.signal }));
+      // The body is read here, since it can stall after the headers have come.
+      const { status, headers } = response;
+      return new Response((await response.text()) || null, { status, headers });
     } finally {
       clearTimeout(timer);
     }

@@ -1,6 +1,142 @@
 // Generated from the server by `npm run generate`.
 
 export interface paths {
+    "/auth/apple": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Trades Apple's identity token and one-time code for a session. */
+        post: operations["sign_in_with_apple"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/apple/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** The server-to-server notification endpoint to register with Apple. */
+        post: operations["apple_notification"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/apple/return": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Apple returns only to an https address. This leads on to the Android app; the browser carries the fragment along. */
+        get: operations["return_to_android_app"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mails a code. The answer is the same whether or not the address has an account. */
+        post: operations["send_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/google": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Trades Google's identity token for a session. */
+        post: operations["sign_in_with_google"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/providers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Which providers this server is set up for. */
+        get: operations["sign_in_providers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Ends the caller's session. Other devices stay signed in. */
+        post: operations["sign_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Trades a code for a session, creating the account at the first sign-in. */
+        post: operations["verify_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -21,6 +157,85 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/legal/{page}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A page for people to read. */
+        get: operations["legal_page"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/lots": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A page of the entries that changed after `since`. */
+        get: operations["list_lots"];
+        put?: never;
+        /**
+         * Stores a whole entry, of kind `buy` unless it says otherwise, and gives the one that stands.
+         * @description A repeat changes nothing. Over an existing entry, the later `updated_at` wins.
+         */
+        post: operations["create_lot"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/lots/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Marks an entry as deleted, and gives it. */
+        delete: operations["delete_lot"];
+        options?: never;
+        head?: never;
+        /**
+         * Changes the fields given, and gives the entry that stands.
+         * @description With `updated_at`, the change applies only if that is later than the stored one; only such a
+         *     change brings a deleted entry back.
+         */
+        patch: operations["update_lot"];
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The caller's profile. */
+        get: operations["get_profile"];
+        put?: never;
+        post?: never;
+        /** Deletes the account and all its records, anonymises its messages, and revokes Apple's token. */
+        delete: operations["delete_account"];
+        options?: never;
+        head?: never;
+        /** Changes the nickname, the default currency, or both. */
+        patch: operations["update_profile"];
+        trace?: never;
+    };
     "/ready": {
         parameters: {
             query?: never;
@@ -38,22 +253,355 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A page of the records that changed after `since`. */
+        get: operations["pull_records"];
+        put?: never;
+        /** Applies a batch of changes in one transaction. */
+        post: operations["push_changes"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/watchlist": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The watchlist, in order. */
+        get: operations["get_watchlist"];
+        /** Replaces the watchlist. If `base_rev` is stale, gives 409 with the current `rev` and `items`. */
+        put: operations["put_watchlist"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** @enum {string} */
+        AccountErrorCode: "invalid_email" | "code_just_sent" | "too_many_codes" | "mail_failed" | "wrong_code" | "code_expired" | "too_many_guesses" | "provider_not_configured" | "identity_rejected" | "invalid_nickname" | "reserved_nickname" | "nickname_taken";
+        /**
+         * @description A decimal that is not negative, in plain digits.
+         * @example 12.5
+         */
+        Amount: string;
+        AppleClients: {
+            bundle_id?: string | null;
+            services_id?: string | null;
+        };
+        AppleNotification: {
+            /** @description A JWT signed with Apple's keys. */
+            payload: string;
+        };
+        AppleProof: components["schemas"]["IdentityProof"] & {
+            authorization_code: string;
+            /** @description Where Apple's web page sent the user back to. The iOS sheet has none. */
+            redirect_uri?: string | null;
+        };
+        Change: {
+            /** @description The version that was edited, and the device's own unanswered operations on it. */
+            based_on: string[];
+            /**
+             * Format: uuid
+             * @description Made by the device. A repeat changes nothing.
+             */
+            operation_id: string;
+            record: components["schemas"]["UserRecord"];
+        };
+        ChangeOutcome: {
+            current: components["schemas"]["VersionedRecord"];
+            replaced: components["schemas"]["UserRecord"] | null;
+            /** @enum {string} */
+            status: "saved";
+        } | {
+            current: components["schemas"]["VersionedRecord"];
+            /** @enum {string} */
+            status: "superseded";
+        } | {
+            code: components["schemas"]["SyncErrorCode"];
+            message: string;
+            /** @enum {string} */
+            status: "refused";
+        };
+        CodeAnswer: {
+            /** Format: uuid */
+            challenge: string;
+            code: string;
+        };
+        CodeRequest: {
+            email: string;
+        };
+        CodeSent: {
+            /**
+             * Format: uuid
+             * @description The code works only together with this.
+             */
+            challenge: string;
+        };
         /**
          * @description Errors that any route can give.
          * @enum {string}
          */
-        CommonErrorCode: "InvalidRequest" | "Unauthorized" | "Forbidden" | "NotFound" | "TooLarge" | "RateLimited" | "Internal" | "Unavailable";
+        CommonErrorCode: "invalid_request" | "unauthorized" | "forbidden" | "not_found" | "too_large" | "rate_limited" | "internal" | "unavailable";
+        /** @enum {string} */
+        Currency: "USD" | "KRW";
+        /**
+         * Format: date
+         * @description A calendar date, which no time zone moves.
+         */
+        Day: string;
+        /** @description One ledger entry. A purchase lot is an entry of kind `buy`. */
+        Entry: {
+            /**
+             * Format: uuid
+             * @description Null is the default account.
+             */
+            account_id: string | null;
+            amount_usd: components["schemas"]["Amount"] | null;
+            base_rate: components["schemas"]["Amount"] | null;
+            created_at: components["schemas"]["Instant"];
+            deleted: boolean;
+            fee_usd: components["schemas"]["Amount"] | null;
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            import_id: string | null;
+            /** @description An `EntryKind`; a newer app may have written one that an older app does not know. */
+            kind: string;
+            note: string | null;
+            /** @description The US trade date, whatever the kind. */
+            purchased_on: components["schemas"]["Day"];
+            quantity: components["schemas"]["Amount"] | null;
+            rate: components["schemas"]["Amount"] | null;
+            /** Format: int32 */
+            ratio_new: number | null;
+            /** Format: int32 */
+            ratio_old: number | null;
+            /**
+             * Format: int64
+             * @description Entries are ordered by date, then by this, then by id.
+             */
+            sequence: number;
+            settled_on: components["schemas"]["Day"] | null;
+            shares_as_of: components["schemas"]["Day"] | null;
+            symbol: string;
+            tax_usd: components["schemas"]["Amount"] | null;
+            /** Format: uuid */
+            to_account_id: string | null;
+            to_symbol: string | null;
+            unit_price_usd: components["schemas"]["Amount"] | null;
+            updated_at: components["schemas"]["Instant"];
+        };
+        /** @enum {string} */
+        EntryKind: "buy" | "sell" | "dividend" | "split" | "rename" | "transfer" | "opening";
         /** @description Every error's body. Some codes add fields of their own. */
         ErrorBody: {
             code: string;
             message: string;
         };
+        /** @description The OAuth client of each platform. Client ids are public. */
+        GoogleClients: {
+            /** @description Google's OAuth client for the Android app. */
+            android?: string | null;
+            /** @description Google's OAuth client for the iOS app. */
+            ios?: string | null;
+            /** @description Google's OAuth client for the web app. */
+            web?: string | null;
+        };
         Health: {
             version: string;
+        };
+        IdentityProof: {
+            identity_token: string;
+            /** @description A random value. The provider was given its SHA-256, in hexadecimal. */
+            nonce: string;
+        };
+        /**
+         * Format: date-time
+         * @description An instant, to the millisecond.
+         */
+        Instant: string;
+        /** @enum {string} */
+        LegalPage: "terms" | "privacy" | "account-deletion";
+        /** @description Some of an entry's fields. */
+        LotFields: {
+            /**
+             * Format: uuid
+             * @description Null is the default account.
+             */
+            account_id?: string | null;
+            amount_usd?: components["schemas"]["Amount"] | null;
+            base_rate?: components["schemas"]["Amount"] | null;
+            created_at?: components["schemas"]["Instant"];
+            deleted?: boolean;
+            fee_usd?: components["schemas"]["Amount"] | null;
+            /** Format: uuid */
+            id?: string;
+            /** Format: uuid */
+            import_id?: string | null;
+            /** @description An `EntryKind`; a newer app may have written one that an older app does not know. */
+            kind?: string;
+            note?: string | null;
+            /** @description The US trade date, whatever the kind. */
+            purchased_on?: components["schemas"]["Day"];
+            quantity?: components["schemas"]["Amount"] | null;
+            rate?: components["schemas"]["Amount"] | null;
+            /** Format: int32 */
+            ratio_new?: number | null;
+            /** Format: int32 */
+            ratio_old?: number | null;
+            /**
+             * Format: int64
+             * @description Entries are ordered by date, then by this, then by id.
+             */
+            sequence?: number;
+            settled_on?: components["schemas"]["Day"] | null;
+            shares_as_of?: components["schemas"]["Day"] | null;
+            symbol?: string;
+            tax_usd?: components["schemas"]["Amount"] | null;
+            /** Format: uuid */
+            to_account_id?: string | null;
+            to_symbol?: string | null;
+            unit_price_usd?: components["schemas"]["Amount"] | null;
+            updated_at?: components["schemas"]["Instant"];
+        };
+        Lots: {
+            /** Format: uuid */
+            checkpoint: string | null;
+            /**
+             * Format: int64
+             * @description Pass it as `since` for the next page, or later for what has changed.
+             */
+            cursor: number;
+            has_more: boolean;
+            /** @description In the order in which they were last written, deleted ones included. */
+            items: components["schemas"]["Entry"][];
+        };
+        NewSession: {
+            profile: components["schemas"]["Profile"];
+            /** @description Sent back as `Authorization: Bearer`. */
+            token: string;
+        };
+        NewWatchlist: {
+            /**
+             * Format: int64
+             * @description The `rev` of the list that this one was made from.
+             */
+            base_rev: number;
+            symbols: string[];
+        };
+        /** @enum {string} */
+        PageLanguage: "ko" | "en";
+        Profile: {
+            /** Format: date-time */
+            created_at: string;
+            default_currency: components["schemas"]["Currency"];
+            /** @description Null for Apple and Google, whose addresses are not kept. */
+            email: string | null;
+            /** Format: uuid */
+            id: string;
+            is_moderator: boolean;
+            /** Format: date-time */
+            muted_until: string | null;
+            nickname: string;
+            /** @description False while the nickname is the generated one: the app then asks for another. */
+            nickname_chosen: boolean;
+            sign_in_method: components["schemas"]["SignInMethod"];
+        };
+        ProfileChange: {
+            default_currency?: components["schemas"]["Currency"] | null;
+            nickname?: string | null;
+        };
+        Pulled: {
+            /** Format: uuid */
+            checkpoint: string | null;
+            /**
+             * Format: int64
+             * @description More pages follow while this is below `revision`.
+             */
+            cursor: number;
+            /** @description In the order in which they were written, deleted ones included. */
+            records: components["schemas"]["VersionedRecord"][];
+            /** Format: int64 */
+            revision: number;
+            server_time: components["schemas"]["Instant"];
+        };
+        Push: {
+            changes: components["schemas"]["Change"][];
+            /**
+             * Format: uuid
+             * @description The `checkpoint` of the previous answer. 409 if the database has since been restored.
+             */
+            checkpoint?: string | null;
+        };
+        Pushed: {
+            /** Format: uuid */
+            checkpoint: string | null;
+            /** @description One for each change, in order. */
+            outcomes: components["schemas"]["ChangeOutcome"][];
+            /**
+             * Format: int64
+             * @description A device whose cursor stands here has missed nothing, and may move it to `revision`.
+             */
+            previous_revision: number;
+            /** Format: int64 */
+            revision: number;
+        };
+        /** @enum {string} */
+        SignInMethod: "email" | "apple" | "google";
+        /** @description The client ids that the app signs in with. A platform without one shows no button. */
+        SignInProviders: {
+            apple: components["schemas"]["AppleClients"];
+            google: components["schemas"]["GoogleClients"];
+        };
+        /** @enum {string} */
+        SyncErrorCode: "history_changed" | "stale_watchlist" | "invalid_record" | "watchlist_full" | "ledger_full" | "documents_full";
+        /** @description Any other synced datum, such as a broker account or a year's tax settings. */
+        UserDocument: {
+            deleted: boolean;
+            /** @description Up to 200 letters, digits and `._:/-`, with at least one slash. */
+            key: string;
+            updated_at: components["schemas"]["Instant"];
+            value: unknown;
+        };
+        UserRecord: components["schemas"]["Entry"] | components["schemas"]["UserDocument"];
+        VersionedRecord: {
+            record: components["schemas"]["UserRecord"];
+            /**
+             * Format: uuid
+             * @description The id of the operation that wrote this version.
+             */
+            version: string;
+        };
+        Watchlist: {
+            items: components["schemas"]["WatchlistItem"][];
+            /** Format: int64 */
+            rev: number;
+        };
+        WatchlistItem: {
+            added_at: components["schemas"]["Instant"];
+            /** Format: uuid */
+            id: string;
+            position: number;
+            symbol: string;
+            updated_at: components["schemas"]["Instant"];
+            /** Format: uuid */
+            user_id: string;
         };
     };
     responses: never;
@@ -64,6 +612,244 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    sign_in_with_apple: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppleProof"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NewSession"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    apple_notification: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppleNotification"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    return_to_android_app: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            307: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    send_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CodeSent"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    sign_in_with_google: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["IdentityProof"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NewSession"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    sign_in_providers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInProviders"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    verify_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeAnswer"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NewSession"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     health: {
         parameters: {
             query?: never;
@@ -92,6 +878,254 @@ export interface operations {
             };
         };
     };
+    legal_page: {
+        parameters: {
+            query?: {
+                /** @description Korean unless given. */
+                lang?: components["schemas"]["PageLanguage"];
+            };
+            header?: never;
+            path: {
+                page: components["schemas"]["LegalPage"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/html": string;
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_lots: {
+        parameters: {
+            query?: {
+                /** @description The `cursor` of the previous answer. */
+                since?: number;
+                /** @description The `checkpoint` of the previous answer. 409 if the database has since been restored. */
+                checkpoint?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Lots"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_lot: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LotFields"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Entry"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_lot: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Entry"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_lot: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LotFields"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Entry"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_profile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_profile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ProfileChange"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     ready: {
         parameters: {
             query?: never;
@@ -107,6 +1141,131 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    pull_records: {
+        parameters: {
+            query?: {
+                /** @description The `cursor` of the previous answer. */
+                since?: number;
+                /** @description The `checkpoint` of the previous answer. 409 if the database has since been restored. */
+                checkpoint?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Pulled"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    push_changes: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Push"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Pushed"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_watchlist: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Watchlist"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    put_watchlist: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewWatchlist"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Watchlist"];
                 };
             };
             /** @description An error */

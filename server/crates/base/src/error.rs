@@ -16,7 +16,7 @@ pub trait Refusal {
 #[macro_export]
 macro_rules! refusals {
     ($(#[$meta:meta])* $visibility:vis enum $name:ident {
-        $($variant:ident = ($status:ident, $code:literal, $message:literal)),+ $(,)?
+        $($variant:ident = ($status:ident, $code:tt, $message:literal)),+ $(,)?
     }) => {
         $(#[$meta])*
         #[derive(Debug, Clone, Copy, PartialEq, Eq, serde::Serialize, utoipa::ToSchema)]

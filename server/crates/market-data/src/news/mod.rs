@@ -22,8 +22,18 @@ pub enum Topic {
     Symbol(String),
 }
 
+impl std::fmt::Display for Topic {
+    /// A feed's path may hold a key, so only its host is shown.
+    fn fmt(&self, out: &mut std::fmt::Formatter<'_>) -> std::fmt::Result {
+        match self {
+            Self::Market(feed) => out.write_str(feed.host_str().unwrap_or_default()),
+            Self::Symbol(symbol) => out.write_str(symbol),
+        }
+    }
+}
+
 /// One story, as plain text.
-#[derive(Debug, Clone, PartialEq)]
+#[derive(Debug, Clone, Default, PartialEq)]
 pub struct Headline {
     /// The same for the same link, whichever feed carries it.
     pub id: String,

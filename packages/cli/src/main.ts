@@ -1,0 +1,18 @@
+import { createCommand } from './options';
+import { Refusal } from './refusal';
+import { runReport } from './run';
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', () => process.exit());
+
+createCommand()
+  .action(async (files: string[], options) => {
+    // npm runs a script in the project's root, and says here where the user stood.
+    process.stdout.write(await runReport(files, options, process.env.INIT_CWD ?? process.cwd()));
+  })
+  .parseAsync()
+  .catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+    process.stderr.write(`${error.message}\n`);
+    process.exitCode = 1;
+  });

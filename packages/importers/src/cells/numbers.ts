@@ -1,0 +1,43 @@
+import { negate, parseDecimal, parseTypedNumber, decimal, type Decimal } from '@seohak/ledger';
+import { plainText } from './text';
+
+export type DecimalMark = 'point' | 'comma';
+
+const EXPONENT = /^[+-]?\d+(\.\d+)?e[+-]?[01]?\d$/i;
+const EITHER_MARK = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
+const SHOWS_POINT = /^[^.]*\.\d+(e[+-]?\d+)?[^\d.,]*$|,\d{3},\d{3}/i;
+const SHOWS_COMMA = /^[^,]*,(\d{1,2}|\d{4,})(e[+-]?\d+)?[^\d.,]*$|(^\D*0|\d{4}|[.\s]\d{3}),\d{3}\D*$|\.\d{3}\.\d{3}/i;
+
+/** What a file's numbers tell of its decimal mark. */
+export class MarkEvidence {
+  private hasPoint = false;
+  private hasComma = false;
+  /** A number such as `1.234`, which either mark can read. */
+  doubtful: string | null = null;
+
+  see(cell: string): void {
+    if (this.hasPoint) return;
+    if (EITHER_MARK.test(cell)) this.doubtful ??= cell;
+    else if (SHOWS_POINT.test(cell)) this.hasPoint = true;
+    else if (SHOWS_COMMA.test(cell)) this.hasComma = true;
+  }
+
+  get mark(): DecimalMark | null {
+    if (this.hasPoint) return 'point';
+    return this.hasComma ? 'comma' : null;
+  }
+}
+
+/** Reads a number as files spell it: `-$1,259.59`, `(12.50)`, `1 234,5`, `4.25E+1`, `20주`. */
+export function readNumber(cell: string, mark: DecimalMark): Decimal | null {
+  const plain = mark === 'point' ? parseDecimal(cell) : null;
+  if (plain !== null) return plain;
+  let text = plainText(cell)
+    .replace(/^'|^="|"$|^USD ?| ?(shares?|sh)$| ?\$$/gi, '')
+    .replace(/(\d)[ '’](?=\d{3}(\D|$))/g, '$1');
+  if (mark === 'comma') text = text.replace(/[.,]/g, (found) => (found === ',' ? '.' : ','));
+  if (EXPONENT.test(text)) return decimal(Number(text));
+  const bracketed = /^\((.+)\)$/.exec(text)?.[1];
+  const value = parseTypedNumber(bracketed ?? text);
+  return value !== null && bracketed ? negate(value) : value;
+}

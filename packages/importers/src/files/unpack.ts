@@ -1,0 +1,40 @@
+import { FileError } from '../file-error';
+import { FILE_LIMITS } from '../limits';
+import { decodeText } from './decode';
+import { readDelimited } from './delimited';
+import { readHtml } from './html';
+import { readPdf, type PdfReader } from './pdf';
+import type { Source } from './source';
+
+const ZIP = 'PK\x03\x04';
+const COMPOUND_FILE = '\xd0\xcf\x11\xe0';
+const PDF = '%PDF';
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new FileError('cut-off', { cause });
+  }
+}
+
+export function unpackText(text: string): Source {
+  if (text.length > FILE_LIMITS.bytes) throw new FileError('too-large');
+  if (!/\S/.test(text)) throw new FileError('empty');
+  if (/^\s*(\{\s*["}]|\[\s*[{\]])/.test(text)) return { grids: [], json: parseJson(text) };
+  if (/^\s*<[a-z!?]/i.test(text)) return { grids: [readHtml(text)] };
+  return readDelimited(text);
+}
+
+/** Goes by content alone: brokers name HTML `.xls`. */
+export async function unpackFile(bytes: Uint8Array, pdfReader?: PdfReader): Promise<Source> {
+  if (bytes.length > FILE_LIMITS.bytes) throw new FileError('too-large');
+  const magic = String.fromCharCode(...bytes.subarray(0, 4));
+  if (magic === ZIP || magic === COMPOUND_FILE) {
+    const { readWorkbook } = await import('./workbook');
+    return { grids: readWorkbook(bytes, magic === ZIP) };
+  }
+  if (magic === PDF) return { grids: [], text: await readPdf(bytes, pdfReader) };
+  const text = decodeText(bytes);
+  return { ...unpackText(text), endsAbruptly: !/[\r\n]\s*$/.test(text.slice(-100)) };
+}

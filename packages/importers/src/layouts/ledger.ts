@@ -1,0 +1,41 @@
+import type { Layout } from './layout';
+
+/** Our own file. */
+export const ledger: Layout = {
+  id: 'ledger',
+  signature: ['type', 'symbol'],
+  standsAlone: true,
+  hasCommonHeaders: true,
+  columns: {
+    date: ['date', 'trade_date'],
+    type: 'type',
+    symbol: 'symbol',
+    quantity: 'quantity',
+    price: ['price', 'price_usd'],
+    amount: 'amount',
+    fee: ['fee', 'fee_usd'],
+    tax: ['tax', 'tax_usd'],
+    ratio: ['ratio', 'split_ratio'],
+    account: 'account',
+    toAccount: 'to_account',
+    settled: ['settled', 'settlement_date'],
+    rate: 'rate',
+    baseRate: 'base_rate',
+    note: 'note',
+    toSymbol: 'to_symbol',
+    sharesAsOf: 'shares_as_of',
+    broker: 'broker',
+    method: 'method',
+    ria: 'ria',
+    currency: 'currency',
+  },
+  words: {
+    buy: ['buy', '매수'],
+    sell: ['sell', '매도'],
+    dividend: ['dividend', '배당'],
+    split: ['split', '분할'],
+    rename: ['rename'],
+    transfer: ['transfer'],
+    opening: ['opening'],
+  },
+};

@@ -1,0 +1,127 @@
+import type { Entry } from '@seohak/contract';
+import { holdingsOf, type Decimal, type Holding, type Documents } from '@seohak/ledger';
+import { batchDocument, readBatches } from '../batches';
+import type { OnProgress } from '../progress';
+import type { Problem, Skipped } from '../reading/activity';
+import type { Statement } from '../reading/read-statement';
+import { AccountBook, type AccountChoice } from './accounts';
+import { checkBalances, type BalanceCheck } from './balances';
+import { addedSplit, cashInLieu } from './corporate-actions';
+import { rememberedSecurities, securityDocument, type StoredDocument } from './documents';
+import type { Placed, Workspace } from './draft';
+import { Duplicates } from './duplicates';
+import { GrowingLedger } from './growing-ledger';
+import { markRestated, missingSplits, splitLookUp, type SplitsBySymbol } from './known-splits';
+import { buyBeforeSelling, openingDrafts, overlappedOpenings } from './openings';
+import { place } from './place';
+import { securityFinder, sharesAtOpen } from './positions';
+import { Interview, type AnswerSource, type Question } from './questions';
+import { SecurityResolver } from './securities';
+import { rowsOf, toDrafts } from './to-drafts';
+
+export interface PlanOptions {
+  /** The user's live entries and documents. */
+  entries: readonly Entry[];
+  documents: Documents;
+  /** The splits that the ledger applies by itself. */
+  providerSplits: SplitsBySymbol;
+  account: AccountChoice;
+  answers: AnswerSource;
+  importId: string;
+  firstSequence: number;
+  /** RFC 3339. */
+  now: string;
+  onProgress?: OnProgress;
+}
+
+/** What an import would do. Saving `entries` and `documents` together carries it out. */
+export interface Plan {
+  entries: Entry[];
+  documents: StoredDocument[];
+  duplicates: Entry[];
+  skipped: Skipped;
+  problems: Problem[];
+  /** Among `entries`: known splits that the file left out. */
+  addedSplits: Entry[];
+  /** The file's securities as the whole ledger would then hold them. */
+  holdings: Holding[];
+  balances: BalanceCheck[];
+  overlappedOpenings: string[];
+}
+
+export type Planned = { plan: Plan } | { questions: Question[] };
+
+/** Rows whose meaning depends on the shares held at the time, oldest first. */
+async function admitRelativeRows(placed: readonly Placed[], ledger: GrowingLedger, work: Workspace): Promise<void> {
+  for (const from of rowsOf(placed, 'splitAdded', 'cashInLieu')) {
+    const { symbol, accountId, activity } = from;
+    const held = (): Decimal => sharesAtOpen(securityFinder(ledger.about(symbol))(symbol), accountId, activity.date);
+    await ledger.admit(activity.action === 'splitAdded' ? addedSplit(from, held, work) : cashInLieu(from, held(), work));
+  }
+}
+
+function newDocuments(entries: readonly Entry[], securities: SecurityResolver, { accounts }: Workspace): StoredDocument[] {
+  const used = new Set<string | null>();
+  for (const entry of entries) used.add(entry.account_id).add(entry.to_account_id);
+  return [...accounts.documentsFor(used), ...[...securities.learned].map(([name, symbol]) => securityDocument(name, symbol))];
+}
+
+/** Works out what a statement adds to the ledger, or what must be asked first. It changes nothing. */
+export async function planImport(statement: Statement, options: PlanOptions): Promise<Planned> {
+  const { layout, activities } = statement;
+  const { entries: existing, documents, providerSplits, importId, now, firstSequence } = options;
+  const interview = new Interview(options.answers);
+  const work: Workspace = {
+    existing,
+    accounts: new AccountBook(documents),
+    interview,
+    knownSplits: splitLookUp(providerSplits, existing),
+    importId,
+    now,
+    balances: [],
+    problems: [...statement.problems],
+    skipped: { ...statement.skipped },
+  };
+  const accountId = work.accounts.idOf(options.account);
+  const named = new Set(activities.map(({ security }) => security));
+  const securities = new SecurityResolver(named, rememberedSecurities(documents), interview);
+  const placed = place(activities, { securities, accountId, firstSequence }, work);
+  if (interview.open.length > 0) return { questions: interview.open };
+
+  const sameLayout = readBatches(documents).filter((batch) => batch.layout === layout.id);
+  const ledger = new GrowingLedger(work, new Duplicates(existing, new Set(sameLayout.map(({ id }) => id))), providerSplits);
+  await ledger.admit(toDrafts(placed, layout, accountId, work), options.onProgress);
+  await admitRelativeRows(placed, ledger, work);
+  if (layout.handKept && markRestated(ledger.whole, ledger.added, work)) ledger.changed();
+  if (interview.open.length > 0) return { questions: interview.open };
+
+  const beforeSplits = ledger.added.length;
+  await ledger.admit(missingSplits(ledger.whole, ledger.added, layout.broker !== undefined, work));
+  const addedSplits = ledger.added.slice(beforeSplits).map(({ entry }) => entry);
+  if (!layout.standsAlone) {
+    await ledger.admit(openingDrafts(ledger.whole, ledger.added, work));
+    if (interview.open.length > 0) return { questions: interview.open };
+    if (buyBeforeSelling(ledger.whole, ledger.added)) ledger.changed();
+  }
+
+  const entries = ledger.added.map(({ entry }) => entry);
+  const created = newDocuments(entries, securities, work);
+  const createdKeys = created.map(({ key }) => key);
+  const batch = { id: importId, layout: layout.id, importedAt: now, entryCount: entries.length, accountId, createdKeys };
+  const find = securityFinder(ledger.whole);
+  const symbols = new Set([...new Set(placed.map(({ symbol }) => symbol))].map((symbol) => find(symbol)?.symbol));
+  const { open, closed } = holdingsOf(ledger.whole);
+  return {
+    plan: {
+      entries,
+      documents: entries.length > 0 ? [...created, batchDocument(batch)] : [],
+      duplicates: ledger.duplicates,
+      skipped: work.skipped,
+      problems: work.problems.sort((a, b) => a.row - b.row),
+      addedSplits,
+      holdings: [...open, ...closed].filter(({ symbol }) => symbols.has(symbol)),
+      balances: checkBalances(ledger.whole, work.balances),
+      overlappedOpenings: overlappedOpenings(ledger.added, work),
+    },
+  };
+}

@@ -22,7 +22,7 @@ import type { ReportOptions } from './options';
 import { Refusal } from './refusal';
 import { describeMapping, describeProblem, describeQuestion, FILE_FAULTS } from './wording';
 
-const LISTED_PROBLEMS = 20;
+
 const SYSTEM_FAULTS: Partial<Record<string, string>> = {
   ENOENT: 'there is no such file or folder.',
   EISDIR: 'this is a folder, not a file.',
@@ -71,10 +71,7 @@ export async function readInput(name: string, folder: string, options: ReportOpt
   const layout = file.layout ?? layoutFromOptions(name, file.table, options);
   const statement = await readStatement(file.table, layout, { dateOrder: options.dateOrder, decimalMark: options.decimalMark, today });
   if ('kind' in statement) throw new Refusal(name, describeQuestion(statement));
-  if (statement.activities.length === 0 && statement.problems.length > 0) {
-    throw new Refusal(name, ['no row could be read.', ...statement.problems.slice(0, LISTED_PROBLEMS).map(describeProblem)]);
-  }
-  if (statement.activities.length === 0 && Object.keys(statement.skipped).length === 0) throw new Refusal(name, FILE_FAULTS['no-rows']);
+  
   return { name, statement };
 }
 
@@ -84,6 +81,6 @@ export async function readRateInput(name: string, folder: string, options: Repor
   if (file.type !== 'rates') throw new Refusal(name, '--rates needs a table with the columns date and rate.');
   const read = readRates(file.table, options);
   if ('kind' in read) throw new Refusal(name, describeQuestion(read));
-  if (read.problems.length > 0) throw new Refusal(name, read.problems.slice(0, LISTED_PROBLEMS).map(describeProblem));
+  if (read.problems.length > 0) throw new Refusal(name, read.problems.map(describeProblem));
   return read.rates;
 }

@@ -1,4 +1,4 @@
-import { createCommand } from './options';
+import { createCommand, type ReportOptions } from './options';
 import { Refusal } from './refusal';
 import { runReport } from './run';
 
@@ -6,9 +6,11 @@ import { runReport } from './run';
 process.stdout.on('error', () => process.exit());
 
 createCommand()
-  .action(async (files: string[], options) => {
+  .action(async (files: string[], options: ReportOptions) => {
     // npm runs a script in the project's root, and says here where the user stood.
-    process.stdout.write(await runReport(files, options, process.env.INIT_CWD ?? process.cwd()));
+    const { output, warning } = await runReport(files, options, process.env.INIT_CWD ?? process.cwd());
+ process.stdout.write(output);
+ process.stderr.write(warning);
   })
   .parseAsync()
   .catch((error: unknown) => {

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { latestEntryDate, writeLedgerFile } from '@seohak/importers';
+import { usTradeDate } from '@seohak/contract';
+import { writeLedgerFile } from '@seohak/importers';
 import { baseRates, readAccounts, readLoadedRates, replay } from '@seohak/ledger';
 import { readInput, readRateInput, withFile, type Input } from './input';
 import type { ReportOptions } from './options';
@@ -8,16 +9,16 @@ import { buildReport } from './report';
 import { Session } from './session';
 import { formatReport } from './tables';
 
-/** The command's whole output. Paths are relative to `folder`. Rejects with a `Refusal`. */
-export async function runReport(files: string[], options: ReportOptions, folder: string): Promise<string> {
+/** What the command prints. Paths are relative to `folder`. Rejects with a `Refusal`. */
+export async function runReport(files: string[], options: ReportOptions, folder: string): Promise<{ output: string; warning: string }> {
   const now = new Date();
   const rates = options.rates ? await readRateInput(options.rates, folder, options) : [];
   const inputs: Input[] = [];
-  for (const name of files) inputs.push(await readInput(name, folder, options, latestEntryDate(now.getTime())));
+  for (const name of files) inputs.push(await readInput(name, folder, options, usTradeDate(now.getTime())));
   const session = new Session(options, now.toISOString());
   await session.importAll(inputs);
 
-  const { entries, documents, providerSplits, notices } = session;
+  const { entries, documents, providerSplits, notices, unreadRows } = session;
   const ledger = replay(entries, {
     accounts: readAccounts(documents),
     rates: baseRates([{ source: 'official', rows: rates }, readLoadedRates(documents)]),
@@ -26,5 +27,8 @@ export async function runReport(files: string[], options: ReportOptions, folder:
   const report = buildReport(ledger, documents, options.method, notices);
   const { export: target } = options;
   if (target) await withFile(target, () => writeFile(resolve(folder, target), writeLedgerFile(ledger), { flag: 'wx' }));
-  return options.json ? `${JSON.stringify(report, null, 2)}\n` : formatReport(report);
+  return {
+ output: options.json ? `${JSON.stringify(report, null, 2)}\n` : formatReport(report),
+ warning: unreadRows > 0 ? `warning: the figures leave out ${unreadRows} unreadable row(s); see the notices.\n` : '',
+};
 }

@@ -7,7 +7,7 @@ import {
   suggestAccount,
   type AccountChoice,
   type Layout,
-  type Question,
+  
   type StoredDocument,
 } from '@seohak/importers';
 import { DEFAULT_ACCOUNT_ID, type KnownSplit } from '@seohak/ledger';
@@ -15,7 +15,7 @@ import { answerFrom } from './answers';
 import { withFile, type Input } from './input';
 import type { ReportOptions } from './options';
 import { Refusal } from './refusal';
-import { describePlan, describeQuestion } from './wording';
+import { describePlan, describeProblem, describeQuestion } from './wording';
 
 /** The ledger that one run of the command builds in memory. */
 export class Session {
@@ -23,7 +23,8 @@ export class Session {
   readonly documents = new Map<string, unknown>();
   readonly notices: string[] = [];
   readonly providerSplits: ReadonlyMap<string, readonly KnownSplit[]>;
-  private nextSequence = 0;
+  unreadRows = 0;
+ private nextSequence = 0;
 
   constructor(
     private readonly options: ReportOptions,
@@ -38,18 +39,19 @@ export class Session {
     const isTyped = (input: Input): number => Number('statement' in input && input.statement.layout.handKept === true);
     let waiting = [...inputs].sort((a, b) => isTyped(a) - isTyped(b));
     while (waiting.length > 0) {
-      const stuck: { input: Input; questions: Question[] }[] = [];
+      const stuck: { input: Input; open: string[] }[] = [];
       for (const input of waiting) {
-        const questions = await this.importOne(input, inputs.length > 1 ? `${input.name}: ` : '');
-        if (questions.length > 0) stuck.push({ input, questions });
+        const open = await this.importOne(input, inputs.length > 1 ? `${input.name}: ` : '');
+        if (open.length > 0) stuck.push({ input, open });
       }
       const [first] = stuck;
-      if (first && stuck.length === waiting.length) throw new Refusal(first.input.name, first.questions.map(describeQuestion));
+      if (first && stuck.length === waiting.length) throw new Refusal(first.input.name, first.open);
       waiting = stuck.map(({ input }) => input);
     }
   }
 
-  private async importOne(input: Input, noticePrefix: string): Promise<Question[]> {
+  /** Returns what stands in the way, if anything. */
+ private async importOne(input: Input, noticePrefix: string): Promise<string[]> {
     const { entries, documents, now } = this;
     const importId = randomUUID();
     if ('backup' in input) {
@@ -66,9 +68,14 @@ export class Session {
       firstSequence: this.nextSequence,
       now,
     });
-    if ('questions' in planned) return planned.questions;
-    this.save(planned.plan);
-    for (const notice of describePlan(planned.plan)) this.notices.push(noticePrefix + notice);
+    if ('questions' in planned) return [...planned.questions.map(describeQuestion), ...planned.problems.map(describeProblem)];
+    const { plan } = planned;
+    if (plan.entries.length + plan.duplicates.length === 0 && plan.problems.length > 0) {
+      throw new Refusal(input.name, ['no row could be imported.', ...plan.problems.map(describeProblem)]);
+    }
+    this.save(plan);
+ this.unreadRows += plan.problems.length;
+    for (const notice of describePlan(plan)) this.notices.push(noticePrefix + notice);
     return [];
   }
 

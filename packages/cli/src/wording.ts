@@ -39,7 +39,7 @@ const PROBLEMS: Record<ProblemReason, string> = {
   negative: 'is negative',
   shifted: 'it has more cells than the header; a value with a separator in it may need quotes',
   'amount-mismatch': 'does not match quantity × price',
-  unpaired: 'the other half of this split or exchange is not in the file',
+  unpaired: 'the other half of this split is not in the file',
   'no-dividend': 'this tax belongs to no dividend in the file',
   'no-fraction': 'this cash is for a fraction of a share that is not held',
   'out-of-range': 'is out of range',

@@ -15,7 +15,7 @@ export { suggestAccount, type AccountChoice } from './planning/accounts';
 export type { BalanceCheck } from './planning/balances';
 export { mappingDocument, rememberedMapping, type StoredDocument } from './planning/documents';
 export { BUNDLED_SPLITS, unappliedSplits } from './planning/known-splits';
-export { planImport, type Plan, type Planned, type PlanOptions } from './planning/plan';
+export { planImport, type OpenQuestions, type Plan, type Planned, type PlanOptions } from './planning/plan';
 export type { Answer, AnswerSource, Question } from './planning/questions';
 export { tickerOf } from './planning/securities';
 export { readRates, type RateFile } from './rates-file';

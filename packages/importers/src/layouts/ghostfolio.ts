@@ -6,8 +6,11 @@ import type { Layout } from './layout';
 
 const HALF_DAY = 12 * 3_600_000;
 const KEYS = ['date', 'symbol', 'dataSource', 'currency', 'unitPrice', 'quantity', 'type', 'fee', 'comment'];
-const HEADER = ['Date', 'Code', 'DataSource', 'Currency', 'Price', 'Quantity', 'Action', 'Fee', 'Note'];
-const Export = v.object({ activities: v.array(v.record(v.string(), v.unknown())) });
+const HEADER = ['Date', 'Code', 'DataSource', 'Currency', 'Price', 'Quantity', 'Action', 'Fee', 'Note', 'Account'];
+const Export = v.object({
+  accounts: v.optional(v.array(v.object({ id: v.string(), name: v.string() }))),
+  activities: v.array(v.record(v.string(), v.unknown())),
+});
 
 /** An instant on the hour is midnight where its owner lives; any other is the time of the trade. */
 function tradeDate(cell: string): string {
@@ -18,9 +21,12 @@ function tradeDate(cell: string): string {
 
 function tabulate({ json }: Source): Table | null {
   if (!v.is(Export, json)) return null;
+  // A file of one account goes where the user puts it; several stay apart, since tax matches lots by account.
+  const { accounts = [] } = json;
+  const names = new Map<unknown, string>(accounts.length > 1 ? accounts.map(({ id, name }) => [id, name]) : []);
   const records = json.activities.map((activity, index) => ({
     row: index + 1,
-    cells: KEYS.map((key) => activity[key]).map((value) =>
+    cells: [...KEYS.map((key) => activity[key]), names.get(activity.accountId)].map((value) =>
       typeof value === 'string' || typeof value === 'number' ? String(value) : '',
     ),
   }));
@@ -40,6 +46,7 @@ export const ghostfolio: Layout = {
     price: 'Price',
     fee: 'Fee',
     note: 'Note',
+ account: 'Account',
   },
   words: {
     buy: ['buy'],

@@ -49,7 +49,7 @@ function splitDraft(from: Placed, found: (Ratio & { date?: string }) | undefined
 }
 
 /** Matches each row that takes shares out with the nearest row that brings shares in. */
-function pairUp(sides: Placed[], isOld: (side: Placed) => boolean, work: Workspace): [Placed, Placed][] {
+function pairUp(sides: Placed[], isOld: (side: Placed) => boolean, onUnpaired: (side: Placed) => void): [Placed, Placed][] {
   const waiting: Placed[] = [];
   const pairs: [Placed, Placed][] = [];
   for (const side of sides) {
@@ -59,7 +59,7 @@ function pairUp(sides: Placed[], isOld: (side: Placed) => boolean, work: Workspa
       pairs.push(isOld(side) ? [side, other] : [other, side]);
     } else waiting.push(side);
   }
-  for (const { activity } of waiting) work.problems.push({ row: activity.row, reason: 'unpaired' });
+  waiting.forEach(onUnpaired);
   return pairs;
 }
 
@@ -70,7 +70,7 @@ function stateBalance(from: Placed, date: string, quantity: Decimal, work: Works
 /** An out row and an in row are one split, never a sale and a purchase. */
 export function pairedSplits(sides: Placed[], work: Workspace): Draft[] {
   return [...groupBy(sides, positionKey).values()]
-    .flatMap((group) => pairUp(group, ({ activity }) => activity.action === 'splitOut', work))
+    .flatMap((group) => pairUp(group, ({ activity }) => activity.action === 'splitOut', ({ activity }) => work.problems.push({ row: activity.row, reason: 'unpaired' })))
     .flatMap(([out, into]) => {
       const first = out.sequence < into.sequence ? out : into;
       stateBalance(into, into.activity.date, into.activity.balance ?? sharesOf(into), work);
@@ -79,8 +79,8 @@ export function pairedSplits(sides: Placed[], work: Workspace): Draft[] {
 }
 
 /** A merger or a new name: a rename, after a split where the number of shares changes. */
-export function exchanges(sides: Placed[], work: Workspace): Draft[] {
-  return pairUp(sides, ({ activity }) => (activity.quantity ?? ZERO) < ZERO, work).flatMap(([out, into]) => {
+export function exchanges(sides: Placed[], onUnpaired: (side: Placed) => void, work: Workspace): Draft[] {
+  return pairUp(sides, ({ activity }) => (activity.quantity ?? ZERO) < ZERO, onUnpaired).flatMap(([out, into]) => {
     stateBalance(out, addDays(out.activity.date, -1), sharesOf(out), work);
     const ratio = ratioBetween(out, sharesOf(out), sharesOf(into), work);
     const sequence = Math.max(out.sequence, into.sequence);

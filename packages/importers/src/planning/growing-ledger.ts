@@ -26,7 +26,7 @@ export class GrowingLedger {
         this.known.identify(draft);
         const [fault] = checkEntry(draft.entry, now);
         if (!fault) valid.push(draft);
-        else this.work.problems.push({ row: draft.from.activity.row, reason: 'out-of-range', value: String(draft.entry[fault.field] ?? '') });
+        else this.work.problems.push({ row: draft.from.activity.row, reason: fault.problem === 'future' ? 'future-date' : 'out-of-range', value: String(draft.entry[fault.field] ?? '') });
       },
       onProgress,
     );

@@ -49,7 +49,13 @@ export interface Plan {
   overlappedOpenings: string[];
 }
 
-export type Planned = { plan: Plan } | { questions: Question[] };
+export interface OpenQuestions {
+ questions: Question[];
+ /** A row that was not understood is often what raises a question. */
+ problems: Problem[];
+}
+
+export type Planned = { plan: Plan } | OpenQuestions;
 
 /** Rows whose meaning depends on the shares held at the time, oldest first. */
 async function admitRelativeRows(placed: readonly Placed[], ledger: GrowingLedger, work: Workspace): Promise<void> {
@@ -82,25 +88,26 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
     problems: [...statement.problems],
     skipped: { ...statement.skipped },
   };
-  const accountId = work.accounts.idOf(options.account);
+  const asking = (): OpenQuestions => ({ questions: interview.open, problems: work.problems });
+ const accountId = work.accounts.idOf(options.account);
   const named = new Set(activities.map(({ security }) => security));
   const securities = new SecurityResolver(named, rememberedSecurities(documents), interview);
   const placed = place(activities, { securities, accountId, firstSequence }, work);
-  if (interview.open.length > 0) return { questions: interview.open };
+  if (interview.open.length > 0) return asking();
 
   const sameLayout = readBatches(documents).filter((batch) => batch.layout === layout.id);
   const ledger = new GrowingLedger(work, new Duplicates(existing, new Set(sameLayout.map(({ id }) => id))), providerSplits);
   await ledger.admit(toDrafts(placed, layout, accountId, work), options.onProgress);
   await admitRelativeRows(placed, ledger, work);
   if (layout.handKept && markRestated(ledger.whole, ledger.added, work)) ledger.changed();
-  if (interview.open.length > 0) return { questions: interview.open };
+  if (interview.open.length > 0) return asking();
 
   const beforeSplits = ledger.added.length;
   await ledger.admit(missingSplits(ledger.whole, ledger.added, layout.broker !== undefined, work));
   const addedSplits = ledger.added.slice(beforeSplits).map(({ entry }) => entry);
   if (!layout.standsAlone) {
     await ledger.admit(openingDrafts(ledger.whole, ledger.added, work));
-    if (interview.open.length > 0) return { questions: interview.open };
+    if (interview.open.length > 0) return asking();
     if (buyBeforeSelling(ledger.whole, ledger.added)) ledger.changed();
   }
 

@@ -42,9 +42,11 @@ export function toDrafts(placed: readonly Placed[], layout: Layout, ownAccountId
     if (draft) direct.push(draft);
   }
   attachWithholding(rowsOf(placed, 'withholding'), direct.filter(({ entry }) => entry.kind === 'dividend'), work);
-  return direct.concat(
+  // Half of an exchange is shares that came or went without a trade.
+ const moved = rowsOf(placed, 'sharesIn', 'sharesOut');
+ return direct.concat(
     pairedSplits(rowsOf(placed, 'splitOut', 'splitIn'), work),
-    exchanges(rowsOf(placed, 'exchange'), work),
-    sharesMoved(rowsOf(placed, 'sharesIn', 'sharesOut'), layout.handKept ?? false, work),
+    exchanges(rowsOf(placed, 'exchange'), (side) => moved.push(side), work),
+    sharesMoved(moved, layout.handKept ?? false, work),
   );
 }

@@ -15,7 +15,7 @@ export function sharesMoved(rows: Placed[], pricesAreCosts: boolean, work: Works
     const { symbol, accountId, activity } = from;
     const { date, price } = activity;
     const quantity = abs(activity.quantity ?? ZERO);
-    const isIn = activity.action === 'sharesIn' && (activity.quantity ?? ZERO) > ZERO;
+    const isIn = activity.action !== 'sharesOut' && (activity.quantity ?? ZERO) > ZERO;
     const ownSide = (entry: Entry): string | null => (isIn && entry.kind === 'transfer' ? entry.to_account_id : entry.account_id);
     const recorded = [...unmatched].find(
       (entry) =>

@@ -30,6 +30,7 @@ export function findSpelling(
   const dateOrder = answers.dateOrder ?? findDateOrder(dates, usualOrder);
   if (typeof dateOrder !== 'string') return { kind: 'date-order', ...dateOrder };
   const decimalMark = answers.decimalMark ?? evidence.mark;
-  if (!decimalMark && evidence.doubtful && separator === ';') return { kind: 'decimal-mark', example: evidence.doubtful };
+  const isUnsure = decimalMark === 'mixed' || (!decimalMark && separator === ';');
+ if (isUnsure && evidence.doubtful) return { kind: 'decimal-mark', example: evidence.doubtful };
   return { dateOrder, decimalMark: decimalMark ?? 'point' };
 }

@@ -3,6 +3,8 @@ import { memoize } from '../collections';
 import { isNothing, SKIP_REASONS, type Action, type Cells, type Field, type Layout, type SkipReason } from '../layouts/layout';
 import type { Table, TableRecord } from './table';
 
+const TOTAL = /^(.*(합계|총계|소계)|계|(sub|grand|transactions)?totals?):?$/;
+
 export type Meaning = Action | SkipReason;
 
 export function isSkip(meaning: Meaning): meaning is SkipReason {
@@ -63,13 +65,9 @@ export class RecordReader {
   /** A total, a footnote or a row of units: no record, and no loss if dropped. */
   isDecoration(record: TableRecord, cells: Cells): boolean {
     if (cells.type && this.meaningOf(cells.type)) return false;
-    const date = cells.date ?? cells.settled ?? '';
-    if (/\d/.test(date) && !/[a-z가-힣]{2}.*\s.*[a-z가-힣]{2}/i.test(date)) return false;
     const filled = record.cells.filter((cell) => /\S/.test(cell));
-    return (
-      filled.length === 1 ||
-      !filled.some((cell) => /\d/.test(cell)) ||
-      filled.some((cell) => /^(.*(합계|총계|소계)|계|sum|(sub|grand|transactions)?totals?):?$/.test(keyOf(cell)))
-    );
+    if (filled.some((cell) => TOTAL.test(keyOf(cell)))) return true;
+    if (filled.length === 1) return !/^\W*\d[\d\s./-]*$/.test(filled[0] ?? '');
+    return !filled.some((cell) => /\d/.test(cell));
   }
 }

@@ -12,7 +12,7 @@ import { isSkip, type Meaning, type RecordReader } from './records';
 export interface Conventions {
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
-  /** The latest date that a row may have. */
+  /** The date of a holding that has none. */
   today: string;
 }
 
@@ -55,7 +55,7 @@ export class RowReader {
     if (!date && !(this.layout.datesOptional && meaning === 'buy')) {
       throw new RowFault('missing-value', this.layout.columns.date ? 'date' : 'settled');
     }
-    if (date && date > this.conventions.today) throw new RowFault('future-date', cells.date ? 'date' : 'settled');
+    
     const action = date ? meaning : 'opening';
     return {
       row,

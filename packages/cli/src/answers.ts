@@ -1,7 +1,10 @@
 import { keyOf, type Answer, type Question, type SecurityName } from '@seohak/importers';
 import type { ReportOptions } from './options';
 
-function aboutSecurity({ isin, symbol, name }: SecurityName, options: ReportOptions): Answer | undefined {
+function aboutSecurity(
+  { isin, symbol, name }: SecurityName,
+  options: ReportOptions,
+): Answer | undefined {
   return [isin, symbol, name].map((text) => options.symbol?.get(keyOf(text))).find(Boolean);
 }
 

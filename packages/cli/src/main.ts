@@ -8,9 +8,13 @@ process.stdout.on('error', () => process.exit());
 createCommand()
   .action(async (files: string[], options: ReportOptions) => {
     // npm runs a script in the project's root, and says here where the user stood.
-    const { output, warning } = await runReport(files, options, process.env.INIT_CWD ?? process.cwd());
- process.stdout.write(output);
- process.stderr.write(warning);
+    const { output, warning } = await runReport(
+      files,
+      options,
+      process.env.INIT_CWD ?? process.cwd(),
+    );
+    process.stdout.write(output);
+    process.stderr.write(warning);
   })
   .parseAsync()
   .catch((error: unknown) => {

@@ -30,18 +30,24 @@ export interface ReportOptions extends SpellingAnswers {
   leaveOut?: boolean;
 }
 
-function answerOption(flags: string, description: string, read: (value: string) => Answer | null): Option {
+function answerOption(
+  flags: string,
+  description: string,
+  read: (value: string) => Answer | null,
+): Option {
   return new Option(flags, description).argParser((pair: string, earlier: Answers | undefined) => {
     const [, subject, value] = /^(.+)=(.+)$/.exec(pair) ?? [];
     const answer = value ? read(value.trim()) : null;
-    if (!subject || !answer) throw new InvalidArgumentError(`Write it as ${/<(.*)>/.exec(flags)?.[1]}.`);
+    if (!subject || !answer)
+      throw new InvalidArgumentError(`Write it as ${/<(.*)>/.exec(flags)?.[1]}.`);
     return new Map(earlier).set(keyOf(subject), answer);
   });
 }
 
 function readCost(text: string): Answer | null {
   const [price = null, rate] = text.split('@').map(parseTypedNumber);
-  if (price === null || price < ZERO || rate === null || (rate !== undefined && rate <= ZERO)) return null;
+  if (price === null || price < ZERO || rate === null || (rate !== undefined && rate <= ZERO))
+    return null;
   return { cost: { price, rate: rate ?? null } };
 }
 
@@ -59,30 +65,50 @@ function readMapping(text: string, earlier: ColumnMapping | undefined): ColumnMa
 
 const ANSWERS = [
   new Option('--account <name>', 'put every file into this account'),
-  new Option('--map <field=header,…>', 'columns of an unknown table, over the guessed ones; "auto" takes the guess').argParser(readMapping),
+  new Option(
+    '--map <field=header,…>',
+    'columns of an unknown table, over the guessed ones; "auto" takes the guess',
+  ).argParser(readMapping),
   new Option('--date-order <order>', 'how to read 03/04/2024').choices(DATE_ORDERS),
   new Option('--decimal-mark <mark>', 'how to read 1.234').choices(['point', 'comma']),
   answerOption('--symbol <NAME=TICKER>', 'the ticker for a name or ISIN', (text) => {
     const symbol = tickerOf(text);
     return symbol ? { symbol } : null;
   }),
-  answerOption('--opening <TICKER=PRICE[@RATE]>', 'the average cost of shares bought outside the files', readCost),
-  answerOption('--transfer <TICKER=ACCOUNT>', 'your other account, for shares moved in or out', (name) => ({ account: { name } })),
+  answerOption(
+    '--opening <TICKER=PRICE[@RATE]>',
+    'the average cost of shares bought outside the files',
+    readCost,
+  ),
+  answerOption(
+    '--transfer <TICKER=ACCOUNT>',
+    'your other account, for shares moved in or out',
+    (name) => ({ account: { name } }),
+  ),
   answerOption('--split <TICKER=NEW:OLD>', 'the ratio of a split', (text) => {
     const ratio = readRatio(text);
     return ratio && { ratio };
   }),
-  answerOption('--restated <TICKER=yes|no>', 'whether old lots already count a later split', (text) =>
-    /^(yes|no)$/.test(text) ? { restated: text === 'yes' } : null,
+  answerOption(
+    '--restated <TICKER=yes|no>',
+    'whether old lots already count a later split',
+    (text) => (/^(yes|no)$/.test(text) ? { restated: text === 'yes' } : null),
   ),
   new Option('--leave-out', 'go on without what the other options leave unanswered'),
 ];
 
 export function createCommand(): Command {
   const command = new Command('report')
-    .description('Imports the files in turn into an empty ledger, and prints holdings and Korean capital gains tax.')
+    .description(
+      'Imports the files in turn into an empty ledger, and prints holdings and Korean capital gains tax.',
+    )
     .argument('<files...>', 'ledger files, broker exports or backups')
-    .addOption(new Option('--method <method>', "cost method for tax (default: the broker's, else fifo)").choices(COST_METHODS))
+    .addOption(
+      new Option(
+        '--method <method>',
+        "cost method for tax (default: the broker's, else fifo)",
+      ).choices(COST_METHODS),
+    )
     .option('--rates <file>', 'base rates, as a CSV of date,rate')
     .option('--json', 'print JSON and nothing else')
     .option('--export <file>', 'also write the result as a ledger file, which must not exist yet')

@@ -10,11 +10,16 @@ import { Session } from './session';
 import { formatReport } from './tables';
 
 /** What the command prints. Paths are relative to `folder`. Rejects with a `Refusal`. */
-export async function runReport(files: string[], options: ReportOptions, folder: string): Promise<{ output: string; warning: string }> {
+export async function runReport(
+  files: string[],
+  options: ReportOptions,
+  folder: string,
+): Promise<{ output: string; warning: string }> {
   const now = new Date();
   const rates = options.rates ? await readRateInput(options.rates, folder, options) : [];
   const inputs: Input[] = [];
-  for (const name of files) inputs.push(await readInput(name, folder, options, usTradeDate(now.getTime())));
+  for (const name of files)
+    inputs.push(await readInput(name, folder, options, usTradeDate(now.getTime())));
   const session = new Session(options, now.toISOString());
   await session.importAll(inputs);
 
@@ -26,9 +31,15 @@ export async function runReport(files: string[], options: ReportOptions, folder:
   });
   const report = buildReport(ledger, documents, options.method, notices);
   const { export: target } = options;
-  if (target) await withFile(target, () => writeFile(resolve(folder, target), writeLedgerFile(ledger), { flag: 'wx' }));
+  if (target)
+    await withFile(target, () =>
+      writeFile(resolve(folder, target), writeLedgerFile(ledger), { flag: 'wx' }),
+    );
   return {
- output: options.json ? `${JSON.stringify(report, null, 2)}\n` : formatReport(report),
- warning: unreadRows > 0 ? `warning: the figures leave out ${unreadRows} unreadable row(s); see the notices.\n` : '',
-};
+    output: options.json ? `${JSON.stringify(report, null, 2)}\n` : formatReport(report),
+    warning:
+      unreadRows > 0
+        ? `warning: the figures leave out ${unreadRows} unreadable row(s); see the notices.\n`
+        : '',
+  };
 }

@@ -7,7 +7,6 @@ import {
   suggestAccount,
   type AccountChoice,
   type Layout,
-  
   type StoredDocument,
 } from '@seohak/importers';
 import { DEFAULT_ACCOUNT_ID, type KnownSplit } from '@seohak/ledger';
@@ -24,7 +23,7 @@ export class Session {
   readonly notices: string[] = [];
   readonly providerSplits: ReadonlyMap<string, readonly KnownSplit[]>;
   unreadRows = 0;
- private nextSequence = 0;
+  private nextSequence = 0;
 
   constructor(
     private readonly options: ReportOptions,
@@ -36,7 +35,8 @@ export class Session {
   /** A file that raises a question waits for the others, since an earlier period often answers it. */
   async importAll(inputs: Input[]): Promise<void> {
     // Typed files go last, so that they are asked about every split that the others bring.
-    const isTyped = (input: Input): number => Number('statement' in input && input.statement.layout.handKept === true);
+    const isTyped = (input: Input): number =>
+      Number('statement' in input && input.statement.layout.handKept === true);
     let waiting = [...inputs].sort((a, b) => isTyped(a) - isTyped(b));
     while (waiting.length > 0) {
       const stuck: { input: Input; open: string[] }[] = [];
@@ -51,11 +51,15 @@ export class Session {
   }
 
   /** Returns what stands in the way, if anything. */
- private async importOne(input: Input, noticePrefix: string): Promise<string[]> {
+  private async importOne(input: Input, noticePrefix: string): Promise<string[]> {
     const { entries, documents, now } = this;
     const importId = randomUUID();
     if ('backup' in input) {
-      this.save(await withFile(input.name, () => planRestore(input.backup, { entries, documents, watchlist: [] }, { importId, now })));
+      this.save(
+        await withFile(input.name, () =>
+          planRestore(input.backup, { entries, documents, watchlist: [] }, { importId, now }),
+        ),
+      );
       return [];
     }
     const planned = await planImport(input.statement, {
@@ -68,13 +72,17 @@ export class Session {
       firstSequence: this.nextSequence,
       now,
     });
-    if ('questions' in planned) return [...planned.questions.map(describeQuestion), ...planned.problems.map(describeProblem)];
+    if ('questions' in planned)
+      return [...planned.questions.map(describeQuestion), ...planned.problems.map(describeProblem)];
     const { plan } = planned;
     if (plan.entries.length + plan.duplicates.length === 0 && plan.problems.length > 0) {
-      throw new Refusal(input.name, ['no row could be imported.', ...plan.problems.map(describeProblem)]);
+      throw new Refusal(input.name, [
+        'no row could be imported.',
+        ...plan.problems.map(describeProblem),
+      ]);
     }
     this.save(plan);
- this.unreadRows += plan.problems.length;
+    this.unreadRows += plan.problems.length;
     for (const notice of describePlan(plan)) this.notices.push(noticePrefix + notice);
     return [];
   }
@@ -85,11 +93,19 @@ export class Session {
     return standsAlone ? { id: DEFAULT_ACCOUNT_ID } : { name: id.replace(/-.*/, '') };
   }
 
-  private save(added: { entries: readonly EntryDraft[]; documents: readonly StoredDocument[] }): void {
+  private save(added: {
+    entries: readonly EntryDraft[];
+    documents: readonly StoredDocument[];
+  }): void {
     const stamp = { created_at: this.now, updated_at: this.now, deleted: false };
     // A plan's entries are kept as they are, so that the ledger need not parse them again.
-    this.entries = this.entries.concat(added.entries.map((entry) => ('deleted' in entry ? (entry as Entry) : { ...entry, ...stamp })));
-    for (const { sequence } of added.entries) this.nextSequence = Math.max(this.nextSequence, sequence + 1);
+    this.entries = this.entries.concat(
+      added.entries.map((entry) =>
+        'deleted' in entry ? (entry as Entry) : { ...entry, ...stamp },
+      ),
+    );
+    for (const { sequence } of added.entries)
+      this.nextSequence = Math.max(this.nextSequence, sequence + 1);
     for (const { key, value } of added.documents) this.documents.set(key, value);
   }
 }

@@ -24,7 +24,8 @@ export const FILE_FAULTS: Record<FileFault, string> = {
   'too-many-rows': `the file has too many rows: the limit is ${FILE_LIMITS.records}. Export shorter periods.`,
   'pdf-unavailable': 'a PDF cannot be read here.',
   'tax-statement': 'this is a list of tax lines for Hometax, not a history of trades.',
-  'domestic-only': "this is a history of Korean shares, with no US trade. Export the broker's overseas history.",
+  'domestic-only':
+    "this is a history of Korean shares, with no US trade. Export the broker's overseas history.",
   'damaged-backup': 'the backup is damaged.',
   'newer-backup': 'the backup is from a newer version. Update Seohak.',
 };
@@ -106,11 +107,17 @@ export function describePlan(plan: Plan): string[] {
     ...(skipped.length > 0 ? [`rows skipped: ${skipped.join(', ')}.`] : []),
     ...(plan.duplicates.length > 0 ? [`entries already there: ${plan.duplicates.length}.`] : []),
     ...plan.addedSplits.map(
-      ({ symbol, ratio_new, ratio_old, purchased_on }) => `${symbol}'s known ${ratio_new}:${ratio_old} split of ${purchased_on} was applied, though the file does not list it.`,
+      ({ symbol, ratio_new, ratio_old, purchased_on }) =>
+        `${symbol}'s known ${ratio_new}:${ratio_old} split of ${purchased_on} was applied, though the file does not list it.`,
     ),
     ...plan.balances
       .filter(({ agrees }) => !agrees)
-      .map(({ symbol, date, stated, counted }) => `the file's balance of ${symbol} on ${date} is ${toPlain(stated)}, but its rows come to ${toPlain(counted, 6)}.`),
-    ...plan.overlappedOpenings.map((symbol) => `${symbol} has an opening position that may count these shares a second time.`),
+      .map(
+        ({ symbol, date, stated, counted }) =>
+          `the file's balance of ${symbol} on ${date} is ${toPlain(stated)}, but its rows come to ${toPlain(counted, 6)}.`,
+      ),
+    ...plan.overlappedOpenings.map(
+      (symbol) => `${symbol} has an opening position that may count these shares a second time.`,
+    ),
   ];
 }

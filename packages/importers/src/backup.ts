@@ -54,7 +54,9 @@ const backupSchema = v.object({
 
 function withoutBlanks(entry: EntryDraft): Partial<EntryDraft> {
   const fields = Object.keys(entrySchema.entries) as (keyof EntryDraft)[];
-  return Object.fromEntries(fields.filter((field) => entry[field] !== null).map((field) => [field, entry[field]]));
+  return Object.fromEntries(
+    fields.filter((field) => entry[field] !== null).map((field) => [field, entry[field]]),
+  );
 }
 
 export function writeBackup({ watchlist, entries, documents }: Backup, now: string): Uint8Array {
@@ -91,16 +93,32 @@ export function planRestore(
 ): Restoration {
   const instant = Date.parse(now);
   const faults = backup.entries.flatMap((entry) => checkEntry(entry, instant));
-  if (faults.length > 0) throw new FileError(faults.some(({ field }) => field === 'kind') ? 'newer-backup' : 'damaged-backup');
+  if (faults.length > 0)
+    throw new FileError(
+      faults.some(({ field }) => field === 'kind') ? 'newer-backup' : 'damaged-backup',
+    );
   const duplicates = new Duplicates(current.entries, new Set());
   for (const entry of backup.entries) duplicates.claim(entry.id);
-  const entries = backup.entries.filter((entry) => duplicates.isNew(entry, false)).map((entry) => ({ ...entry, import_id: importId }));
+  const entries = backup.entries
+    .filter((entry) => duplicates.isNew(entry, false))
+    .map((entry) => ({ ...entry, import_id: importId }));
   // The restored entries now belong to this import, so their earlier imports have nothing to undo.
-  const documents = [...backup.documents].filter(([key]) => !current.documents.has(key) && !isBatchKey(key)).map(([key, value]) => ({ key, value }));
+  const documents = [...backup.documents]
+    .filter(([key]) => !current.documents.has(key) && !isBatchKey(key))
+    .map(([key, value]) => ({ key, value }));
   const createdKeys = documents.map(({ key }) => key);
-  const batch = { id: importId, layout: 'backup', importedAt: now, entryCount: entries.length, accountId: '', createdKeys };
+  const batch = {
+    id: importId,
+    layout: 'backup',
+    importedAt: now,
+    entryCount: entries.length,
+    accountId: '',
+    createdKeys,
+  };
   return {
-    watchlist: [...new Set(backup.watchlist)].filter((symbol) => !current.watchlist.includes(symbol)),
+    watchlist: [...new Set(backup.watchlist)].filter(
+      (symbol) => !current.watchlist.includes(symbol),
+    ),
     entries,
     documents: entries.length + documents.length > 0 ? [...documents, batchDocument(batch)] : [],
     alreadyThere: backup.entries.length - entries.length,

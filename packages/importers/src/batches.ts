@@ -34,7 +34,10 @@ export function readBatches(documents: Documents): Batch[] {
 }
 
 /** What to delete to undo an import. An account stays if anything else has come to use it. */
-export function undoBatch(batch: Batch, entries: readonly Entry[]): { deleteEntries: string[]; deleteDocuments: string[] } {
+export function undoBatch(
+  batch: Batch,
+  entries: readonly Entry[],
+): { deleteEntries: string[]; deleteDocuments: string[] } {
   const deleteEntries: string[] = [];
   const accountsInUse = new Set<string | null>();
   for (const entry of entries) {

@@ -8,14 +8,27 @@ export { writeLedgerFile } from './exporting/ledger-file';
 export { FileError, type FileFault } from './file-error';
 export type { PdfReader } from './files/pdf';
 export { SKIP_REASONS, type Layout, type LayoutId, type SkipReason } from './layouts/layout';
-export { guessMapping, MAPPED_FIELDS, mappedLayout, missingFields, type ColumnMapping, type MappedField } from './layouts/mapped';
+export {
+  guessMapping,
+  MAPPED_FIELDS,
+  mappedLayout,
+  missingFields,
+  type ColumnMapping,
+  type MappedField,
+} from './layouts/mapped';
 export { FILE_LIMITS } from './limits';
 export { openFile, type OpenedFile } from './open-file';
 export { suggestAccount, type AccountChoice } from './planning/accounts';
 export type { BalanceCheck } from './planning/balances';
 export { mappingDocument, rememberedMapping, type StoredDocument } from './planning/documents';
 export { BUNDLED_SPLITS, unappliedSplits } from './planning/known-splits';
-export { planImport, type OpenQuestions, type Plan, type Planned, type PlanOptions } from './planning/plan';
+export {
+  planImport,
+  type OpenQuestions,
+  type Plan,
+  type Planned,
+  type PlanOptions,
+} from './planning/plan';
 export type { Answer, AnswerSource, Question } from './planning/questions';
 export { tickerOf } from './planning/securities';
 export { readRates, type RateFile } from './rates-file';

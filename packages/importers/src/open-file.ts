@@ -21,6 +21,11 @@ function identify(source: Source): OpenedFile {
 }
 
 /** Tells what a file or pasted text is. Rejects with a `FileError` that names why it is nothing of use. */
-export async function openFile(content: Uint8Array | string, pdfReader?: PdfReader): Promise<OpenedFile> {
-  return identify(typeof content === 'string' ? unpackText(content) : await unpackFile(content, pdfReader));
+export async function openFile(
+  content: Uint8Array | string,
+  pdfReader?: PdfReader,
+): Promise<OpenedFile> {
+  return identify(
+    typeof content === 'string' ? unpackText(content) : await unpackFile(content, pdfReader),
+  );
 }

@@ -18,13 +18,19 @@ export function findRateTable(source: Source): Table | null {
   for (const grid of source.grids) {
     for (const [start, cells] of grid.slice(0, HEADER_SEARCH_ROWS).entries()) {
       const keys = cells.map(keyOf);
-      const columns = [DATE_HEADER, RATE_HEADER].map((header) => keys.findIndex((key) => header.test(key)));
+      const columns = [DATE_HEADER, RATE_HEADER].map((header) =>
+        keys.findIndex((key) => header.test(key)),
+      );
       const isLedger = keys.some((key) => /symbol|ticker|quantity|종목|티커|수량/.test(key));
       if (columns.includes(-1) || isLedger) continue;
       const { header, records, separator } = tableAt(source, grid, start);
       if (records.length === 0) throw new FileError('no-rows');
       const pick = (row: string[]): string[] => columns.map((index) => row[index]?.trim() ?? '');
-      return { header: pick(header), records: records.map((record) => ({ ...record, cells: pick(record.cells) })), separator };
+      return {
+        header: pick(header),
+        records: records.map((record) => ({ ...record, cells: pick(record.cells) })),
+        separator,
+      };
     }
   }
   return null;
@@ -36,18 +42,34 @@ export interface RateFile {
 }
 
 export function readRates(table: Table, answers: SpellingAnswers): RateFile | SpellingQuestion {
-  const spelling = findSpelling(table.records.map(({ cells: [date, rate] }) => ({ date, rate })), answers, table);
+  const spelling = findSpelling(
+    table.records.map(({ cells: [date, rate] }) => ({ date, rate })),
+    answers,
+    table,
+  );
   if ('kind' in spelling) return spelling;
   const file: RateFile = { rates: [], problems: [] };
-  for (const { row, isShifted, cells: [dateCell = '', rateCell = ''] } of table.records) {
+  for (const {
+    row,
+    isShifted,
+    cells: [dateCell = '', rateCell = ''],
+  } of table.records) {
     // Banks list holidays with no rate.
     if (!/\d/.test(dateCell) || /^[-.]?$/.test(rateCell)) continue;
     const date = readDate(dateCell, spelling.dateOrder);
     const rate = readNumber(rateCell, spelling.decimalMark);
     if (isShifted) file.problems.push({ row, reason: 'shifted' });
-    else if (!date) file.problems.push({ row, reason: 'bad-date', column: table.header[0], value: dateCell });
-    else if (rate !== null && rate >= LOWEST && rate <= HIGHEST) file.rates.push([date, toPlain(rate, 4)]);
-    else file.problems.push({ row, reason: rate === null ? 'bad-number' : 'out-of-range', column: table.header[1], value: rateCell });
+    else if (!date)
+      file.problems.push({ row, reason: 'bad-date', column: table.header[0], value: dateCell });
+    else if (rate !== null && rate >= LOWEST && rate <= HIGHEST)
+      file.rates.push([date, toPlain(rate, 4)]);
+    else
+      file.problems.push({
+        row,
+        reason: rate === null ? 'bad-number' : 'out-of-range',
+        column: table.header[1],
+        value: rateCell,
+      });
   }
   return file;
 }

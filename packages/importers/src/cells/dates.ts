@@ -51,8 +51,11 @@ export function readDate(cell: string, order: DateOrder): string | null {
   if (ZONED_TIME.test(text)) return newYorkDate(Date.parse(text));
   const [, first, second, third] = THREE_PARTS.exec(text) ?? COMPACT.exec(text) ?? [];
   if (first) {
-    if (first.length === 4 || order === 'ymd' || text.includes('년')) return calendarDate(first, second, third);
-    return order === 'mdy' ? calendarDate(third, first, second) : calendarDate(third, second, first);
+    if (first.length === 4 || order === 'ymd' || text.includes('년'))
+      return calendarDate(first, second, third);
+    return order === 'mdy'
+      ? calendarDate(third, first, second)
+      : calendarDate(third, second, first);
   }
   const dayFirst = DAY_THEN_NAME.exec(text);
   if (dayFirst) return calendarDate(dayFirst[3], monthNumber(dayFirst[2]), dayFirst[1]);
@@ -86,5 +89,7 @@ export function findDateOrder(cells: Iterable<string>, usual?: DateOrder): DateO
     const possible = readings.filter(({ order }) => candidates.includes(order));
     if (new Set(possible.map(({ date }) => date)).size > 1) return { example, readings: possible };
   }
-  return fitting[0] ?? dates.find(({ readings }) => readings.length === 1)?.readings[0]?.order ?? 'ymd';
+  return (
+    fitting[0] ?? dates.find(({ readings }) => readings.length === 1)?.readings[0]?.order ?? 'ymd'
+  );
 }

@@ -7,7 +7,8 @@ export type DecimalMark = 'point' | 'comma' | 'mixed';
 const EXPONENT = /^[+-]?\d+(\.\d+)?e[+-]?[01]?\d$/i;
 const EITHER_MARK = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 const SHOWS_POINT = /^[^.]*\.\d+(e[+-]?\d+)?[^\d.,]*$|,\d{3},\d{3}/i;
-const SHOWS_COMMA = /^[^,]*,(\d{1,2}|\d{4,})(e[+-]?\d+)?[^\d.,]*$|(^\D*0|\d{4}|[.\s]\d{3}),\d{3}\D*$|\.\d{3}\.\d{3}/i;
+const SHOWS_COMMA =
+  /^[^,]*,(\d{1,2}|\d{4,})(e[+-]?\d+)?[^\d.,]*$|(^\D*0|\d{4}|[.\s]\d{3}),\d{3}\D*$|\.\d{3}\.\d{3}/i;
 
 /** What a file's numbers tell of its decimal mark. */
 export class MarkEvidence {

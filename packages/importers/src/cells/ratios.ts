@@ -17,7 +17,11 @@ export function ratioOf(newShares: Decimal, oldShares: Decimal): Ratio | null {
 /** `10:1`, `10-for-1` or `10`. Excel takes the first for a time of day and saves `10:01:00 AM`. */
 export function readRatio(cell: string): Ratio | null {
   const text = plainText(cell).replace(/^(1899-12-3\d|1900-01-00) /, '');
-  const [, top = '', bottom] = /^'?([\d.]+)(?: ?(?::|\/|대|-?for-?) ?([\d.]+)(?::00(?: AM)?)?)?$/i.exec(text) ?? [];
-  const [newShares, oldShares] = [readNumber(top, 'point'), bottom ? readNumber(bottom, 'point') : ONE];
+  const [, top = '', bottom] =
+    /^'?([\d.]+)(?: ?(?::|\/|대|-?for-?) ?([\d.]+)(?::00(?: AM)?)?)?$/i.exec(text) ?? [];
+  const [newShares, oldShares] = [
+    readNumber(top, 'point'),
+    bottom ? readNumber(bottom, 'point') : ONE,
+  ];
   return newShares === null || oldShares === null ? null : ratioOf(newShares, oldShares);
 }

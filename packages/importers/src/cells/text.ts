@@ -25,6 +25,9 @@ export function guardFormula(text: string): string {
 
 /** A note or an account's name as its writer typed it. */
 export function freeText(cell: string): string {
-  const text = cell.replace(/[\x00-\x08\x0b\x0c\x0e-\x1f]/g, '').normalize('NFC').trim();
+  const text = cell
+    .replace(/[\x00-\x08\x0b\x0c\x0e-\x1f]/g, '')
+    .normalize('NFC')
+    .trim();
   return text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
 }

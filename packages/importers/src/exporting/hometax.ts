@@ -11,7 +11,13 @@ const HEADER = [
 const FOREIGN = '2';
 const CLASSIFICATION = ['61', '61', '10', '01'];
 
-const BLOCKERS = ['oversold', 'missingRate', 'sampleRate', 'estimatedRate', 'provisionalRate'] as const;
+const BLOCKERS = [
+  'oversold',
+  'missingRate',
+  'sampleRate',
+  'estimatedRate',
+  'provisionalRate',
+] as const;
 export type HometaxBlocker = (typeof BLOCKERS)[number];
 
 /** Why these lines cannot go into a return. Only official, broker-given and typed rates may. */
@@ -24,8 +30,12 @@ function cell(value: Decimal | null): number | null {
   return value === null ? null : Number(toPlain(value, 6));
 }
 
-function rowOf(line: TaxLine, listing: { name_ko: string; isin: string | null } | undefined): (string | number | null)[] {
-  const perShare = (won: Decimal | null): number | null => cell(won && truncate(divide(won, line.quantity), 0));
+function rowOf(
+  line: TaxLine,
+  listing: { name_ko: string; isin: string | null } | undefined,
+): (string | number | null)[] {
+  const perShare = (won: Decimal | null): number | null =>
+    cell(won && truncate(divide(won, line.quantity), 0));
   return [
     listing?.name_ko ?? line.symbol,
     null,
@@ -53,5 +63,8 @@ export async function writeHometaxRows(lines: readonly TaxLine[]): Promise<Uint8
   if (blocker) throw new RangeError(`These lines are not fit for a return: ${blocker}`);
   const listings = new Map(bundledSymbols.map((listing) => [listing.symbol, listing]));
   const { writeWorkbook } = await import('../files/workbook');
-  return writeWorkbook('자료', [HEADER, ...lines.map((line) => rowOf(line, listings.get(line.symbol)))]);
+  return writeWorkbook('자료', [
+    HEADER,
+    ...lines.map((line) => rowOf(line, listings.get(line.symbol))),
+  ]);
 }

@@ -22,7 +22,10 @@ const COLUMNS = [
 /** Without it, Excel reads UTF-8 as the system's code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-type Row = Partial<Record<(typeof COLUMNS)[number], string | null>> & { date: string; sequence: number };
+type Row = Partial<Record<(typeof COLUMNS)[number], string | null>> & {
+  date: string;
+  sequence: number;
+};
 
 /** A name of its own for each account. The default account has none while it has no settings. */
 function accountNames({ accounts }: Ledger): (id: string | null) => string {
@@ -33,8 +36,11 @@ function accountNames({ accounts }: Ledger): (id: string | null) => string {
     const known = names.get(id);
     if (known !== undefined) return known;
     const account = accounts.get(id);
-    const hasSettings = account && (account.broker !== null || account.isRia || Object.keys(account.methods).length > 0);
-    const base = account?.name || (stored === null && !hasSettings ? '' : (account?.broker ?? 'account'));
+    const hasSettings =
+      account &&
+      (account.broker !== null || account.isRia || Object.keys(account.methods).length > 0);
+    const base =
+      account?.name || (stored === null && !hasSettings ? '' : (account?.broker ?? 'account'));
     let name = base;
     for (let copy = 2; taken.has(name.toLowerCase()); copy += 1) name = `${base} ${copy}`;
     taken.add(name.toLowerCase());
@@ -46,13 +52,23 @@ function accountNames({ accounts }: Ledger): (id: string | null) => string {
 /** The base rate that the figures used, unless it only stands in for the official one. */
 function officialRate(movement: Movement | undefined): string | null {
   const rate = movement && taxRate(movement) === movement.baseRate ? movement.baseRate : null;
-  return rate && (rate.source === 'entry' || (rate.source === 'official' && !rate.isProvisional)) ? toPlain(rate.value) : null;
+  return rate && (rate.source === 'entry' || (rate.source === 'official' && !rate.isProvisional))
+    ? toPlain(rate.value)
+    : null;
 }
 
-function entryRow({ entry, accountId, kind }: ParsedEntry, movement: Movement | undefined, ledger: Ledger, nameOf: (id: string | null) => string): Row {
+function entryRow(
+  { entry, accountId, kind }: ParsedEntry,
+  movement: Movement | undefined,
+  ledger: Ledger,
+  nameOf: (id: string | null) => string,
+): Row {
   const account = ledger.accounts.get(accountId);
   const name = nameOf(entry.account_id);
-  const method = movement && (kind === 'sell' || kind === 'transfer') ? methodOf(account, yearOf(movement.settledOn)) : null;
+  const method =
+    movement && (kind === 'sell' || kind === 'transfer')
+      ? methodOf(account, yearOf(movement.settledOn))
+      : null;
   return {
     sequence: entry.sequence,
     date: entry.purchased_on,
@@ -81,14 +97,18 @@ function entryRow({ entry, accountId, kind }: ParsedEntry, movement: Movement | 
 
 /** The provider's splits, on their ex-dates, under the symbol that the security had then. */
 function providerSplitRows(security: Security): Row[] {
-  const datesOfEntries = new Map(security.entries.map(({ entry }) => [entry.id, entry.purchased_on]));
+  const datesOfEntries = new Map(
+    security.entries.map(({ entry }) => [entry.id, entry.purchased_on]),
+  );
   return security.splits
     .filter(({ date, entryIds }) => !entryIds.some((id) => datesOfEntries.get(id) === date))
     .map(({ date, ratio_new, ratio_old }) => ({
       sequence: -Infinity,
       date,
       type: 'split',
-      symbol: security.entries.find(({ kind, entry }) => kind === 'rename' && entry.purchased_on >= date)?.entry.symbol ?? security.symbol,
+      symbol:
+        security.entries.find(({ kind, entry }) => kind === 'rename' && entry.purchased_on >= date)
+          ?.entry.symbol ?? security.symbol,
       ratio: `${ratio_new}:${ratio_old}`,
     }));
 }
@@ -98,9 +118,18 @@ export function writeLedgerFile(ledger: Ledger): Uint8Array {
   const nameOf = accountNames(ledger);
   const rows = [...ledger.securities.values()].flatMap((security) => {
     const movements = new Map(security.movements.map((movement) => [movement.parsed, movement]));
-    return providerSplitRows(security).concat(security.entries.map((parsed) => entryRow(parsed, movements.get(parsed), ledger, nameOf)));
+    return providerSplitRows(security).concat(
+      security.entries.map((parsed) => entryRow(parsed, movements.get(parsed), ledger, nameOf)),
+    );
   });
-  rows.sort((a, b) => compareText(a.date, b.date) || Number(a.sequence > b.sequence) - Number(a.sequence < b.sequence));
-  const text = Papa.unparse([[...COLUMNS], ...rows.map((row) => COLUMNS.map((column) => row[column] ?? ''))]);
+  rows.sort(
+    (a, b) =>
+      compareText(a.date, b.date) ||
+      Number(a.sequence > b.sequence) - Number(a.sequence < b.sequence),
+  );
+  const text = Papa.unparse([
+    [...COLUMNS],
+    ...rows.map((row) => COLUMNS.map((column) => row[column] ?? '')),
+  ]);
   return utf8fromStringLoose(`${BYTE_ORDER_MARK}${text}\r\n`);
 }

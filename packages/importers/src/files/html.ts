@@ -9,7 +9,8 @@ function span(attribute: string | undefined): number {
 
 /** The rows of all the page's tables. A merged cell's text stands in its first place only. */
 export function readHtml(html: string): Grid {
-  if (!/<\/table\s*>/i.test(html)) throw new FileError(/<tr\b/i.test(html) ? 'cut-off' : 'unrelated');
+  if (!/<\/table\s*>/i.test(html))
+    throw new FileError(/<tr\b/i.test(html) ? 'cut-off' : 'unrelated');
   const grid: Grid = [];
   /** For each column, the number of the last row that a cell from above covers. */
   const coveredUntil: number[] = [];

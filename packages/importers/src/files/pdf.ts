@@ -10,7 +10,8 @@ export async function readPdf(bytes: Uint8Array, reader: PdfReader | undefined):
   } catch (cause) {
     const name = cause instanceof Error ? cause.name : '';
     if (name === 'PasswordException') throw new FileError('encrypted', { cause });
-    if (/^(InvalidPDF|UnknownError)Exception$/.test(name)) throw new FileError('cut-off', { cause });
+    if (/^(InvalidPDF|UnknownError)Exception$/.test(name))
+      throw new FileError('cut-off', { cause });
     throw cause;
   }
 }

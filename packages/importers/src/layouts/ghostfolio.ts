@@ -5,8 +5,29 @@ import type { Table } from '../reading/table';
 import type { Layout } from './layout';
 
 const HALF_DAY = 12 * 3_600_000;
-const KEYS = ['date', 'symbol', 'dataSource', 'currency', 'unitPrice', 'quantity', 'type', 'fee', 'comment'];
-const HEADER = ['Date', 'Code', 'DataSource', 'Currency', 'Price', 'Quantity', 'Action', 'Fee', 'Note', 'Account'];
+const KEYS = [
+  'date',
+  'symbol',
+  'dataSource',
+  'currency',
+  'unitPrice',
+  'quantity',
+  'type',
+  'fee',
+  'comment',
+];
+const HEADER = [
+  'Date',
+  'Code',
+  'DataSource',
+  'Currency',
+  'Price',
+  'Quantity',
+  'Action',
+  'Fee',
+  'Note',
+  'Account',
+];
 const Export = v.object({
   accounts: v.optional(v.array(v.object({ id: v.string(), name: v.string() }))),
   activities: v.array(v.record(v.string(), v.unknown())),
@@ -16,14 +37,18 @@ const Export = v.object({
 function tradeDate(cell: string): string {
   if (!/^\d{4}-\d\d-\d\dT.*Z$/.test(cell)) return cell;
   const instant = Date.parse(cell);
-  return (/:00:00(\.0+)?Z$/.test(cell) ? utcDate(instant + HALF_DAY) : newYorkDate(instant)) ?? cell;
+  return (
+    (/:00:00(\.0+)?Z$/.test(cell) ? utcDate(instant + HALF_DAY) : newYorkDate(instant)) ?? cell
+  );
 }
 
 function tabulate({ json }: Source): Table | null {
   if (!v.is(Export, json)) return null;
   // A file of one account goes where the user puts it; several stay apart, since tax matches lots by account.
   const { accounts = [] } = json;
-  const names = new Map<unknown, string>(accounts.length > 1 ? accounts.map(({ id, name }) => [id, name]) : []);
+  const names = new Map<unknown, string>(
+    accounts.length > 1 ? accounts.map(({ id, name }) => [id, name]) : [],
+  );
   const records = json.activities.map((activity, index) => ({
     row: index + 1,
     cells: [...KEYS.map((key) => activity[key]), names.get(activity.accountId)].map((value) =>
@@ -46,7 +71,7 @@ export const ghostfolio: Layout = {
     price: 'Price',
     fee: 'Fee',
     note: 'Note',
- account: 'Account',
+    account: 'Account',
   },
   words: {
     buy: ['buy'],

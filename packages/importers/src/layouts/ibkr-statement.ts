@@ -4,11 +4,25 @@ import { securityIn } from './ibkr-flex';
 import { isNegative, type Layout } from './layout';
 
 const SECTIONS = ['Trades', 'Dividends', 'Withholding Tax', 'Corporate Actions', 'Transfers'];
-const COLUMNS = ['Asset Category', 'Currency', 'Symbol', 'Description', 'Date/Time', 'Date', 'Quantity', 'Qty', 'T. Price', 'Proceeds', 'Amount', 'Comm/Fee'];
+const COLUMNS = [
+  'Asset Category',
+  'Currency',
+  'Symbol',
+  'Description',
+  'Date/Time',
+  'Date',
+  'Quantity',
+  'Qty',
+  'T. Price',
+  'Proceeds',
+  'Amount',
+  'Comm/Fee',
+];
 
 /** Many tables in one file: a row names its section, then whether it is a header, data or a total. */
 function tabulate({ grids: [grid = []] }: Source): Table | null {
-  if (!grid.slice(0, 10).some(([section, role]) => section && role?.trim() === 'Header')) return null;
+  if (!grid.slice(0, 10).some(([section, role]) => section && role?.trim() === 'Header'))
+    return null;
   const records: TableRecord[] = [];
   let header: string[] = [];
   grid.forEach((padded, index) => {
@@ -51,7 +65,8 @@ export const ibkrStatement: Layout = {
     const category = cell('Asset Category');
     if (category === 'Forex' || category === 'Cash') return 'cash';
     if (category && category !== 'Stocks') return 'not-shares';
-    if (cells.type === 'Trades') return { ...cells, type: isNegative(cells.quantity) ? 'sell' : 'buy' };
+    if (cells.type === 'Trades')
+      return { ...cells, type: isNegative(cells.quantity) ? 'sell' : 'buy' };
     const described = { ...cells, ...securityIn(cell('Description')) };
     const ratio = /Split (\d+ for \d+)/i.exec(cell('Description'))?.[1];
     if (!ratio) return described;

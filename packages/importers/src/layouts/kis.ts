@@ -23,5 +23,8 @@ export const kis: Layout = {
     balance: '유가잔고',
   },
   words: { ...KOREAN_WORDS, buy: [/매수(?!.*(취소|정정))/], sell: [/매도(?!.*(취소|정정))/] },
-  adapt: (cells) => ({ ...cells, currency: DOLLAR_RATE.test(cells.baseRate ?? '') ? 'USD' : 'other' }),
+  adapt: (cells) => ({
+    ...cells,
+    currency: DOLLAR_RATE.test(cells.baseRate ?? '') ? 'USD' : 'other',
+  }),
 };

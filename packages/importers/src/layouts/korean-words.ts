@@ -9,10 +9,15 @@ export const KOREAN_WORDS = {
   sharesOut: [/^(타사)?(대체|이체)출고$/],
   cashInLieu: [/단수?주(매각)?대금(입금)?$/],
   // Reversals and anything that touches a dividend or a right are listed, not dropped as cash.
-  cash: ['배당세금출금', /^(?!.*(취소|정정|배당|권리|과세|세금)).*(입금|출금|환전|이자|이용료|외화매수|외화매도)/],
+  cash: [
+    '배당세금출금',
+    /^(?!.*(취소|정정|배당|권리|과세|세금)).*(입금|출금|환전|이자|이용료|외화매수|외화매도)/,
+  ],
 } satisfies Words;
 
 /** For layouts whose price column holds the exchange rate on a dividend's row. */
 export function rateOnDividends(cells: Cells): Cells {
-  return /배당|분배/.test(cells.type ?? '') ? { ...cells, price: undefined, baseRate: cells.price } : cells;
+  return /배당|분배/.test(cells.type ?? '')
+    ? { ...cells, price: undefined, baseRate: cells.price }
+    : cells;
 }

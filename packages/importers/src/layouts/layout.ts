@@ -71,7 +71,15 @@ export type Action =
   /** Cash for the fraction of a share that a split left. */
   | 'cashInLieu';
 
-export const SKIP_REASONS = ['cash', 'foreign', 'unfilled', 'not-shares', 'no-holding', 'older-snapshot', 'left-out'] as const;
+export const SKIP_REASONS = [
+  'cash',
+  'foreign',
+  'unfilled',
+  'not-shares',
+  'no-holding',
+  'older-snapshot',
+  'left-out',
+] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 export type LayoutId =

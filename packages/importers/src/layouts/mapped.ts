@@ -9,8 +9,10 @@ const USUAL_HEADERS = {
   type: '매매구분 거래구분 거래종류 거래유형 매수/매도 매도매수구분 구분 유형 종류 적요 적요명 거래명 내용 buy/sell side action transactiontype transcode type activity',
   symbol: '티커 종목코드 심볼 종목번호 코드 symbol ticker code isin instrument',
   name: '종목명 종목 상품명 name security stock company description',
-  quantity: '체결수량 거래수량 수량 주식수 주수 매수수량 보유수량 quantity qty shares units noofshares',
-  price: '체결단가 체결가 체결가격 거래단가 단가 가격 매수가 매수단가 매입가 매입단가 평균단가 평단가 price unitprice shareprice tradeprice purchaseprice price/share pricepershare averagecost avgcost',
+  quantity:
+    '체결수량 거래수량 수량 주식수 주수 매수수량 보유수량 quantity qty shares units noofshares',
+  price:
+    '체결단가 체결가 체결가격 거래단가 단가 가격 매수가 매수단가 매입가 매입단가 평균단가 평단가 price unitprice shareprice tradeprice purchaseprice price/share pricepershare averagecost avgcost',
   amount: '체결금액 거래금액 매매금액 거래대금 금액 amount grossamount total',
   fee: '수수료 매매수수료 fee fees commission commissions comm',
   tax: '제세금 세금 제비용 원천징수 tax taxes withholding',
@@ -28,7 +30,9 @@ export type ColumnMapping = Partial<Record<MappedField, string>>;
 
 export function guessMapping(header: readonly string[]): ColumnMapping {
   // A price in won is not the price that we want, so only dollar and share units are dropped.
-  const keys = header.map((cell) => keyOf(cell).replace(/\((usd|\$|달러|외화?|주|현지)\)$|usd$/, ''));
+  const keys = header.map((cell) =>
+    keyOf(cell).replace(/\((usd|\$|달러|외화?|주|현지)\)$|usd$/, ''),
+  );
   const mapping: ColumnMapping = {};
   for (const field of MAPPED_FIELDS) {
     const usual = USUAL_HEADERS[field].split(' ').find((key) => keys.includes(key));

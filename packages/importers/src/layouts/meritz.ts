@@ -4,7 +4,15 @@ import type { Layout } from './layout';
 export const meritz: Layout = {
   id: 'meritz',
   broker: 'meritz',
-  signature: ['거래일자', '주문일자', '거래구분', '종목코드', '거래수량', '거래단가(외화)', '수수료(외화)'],
+  signature: [
+    '거래일자',
+    '주문일자',
+    '거래구분',
+    '종목코드',
+    '거래수량',
+    '거래단가(외화)',
+    '수수료(외화)',
+  ],
   columns: {
     date: '주문일자',
     settled: '거래일자',

@@ -4,7 +4,16 @@ import type { Layout } from './layout';
 export const miraeHistory: Layout = {
   id: 'mirae-history',
   broker: 'mirae',
-  signature: ['거래일자', '거래종류', '종목명', '수량', '단가', '수수료', '제세금합', '외화거래금액'],
+  signature: [
+    '거래일자',
+    '거래종류',
+    '종목명',
+    '수량',
+    '단가',
+    '수수료',
+    '제세금합',
+    '외화거래금액',
+  ],
   columns: {
     settled: '거래일자',
     reference: '거래번호',
@@ -27,5 +36,6 @@ export const miraeHistory: Layout = {
   },
   newestFirst: true,
   // Won rows have no currency code.
-  adapt: (cells) => rateOnDividends({ currency: /해외|외화/.test(cells.type ?? '') ? 'USD' : 'KRW', ...cells }),
+  adapt: (cells) =>
+    rateOnDividends({ currency: /해외|외화/.test(cells.type ?? '') ? 'USD' : 'KRW', ...cells }),
 };

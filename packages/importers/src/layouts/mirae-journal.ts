@@ -32,6 +32,8 @@ export const miraeJournal: Layout = {
     const [first, second] = sides;
     if (!first) return 'unfilled';
     // The day's costs are one figure, which goes with the sale.
-    return second ? [{ ...first, fee: undefined, tax: undefined, balance: undefined }, second] : first;
+    return second
+      ? [{ ...first, fee: undefined, tax: undefined, balance: undefined }, second]
+      : first;
   },
 };

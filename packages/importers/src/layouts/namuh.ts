@@ -28,5 +28,6 @@ export const namuh: Layout = {
     withholding: ['외화세금출금', '외화제세금환급'],
     ...KOREAN_WORDS,
   },
-  adapt: (cells) => (cells.type === '외화세금출금' ? { ...cells, amount: `-${cells.amount}` } : cells),
+  adapt: (cells) =>
+    cells.type === '외화세금출금' ? { ...cells, amount: `-${cells.amount}` } : cells,
 };

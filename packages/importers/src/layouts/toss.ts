@@ -7,7 +7,9 @@ import { KOREAN_WORDS } from './korean-words';
 import type { Layout } from './layout';
 
 const LEADING = ['거래일자', '거래구분', '종목명', '종목코드', '통화'];
-const NUMBERS = '환율 거래수량 거래대금 정산금액 단가 수수료 제세금 변제/연체합 잔고 잔액'.split(' ');
+const NUMBERS = '환율 거래수량 거래대금 정산금액 단가 수수료 제세금 변제/연체합 잔고 잔액'.split(
+  ' ',
+);
 const RECORD = /^(\d{4}\.\d\d\.\d\d) (\S+) ?(.*)$/;
 const SECURITY = /^(.*?) ?\(([A-Z]{2}[A-Z0-9]{9}\d|A?\d[0-9A-Z]{5})\) ?(.*)$/;
 // Extracted text can run the rate into the quantity: 1,332.400.123456.
@@ -15,13 +17,15 @@ const JOINED_RATE = /^(\d,\d{3}\.\d\d)(?=\d)/;
 
 /** The statement is a PDF, and its text has one record to a line, under a header on each page. */
 function tabulate({ text = '' }: Source): Table | null {
-  if (!/거래일자\s*거래구분\s*종목명\s*\(종목코드\)/.test(text.slice(0, 20_000).normalize('NFC'))) return null;
+  if (!/거래일자\s*거래구분\s*종목명\s*\(종목코드\)/.test(text.slice(0, 20_000).normalize('NFC')))
+    return null;
   const lines = text.split('\n').map(plainText);
   const records: TableRecord[] = [];
   let currency = 'USD';
   let headers = NUMBERS;
   lines.forEach((line, index) => {
-    if (/^(원화|달러)거래내역/.test(keyOf(line))) currency = line.startsWith('달러') ? 'USD' : 'KRW';
+    if (/^(원화|달러)거래내역/.test(keyOf(line)))
+      currency = line.startsWith('달러') ? 'USD' : 'KRW';
     if (line.startsWith('거래일자')) headers = line.replace(/^.*\(종목코드\) ?/, '').split(' ');
     const [, date, type = '', rest = ''] = RECORD.exec(line) ?? [];
     if (!date || type === '~') return;

@@ -29,7 +29,8 @@ export const wealthfolio: Layout = {
     if (!/^(EQUITY|ETF|)$/i.test(cell('instrumentType'))) return 'not-shares';
     const type = cells.type?.toUpperCase();
     // The documentation puts a split's ratio in `amount`; the published sample, in `quantity`.
-    if (type === 'SPLIT') return { ...cells, ratio: isNothing(cells.amount) ? cells.quantity : cells.amount };
+    if (type === 'SPLIT')
+      return { ...cells, ratio: isNothing(cells.amount) ? cells.quantity : cells.amount };
     // A trade's amount may or may not include its fee.
     return type === 'DIVIDEND' ? cells : { ...cells, amount: undefined };
   },
@@ -38,7 +39,13 @@ export const wealthfolio: Layout = {
 export const wealthfolioHoldings: Layout = {
   id: 'wealthfolio-holdings',
   signature: ['date', 'symbol', 'quantity', 'price', 'currency'],
-  columns: { date: 'date', symbol: 'symbol', quantity: 'quantity', price: 'price', currency: 'currency' },
+  columns: {
+    date: 'date',
+    symbol: 'symbol',
+    quantity: 'quantity',
+    price: 'price',
+    currency: 'currency',
+  },
   words: { opening: ['holding'] },
   snapshots: true,
   hasCommonHeaders: true,

@@ -7,7 +7,9 @@ import {
   methodOf,
   readAccounts,
   type Account,
-  type BrokerId, type Documents } from '@seohak/ledger';
+  type BrokerId,
+  type Documents,
+} from '@seohak/ledger';
 import { keyOf } from '../cells/text';
 import { derivedId, type StoredDocument } from './documents';
 
@@ -38,9 +40,15 @@ function brokerNamedBy(name: string): BrokerId | null {
 }
 
 /** Where a broker's file most likely belongs: that broker's account, or a new one named after it. */
-export function suggestAccount(documents: Documents, broker: BrokerId, language: 'ko' | 'en'): AccountChoice {
+export function suggestAccount(
+  documents: Documents,
+  broker: BrokerId,
+  language: 'ko' | 'en',
+): AccountChoice {
   const own = readAccounts(documents).find((account) => account.broker === broker);
-  return own ? { id: own.id } : { name: BROKERS[broker][language === 'ko' ? 'nameKo' : 'nameEn'], broker };
+  return own
+    ? { id: own.id }
+    : { name: BROKERS[broker][language === 'ko' ? 'nameKo' : 'nameEn'], broker };
 }
 
 /** The user's accounts, with those that an import adds. */
@@ -64,7 +72,8 @@ export class AccountBook {
 
   /** `broker` is a broker's id, `none`, or empty to tell it from the name. */
   named(given: string, broker = ''): string {
-    const name = given.length > MAX_NAME_LENGTH ? [...given].slice(0, MAX_NAME_LENGTH).join('') : given;
+    const name =
+      given.length > MAX_NAME_LENGTH ? [...given].slice(0, MAX_NAME_LENGTH).join('') : given;
     const key = name.toLowerCase();
     const id = this.idsByName.get(key) ?? this.create(name);
     const account = this.created.get(id);
@@ -83,7 +92,9 @@ export class AccountBook {
 
   /** The documents of the new accounts among these. */
   documentsFor(used: ReadonlySet<string | null>): StoredDocument[] {
-    return [...this.created.values()].filter(({ id }) => used.has(id)).map(({ id, ...value }) => ({ key: accountKey(id), value }));
+    return [...this.created.values()]
+      .filter(({ id }) => used.has(id))
+      .map(({ id, ...value }) => ({ key: accountKey(id), value }));
   }
 
   private create(name: string): string {

@@ -1,5 +1,16 @@
 import { addDays } from '@seohak/contract';
-import { abs, dayOf, decimal, round, subtract, toShares, ZERO, type Decimal, type Ledger, type Security } from '@seohak/ledger';
+import {
+  abs,
+  dayOf,
+  decimal,
+  round,
+  subtract,
+  toShares,
+  ZERO,
+  type Decimal,
+  type Ledger,
+  type Security,
+} from '@seohak/ledger';
 import { compareText, groupBy } from '../collections';
 import { positionKey, type Draft, type Placed, type StatedBalance } from './draft';
 import { securityFinder, unitsAfter, unitsMoved } from './positions';
@@ -32,16 +43,29 @@ function compare(security: Security, day: StatedBalance[]): Comparison | undefin
   const last = day[day.length - 1];
   if (!last) return undefined;
   const { date, isBooked, from } = last;
-  const units = unitsAfter(security, from.accountId, ({ settledOn, parsed }) => (isBooked ? settledOn : parsed.entry.purchased_on) <= date);
+  const units = unitsAfter(
+    security,
+    from.accountId,
+    ({ settledOn, parsed }) => (isBooked ? settledOn : parsed.entry.purchased_on) <= date,
+  );
   const factor = security.scale.on(dayOf(date));
   const counted = toShares(units, factor);
   const match = day.find(({ quantity }) => abs(subtract(quantity, counted)) < DUST);
   const stated = (match ?? last).quantity;
-  return { symbol: from.symbol, date, stated, counted, agrees: match !== undefined, missingUnits: match ? 0n : stated * factor - units };
+  return {
+    symbol: from.symbol,
+    date,
+    stated,
+    counted,
+    agrees: match !== undefined,
+    missingUnits: match ? 0n : stated * factor - units,
+  };
 }
 
 function firstAndLast(security: Security, balances: StatedBalance[]): (Comparison | undefined)[] {
-  const days = [...groupBy(balances, ({ date }) => date)].sort(([a], [b]) => compareText(a, b)).map(([, day]) => day);
+  const days = [...groupBy(balances, ({ date }) => date)]
+    .sort(([a], [b]) => compareText(a, b))
+    .map(([, day]) => day);
   return [compare(security, days[0] ?? []), compare(security, days[days.length - 1] ?? [])];
 }
 
@@ -64,14 +88,29 @@ export function checkBalances(ledger: Ledger, balances: readonly StatedBalance[]
   return [...groupBy(balances, ({ from }) => positionKey(from)).values()].flatMap((stated) => {
     const security = find(stated[0]?.from.symbol ?? '');
     const last = security && firstAndLast(security, stated)[1];
-    return last ? [{ symbol: last.symbol, date: last.date, stated: last.stated, counted: last.counted, agrees: last.agrees }] : [];
+    return last
+      ? [
+          {
+            symbol: last.symbol,
+            date: last.date,
+            stated: last.stated,
+            counted: last.counted,
+            agrees: last.agrees,
+          },
+        ]
+      : [];
   });
 }
 
 /** The positions that the file's balances or sales show to be older than the file. */
-export function findGaps(ledger: Ledger, added: readonly Draft[], balances: readonly StatedBalance[]): Gap[] {
+export function findGaps(
+  ledger: Ledger,
+  added: readonly Draft[],
+  balances: readonly StatedBalance[],
+): Gap[] {
   const find = securityFinder(ledger);
-  const keyOf = ({ accountId, symbol }: Placed): string => positionKey({ accountId, symbol: find(symbol)?.symbol ?? symbol });
+  const keyOf = ({ accountId, symbol }: Placed): string =>
+    positionKey({ accountId, symbol: find(symbol)?.symbol ?? symbol });
   const stated = groupBy(balances, ({ from }) => keyOf(from));
   return [...groupBy(added, ({ from }) => keyOf(from))].flatMap(([key, drafts]) => {
     const earliest = drafts.reduce((a, b) => (b.entry.purchased_on < a.entry.purchased_on ? b : a));
@@ -82,7 +121,10 @@ export function findGaps(ledger: Ledger, added: readonly Draft[], balances: read
     const byBalance = first && last && last.missingUnits > 0n ? first.missingUnits : 0n;
     const bySales = deepestShortfall(security, from.accountId, earliest.entry.import_id);
     const date = addDays(earliest.entry.purchased_on, -1);
-    const quantity = round(toShares(byBalance > bySales ? byBalance : bySales, security.scale.on(dayOf(date))), 6);
+    const quantity = round(
+      toShares(byBalance > bySales ? byBalance : bySales, security.scale.on(dayOf(date))),
+      6,
+    );
     return quantity > ZERO ? [{ from, date, quantity }] : [];
   });
 }

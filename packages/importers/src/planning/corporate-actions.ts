@@ -1,5 +1,17 @@
 import { addDays } from '@seohak/contract';
-import { abs, add, BOOKING_DELAY_DAYS, dayOf, ONE, prorate, subtract, truncate, ZERO, type Decimal, type KnownSplit } from '@seohak/ledger';
+import {
+  abs,
+  add,
+  BOOKING_DELAY_DAYS,
+  dayOf,
+  ONE,
+  prorate,
+  subtract,
+  truncate,
+  ZERO,
+  type Decimal,
+  type KnownSplit,
+} from '@seohak/ledger';
 import { ratioOf } from '../cells/ratios';
 import { groupBy } from '../collections';
 import { countSkip, type Ratio } from '../reading/activity';
@@ -32,24 +44,50 @@ function plainRatio(before: Decimal, after: Decimal): Ratio | undefined {
 }
 
 /** Brokers pay out the fraction of a share that a split leaves, so a known ratio beats the quantities'. */
-function ratioBetween(from: Placed, before: Decimal, after: Decimal, work: Workspace): Ratio | undefined {
+function ratioBetween(
+  from: Placed,
+  before: Decimal,
+  after: Decimal,
+  work: Workspace,
+): Ratio | undefined {
   const known = knownRatio(from, work);
   if (known && abs(subtract(applyRatio(before, known), after)) < ONE) return known;
   return plainRatio(before, after);
 }
 
-function splitDraft(from: Placed, found: (Ratio & { date?: string }) | undefined, work: Workspace): Draft[] {
+function splitDraft(
+  from: Placed,
+  found: (Ratio & { date?: string }) | undefined,
+  work: Workspace,
+): Draft[] {
   const { symbol, activity } = from;
-  const ratio = found ?? work.interview.ask({ kind: 'ratio', key: `ratio/${symbol}/${activity.date}`, symbol, date: activity.date }).ratio;
+  const ratio =
+    found ??
+    work.interview.ask({
+      kind: 'ratio',
+      key: `ratio/${symbol}/${activity.date}`,
+      symbol,
+      date: activity.date,
+    }).ratio;
   if (!ratio) countSkip(work.skipped, 'left-out');
   if (!ratio || ratio.ratio_new === ratio.ratio_old) return [];
   // A known split brings its ex-date, which the booking date only comes near.
   const { ratio_new, ratio_old } = ratio;
-  return [draftOf(from, 'split', work, { ratio_new, ratio_old, purchased_on: found?.date ?? activity.date })];
+  return [
+    draftOf(from, 'split', work, {
+      ratio_new,
+      ratio_old,
+      purchased_on: found?.date ?? activity.date,
+    }),
+  ];
 }
 
 /** Matches each row that takes shares out with the nearest row that brings shares in. */
-function pairUp(sides: Placed[], isOld: (side: Placed) => boolean, onUnpaired: (side: Placed) => void): [Placed, Placed][] {
+function pairUp(
+  sides: Placed[],
+  isOld: (side: Placed) => boolean,
+  onUnpaired: (side: Placed) => void,
+): [Placed, Placed][] {
   const waiting: Placed[] = [];
   const pairs: [Placed, Placed][] = [];
   for (const side of sides) {
@@ -70,7 +108,13 @@ function stateBalance(from: Placed, date: string, quantity: Decimal, work: Works
 /** An out row and an in row are one split, never a sale and a purchase. */
 export function pairedSplits(sides: Placed[], work: Workspace): Draft[] {
   return [...groupBy(sides, positionKey).values()]
-    .flatMap((group) => pairUp(group, ({ activity }) => activity.action === 'splitOut', ({ activity }) => work.problems.push({ row: activity.row, reason: 'unpaired' })))
+    .flatMap((group) =>
+      pairUp(
+        group,
+        ({ activity }) => activity.action === 'splitOut',
+        ({ activity }) => work.problems.push({ row: activity.row, reason: 'unpaired' }),
+      ),
+    )
     .flatMap(([out, into]) => {
       const first = out.sequence < into.sequence ? out : into;
       stateBalance(into, into.activity.date, into.activity.balance ?? sharesOf(into), work);
@@ -79,22 +123,36 @@ export function pairedSplits(sides: Placed[], work: Workspace): Draft[] {
 }
 
 /** A merger or a new name: a rename, after a split where the number of shares changes. */
-export function exchanges(sides: Placed[], onUnpaired: (side: Placed) => void, work: Workspace): Draft[] {
-  return pairUp(sides, ({ activity }) => (activity.quantity ?? ZERO) < ZERO, onUnpaired).flatMap(([out, into]) => {
-    stateBalance(out, addDays(out.activity.date, -1), sharesOf(out), work);
-    const ratio = ratioBetween(out, sharesOf(out), sharesOf(into), work);
-    const sequence = Math.max(out.sequence, into.sequence);
-    const rename = draftOf(out, 'rename', work, { to_symbol: into.symbol, sequence });
-    const split = splitDraft({ ...out, sequence: Math.min(out.sequence, into.sequence) }, ratio, work);
-    return out.symbol === into.symbol ? split : [...split, rename];
-  });
+export function exchanges(
+  sides: Placed[],
+  onUnpaired: (side: Placed) => void,
+  work: Workspace,
+): Draft[] {
+  return pairUp(sides, ({ activity }) => (activity.quantity ?? ZERO) < ZERO, onUnpaired).flatMap(
+    ([out, into]) => {
+      stateBalance(out, addDays(out.activity.date, -1), sharesOf(out), work);
+      const ratio = ratioBetween(out, sharesOf(out), sharesOf(into), work);
+      const sequence = Math.max(out.sequence, into.sequence);
+      const rename = draftOf(out, 'rename', work, { to_symbol: into.symbol, sequence });
+      const split = splitDraft(
+        { ...out, sequence: Math.min(out.sequence, into.sequence) },
+        ratio,
+        work,
+      );
+      return out.symbol === into.symbol ? split : [...split, rename];
+    },
+  );
 }
 
 /** A split that states only the shares added. `held` is the position before it. */
 export function addedSplit(from: Placed, held: () => Decimal, work: Workspace): Draft[] {
   const known = knownRatio(from, work);
   if (known && known.ratio_new > known.ratio_old) {
-    const implied = prorate(sharesOf(from), BigInt(known.ratio_old), BigInt(known.ratio_new - known.ratio_old));
+    const implied = prorate(
+      sharesOf(from),
+      BigInt(known.ratio_old),
+      BigInt(known.ratio_new - known.ratio_old),
+    );
     stateBalance(from, addDays(known.date, -1), implied, work);
     return splitDraft(from, known, work);
   }

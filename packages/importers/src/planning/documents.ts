@@ -11,7 +11,9 @@ export interface StoredDocument {
 }
 
 // Part of the stored format: with another namespace, every earlier import would look new.
-const NAMESPACE = new Uint8Array([0x6b, 0x1f, 0x53, 0x0e, 0x92, 0x4c, 0x4a, 0x77, 0xa1, 0x3d, 0x58, 0xc0, 0x2e, 0x9b, 0x64, 0xf5]);
+const NAMESPACE = new Uint8Array([
+  0x6b, 0x1f, 0x53, 0x0e, 0x92, 0x4c, 0x4a, 0x77, 0xa1, 0x3d, 0x58, 0xc0, 0x2e, 0x9b, 0x64, 0xf5,
+]);
 
 /** The same text gives the same id on every device. */
 export function derivedId(text: string): string {
@@ -39,7 +41,10 @@ function headerId(header: readonly string[]): string {
 const mappingSchema = v.record(v.picklist(MAPPED_FIELDS), v.string());
 
 /** The mapping last used for a table with these headers. */
-export function rememberedMapping(documents: Documents, header: readonly string[]): ColumnMapping | undefined {
+export function rememberedMapping(
+  documents: Documents,
+  header: readonly string[],
+): ColumnMapping | undefined {
   return readDocuments(documents, MAPPING_PREFIX, mappingSchema).get(headerId(header));
 }
 

@@ -52,7 +52,12 @@ function shortened(note: string): string | null {
 }
 
 /** A draft with the activity's own figures, except where `changes` has others. */
-export function draftOf(from: Placed, kind: EntryKind, { importId, now }: Workspace, changes?: Partial<Entry>): Draft {
+export function draftOf(
+  from: Placed,
+  kind: EntryKind,
+  { importId, now }: Workspace,
+  changes?: Partial<Entry>,
+): Draft {
   const { activity } = from;
   const movesMoney = kind === 'buy' || kind === 'sell' || kind === 'dividend' || kind === 'opening';
   const entry: Entry = {
@@ -90,6 +95,14 @@ export function positionKey({ accountId, symbol }: Pick<Placed, 'accountId' | 's
 
 /** The same position on another date, for an entry that a row implies but does not state. */
 export function bare(from: Placed, date: string): Placed {
-  const blank = { date, settled: null, sharesAsOf: null, ratio: null, note: '', reference: '', isUndated: false };
+  const blank = {
+    date,
+    settled: null,
+    sharesAsOf: null,
+    ratio: null,
+    note: '',
+    reference: '',
+    isUndated: false,
+  };
   return { ...from, activity: { ...from.activity, ...NO_FIGURES, ...blank } };
 }

@@ -38,7 +38,9 @@ export class Duplicates {
   ) {
     this.byId = new Map(existing.map((entry) => [entry.id, entry]));
     this.byFingerprint = groupBy(existing, (entry) => fingerprint(entry));
-    const typed = existing.filter(({ kind, import_id }) => kind === 'dividend' && import_id === null);
+    const typed = existing.filter(
+      ({ kind, import_id }) => kind === 'dividend' && import_id === null,
+    );
     this.typedDividends = groupBy(typed, (entry) => fingerprint(entry, ''));
   }
 
@@ -70,7 +72,8 @@ export class Duplicates {
   private takeTwin(entry: EntryDraft, isNumbered: boolean): EntryDraft | undefined {
     const twins = this.byFingerprint.get(fingerprint(entry)) ?? [];
     for (let twin = twins.pop(); twin; twin = twins.pop()) {
-      if (!this.claimed.has(twin) && !(isNumbered && this.numberedImports.has(twin.import_id))) return twin;
+      if (!this.claimed.has(twin) && !(isNumbered && this.numberedImports.has(twin.import_id)))
+        return twin;
     }
     return undefined;
   }

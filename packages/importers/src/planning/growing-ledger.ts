@@ -26,12 +26,18 @@ export class GrowingLedger {
         this.known.identify(draft);
         const [fault] = checkEntry(draft.entry, now);
         if (!fault) valid.push(draft);
-        else this.work.problems.push({ row: draft.from.activity.row, reason: fault.problem === 'future' ? 'future-date' : 'out-of-range', value: String(draft.entry[fault.field] ?? '') });
+        else
+          this.work.problems.push({
+            row: draft.from.activity.row,
+            reason: fault.problem === 'future' ? 'future-date' : 'out-of-range',
+            value: String(draft.entry[fault.field] ?? ''),
+          });
       },
       onProgress,
     );
     for (const draft of valid) {
-      if (this.known.isNew(draft.entry, draft.from.activity.reference !== '')) this.added.push(draft);
+      if (this.known.isNew(draft.entry, draft.from.activity.reference !== ''))
+        this.added.push(draft);
       else this.duplicates.push(draft.entry);
     }
     if (valid.length > 0) this.changed();
@@ -50,7 +56,10 @@ export class GrowingLedger {
   /** Only what concerns one symbol, which is quicker while the ledger keeps changing. */
   about(symbol: string): Ledger {
     const concerns = (entry: Entry): boolean => entry.symbol === symbol;
-    return this.replay([...this.work.existing.filter(concerns), ...this.added.map(({ entry }) => entry).filter(concerns)]);
+    return this.replay([
+      ...this.work.existing.filter(concerns),
+      ...this.added.map(({ entry }) => entry).filter(concerns),
+    ]);
   }
 
   private replay(entries: readonly Entry[]): Ledger {

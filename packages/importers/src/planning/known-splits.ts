@@ -8,10 +8,18 @@ import { securityFinder, unitsAfter } from './positions';
 export type SplitsBySymbol = ReadonlyMap<string, readonly KnownSplit[]>;
 
 /** The real splits of the bundled symbols. */
-export const BUNDLED_SPLITS: SplitsBySymbol = new Map(bundledSymbols.map(({ symbol, splits }) => [symbol, splits]));
+export const BUNDLED_SPLITS: SplitsBySymbol = new Map(
+  bundledSymbols.map(({ symbol, splits }) => [symbol, splits]),
+);
 
-export function splitLookUp(provider: SplitsBySymbol, existing: readonly Entry[]): Workspace['knownSplits'] {
-  const recorded = groupBy(existing.filter(({ kind }) => kind === 'split'), ({ symbol }) => symbol);
+export function splitLookUp(
+  provider: SplitsBySymbol,
+  existing: readonly Entry[],
+): Workspace['knownSplits'] {
+  const recorded = groupBy(
+    existing.filter(({ kind }) => kind === 'split'),
+    ({ symbol }) => symbol,
+  );
   return (symbol) => [
     ...(provider.get(symbol) ?? []),
     ...(BUNDLED_SPLITS.get(symbol) ?? []),
@@ -28,7 +36,9 @@ export function unappliedSplits(security: Security): KnownSplit[] {
   return (BUNDLED_SPLITS.get(security.symbol) ?? []).filter((split) => {
     if (security.splits.some((applied) => isSameSplit(applied, split))) return false;
     const day = dayOf(split.date);
-    return [...security.positions.keys()].some((id) => unitsAfter(security, id, ({ parsed }) => parsed.sharesDay < day) > 0n);
+    return [...security.positions.keys()].some(
+      (id) => unitsAfter(security, id, ({ parsed }) => parsed.sharesDay < day) > 0n,
+    );
   });
 }
 
@@ -37,30 +47,56 @@ export function unappliedSplits(security: Security): KnownSplit[] {
  * split within its period applies. A typed file may be restated, and gets one only where it would
  * otherwise sell more than it bought.
  */
-export function missingSplits(ledger: Ledger, added: readonly Draft[], isAsTraded: boolean, work: Workspace): Draft[] {
+export function missingSplits(
+  ledger: Ledger,
+  added: readonly Draft[],
+  isAsTraded: boolean,
+  work: Workspace,
+): Draft[] {
   const find = securityFinder(ledger);
   return [...groupBy(added, ({ entry }) => entry.symbol)].flatMap(([symbol, drafts]) => {
     const security = find(symbol);
     const last = drafts.reduce((a, b) => (b.entry.purchased_on > a.entry.purchased_on ? b : a));
     if (!security) return [];
-    const until = isAsTraded ? last.entry.purchased_on : (security.oversales[security.oversales.length - 1]?.entry.purchased_on ?? '');
+    const until = isAsTraded
+      ? last.entry.purchased_on
+      : (security.oversales[security.oversales.length - 1]?.entry.purchased_on ?? '');
     return unappliedSplits(security)
       .filter(({ date }) => date <= until)
-      .map(({ date, ratio_new, ratio_old }) => draftOf(bare(last.from, date), 'split', work, { symbol: security.symbol, ratio_new, ratio_old }));
+      .map(({ date, ratio_new, ratio_old }) =>
+        draftOf(bare(last.from, date), 'split', work, {
+          symbol: security.symbol,
+          ratio_new,
+          ratio_old,
+        }),
+      );
   });
 }
 
 /** Asks whether a typed file's old lots already count a split that the ledger would apply to them. */
 export function markRestated(ledger: Ledger, added: readonly Draft[], work: Workspace): boolean {
   const find = securityFinder(ledger);
-  const ownIds = new Set(added.filter(({ entry }) => entry.kind === 'split').map(({ entry }) => entry.id));
+  const ownIds = new Set(
+    added.filter(({ entry }) => entry.kind === 'split').map(({ entry }) => entry.id),
+  );
   let isChanged = false;
-  for (const [symbol, lots] of groupBy(added.filter(({ entry }) => entry.quantity !== null), ({ entry }) => entry.symbol)) {
-    const split = find(symbol)?.splits.filter(({ entryIds }) => !entryIds.some((id) => ownIds.has(id))).pop();
+  for (const [symbol, lots] of groupBy(
+    added.filter(({ entry }) => entry.quantity !== null),
+    ({ entry }) => entry.symbol,
+  )) {
+    const split = find(symbol)
+      ?.splits.filter(({ entryIds }) => !entryIds.some((id) => ownIds.has(id)))
+      .pop();
     const older = split ? lots.filter(({ entry }) => entry.purchased_on < split.date) : [];
     if (!split || older.length === 0) continue;
     const { date, ratio_new, ratio_old } = split;
-    const { restated } = work.interview.ask({ kind: 'restated', key: `restated/${symbol}`, symbol, date, ratio: { ratio_new, ratio_old } });
+    const { restated } = work.interview.ask({
+      kind: 'restated',
+      key: `restated/${symbol}`,
+      symbol,
+      date,
+      ratio: { ratio_new, ratio_old },
+    });
     if (!restated) continue;
     for (const draft of older) draft.entry = { ...draft.entry, shares_as_of: date };
     isChanged = true;

@@ -24,7 +24,11 @@ function withSplitSecurities(activities: readonly Activity[]): Activity[] {
   });
 }
 
-export function place(activities: readonly Activity[], placing: Placing, { accounts, skipped }: Workspace): Placed[] {
+export function place(
+  activities: readonly Activity[],
+  placing: Placing,
+  { accounts, skipped }: Workspace,
+): Placed[] {
   const placed: Placed[] = [];
   for (const activity of withSplitSecurities(activities)) {
     const resolution = placing.securities.resolve(activity.security);
@@ -32,9 +36,17 @@ export function place(activities: readonly Activity[], placing: Placing, { accou
       countSkip(skipped, resolution.skip);
       continue;
     }
-    const accountId = activity.account ? accounts.named(activity.account, activity.broker) : placing.accountId;
-    if (activity.method || activity.isRia) accounts.adopt(accountId, yearOf(activity.settled ?? activity.date), activity);
-    placed.push({ activity, symbol: resolution.symbol, accountId, sequence: placing.firstSequence + placed.length });
+    const accountId = activity.account
+      ? accounts.named(activity.account, activity.broker)
+      : placing.accountId;
+    if (activity.method || activity.isRia)
+      accounts.adopt(accountId, yearOf(activity.settled ?? activity.date), activity);
+    placed.push({
+      activity,
+      symbol: resolution.symbol,
+      accountId,
+      sequence: placing.firstSequence + placed.length,
+    });
   }
   return placed;
 }

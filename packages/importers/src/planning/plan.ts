@@ -50,26 +50,42 @@ export interface Plan {
 }
 
 export interface OpenQuestions {
- questions: Question[];
- /** A row that was not understood is often what raises a question. */
- problems: Problem[];
+  questions: Question[];
+  /** A row that was not understood is often what raises a question. */
+  problems: Problem[];
 }
 
 export type Planned = { plan: Plan } | OpenQuestions;
 
 /** Rows whose meaning depends on the shares held at the time, oldest first. */
-async function admitRelativeRows(placed: readonly Placed[], ledger: GrowingLedger, work: Workspace): Promise<void> {
+async function admitRelativeRows(
+  placed: readonly Placed[],
+  ledger: GrowingLedger,
+  work: Workspace,
+): Promise<void> {
   for (const from of rowsOf(placed, 'splitAdded', 'cashInLieu')) {
     const { symbol, accountId, activity } = from;
-    const held = (): Decimal => sharesAtOpen(securityFinder(ledger.about(symbol))(symbol), accountId, activity.date);
-    await ledger.admit(activity.action === 'splitAdded' ? addedSplit(from, held, work) : cashInLieu(from, held(), work));
+    const held = (): Decimal =>
+      sharesAtOpen(securityFinder(ledger.about(symbol))(symbol), accountId, activity.date);
+    await ledger.admit(
+      activity.action === 'splitAdded'
+        ? addedSplit(from, held, work)
+        : cashInLieu(from, held(), work),
+    );
   }
 }
 
-function newDocuments(entries: readonly Entry[], securities: SecurityResolver, { accounts }: Workspace): StoredDocument[] {
+function newDocuments(
+  entries: readonly Entry[],
+  securities: SecurityResolver,
+  { accounts }: Workspace,
+): StoredDocument[] {
   const used = new Set<string | null>();
   for (const entry of entries) used.add(entry.account_id).add(entry.to_account_id);
-  return [...accounts.documentsFor(used), ...[...securities.learned].map(([name, symbol]) => securityDocument(name, symbol))];
+  return [
+    ...accounts.documentsFor(used),
+    ...[...securities.learned].map(([name, symbol]) => securityDocument(name, symbol)),
+  ];
 }
 
 /** Works out what a statement adds to the ledger, or what must be asked first. It changes nothing. */
@@ -89,14 +105,18 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
     skipped: { ...statement.skipped },
   };
   const asking = (): OpenQuestions => ({ questions: interview.open, problems: work.problems });
- const accountId = work.accounts.idOf(options.account);
+  const accountId = work.accounts.idOf(options.account);
   const named = new Set(activities.map(({ security }) => security));
   const securities = new SecurityResolver(named, rememberedSecurities(documents), interview);
   const placed = place(activities, { securities, accountId, firstSequence }, work);
   if (interview.open.length > 0) return asking();
 
   const sameLayout = readBatches(documents).filter((batch) => batch.layout === layout.id);
-  const ledger = new GrowingLedger(work, new Duplicates(existing, new Set(sameLayout.map(({ id }) => id))), providerSplits);
+  const ledger = new GrowingLedger(
+    work,
+    new Duplicates(existing, new Set(sameLayout.map(({ id }) => id))),
+    providerSplits,
+  );
   await ledger.admit(toDrafts(placed, layout, accountId, work), options.onProgress);
   await admitRelativeRows(placed, ledger, work);
   if (layout.handKept && markRestated(ledger.whole, ledger.added, work)) ledger.changed();
@@ -114,9 +134,18 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
   const entries = ledger.added.map(({ entry }) => entry);
   const created = newDocuments(entries, securities, work);
   const createdKeys = created.map(({ key }) => key);
-  const batch = { id: importId, layout: layout.id, importedAt: now, entryCount: entries.length, accountId, createdKeys };
+  const batch = {
+    id: importId,
+    layout: layout.id,
+    importedAt: now,
+    entryCount: entries.length,
+    accountId,
+    createdKeys,
+  };
   const find = securityFinder(ledger.whole);
-  const symbols = new Set([...new Set(placed.map(({ symbol }) => symbol))].map((symbol) => find(symbol)?.symbol));
+  const symbols = new Set(
+    [...new Set(placed.map(({ symbol }) => symbol))].map((symbol) => find(symbol)?.symbol),
+  );
   const { open, closed } = holdingsOf(ledger.whole);
   return {
     plan: {

@@ -11,15 +11,24 @@ import {
 /** What a movement asks of an account, in its security's units, whether or not the shares were there. */
 export function unitsMoved({ parsed, units, missingUnits }: Movement, accountId: string): bigint {
   const wanted = units + missingUnits;
-  if (parsed.kind === 'transfer' && (parsed.entry.to_account_id ?? DEFAULT_ACCOUNT_ID) === accountId) return wanted;
+  if (
+    parsed.kind === 'transfer' &&
+    (parsed.entry.to_account_id ?? DEFAULT_ACCOUNT_ID) === accountId
+  )
+    return wanted;
   if (parsed.accountId !== accountId) return 0n;
   return parsed.kind === 'sell' || parsed.kind === 'transfer' ? -wanted : wanted;
 }
 
 /** Units held after the movements that pass the test. Negative where more was sold than bought. */
-export function unitsAfter(security: Security, accountId: string, counts: (movement: Movement) => boolean): bigint {
+export function unitsAfter(
+  security: Security,
+  accountId: string,
+  counts: (movement: Movement) => boolean,
+): bigint {
   let units = 0n;
-  for (const movement of security.movements) if (counts(movement)) units += unitsMoved(movement, accountId);
+  for (const movement of security.movements)
+    if (counts(movement)) units += unitsMoved(movement, accountId);
   return units;
 }
 
@@ -33,8 +42,15 @@ export function securityFinder(ledger: Ledger): (symbol: string) => Security | u
 }
 
 /** Shares held as a day opens, after that day's split. */
-export function sharesAtOpen(security: Security | undefined, accountId: string, date: string): Decimal {
+export function sharesAtOpen(
+  security: Security | undefined,
+  accountId: string,
+  date: string,
+): Decimal {
   if (!security) return toShares(0n, 1n);
   const day = dayOf(date);
-  return toShares(unitsAfter(security, accountId, ({ parsed }) => parsed.day < day), security.scale.on(day));
+  return toShares(
+    unitsAfter(security, accountId, ({ parsed }) => parsed.day < day),
+    security.scale.on(day),
+  );
 }

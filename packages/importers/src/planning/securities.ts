@@ -8,7 +8,8 @@ const CUSIP = /^\d{3}[A-Z0-9]{5}\d$/;
 const TICKER = /^[A-Z][A-Z0-9]{0,9}(\.[A-Z]{1,3})?$/;
 const OPTION = /\d{6}[CP]\d{8}$|\d\d\/\d\d\/\d{4} [\d.]+ [CP]$/;
 /** A Korean code, a coin, or Yahoo's suffix for an exchange abroad. Class shares end in A, B or C. */
-const FOREIGN = /^A?\d{6}$|^KR\w{10}$|[-.]USD$|\.(KS|KQ|TO|V|L|T|HK|SS|SZ|SW|DE|F|PA|AS|MI|AX|TW|NS|SI)$/;
+const FOREIGN =
+  /^A?\d{6}$|^KR\w{10}$|[-.]USD$|\.(KS|KQ|TO|V|L|T|HK|SS|SZ|SW|DE|F|PA|AS|MI|AX|TW|NS|SI)$/;
 /** Brokers cut long names short. A shorter name than this is whole. */
 const CUT_NAME_LENGTH = 16;
 
@@ -24,7 +25,10 @@ export function tickerOf(text: string): string | null {
 }
 
 function nameKey(name: string): string {
-  return keyOf(name.replace(/[ ,]+(inc|corp|corporation|co|ltd|plc)\.?$/i, '')).replace(/[,-]/g, '');
+  return keyOf(name.replace(/[ ,]+(inc|corp|corporation|co|ltd|plc)\.?$/i, '')).replace(
+    /[,-]/g,
+    '',
+  );
 }
 
 function isinOf({ symbol, isin }: SecurityName): string | undefined {
@@ -98,7 +102,9 @@ export class SecurityResolver {
   private named(name: string): string | undefined {
     const key = nameKey(name);
     if (this.byName.has(key) || key.length < CUT_NAME_LENGTH) return this.byName.get(key);
-    const fits = new Set([...this.byName].filter(([known]) => known.startsWith(key)).map(([, symbol]) => symbol));
+    const fits = new Set(
+      [...this.byName].filter(([known]) => known.startsWith(key)).map(([, symbol]) => symbol),
+    );
     return fits.size === 1 ? [...fits][0] : undefined;
   }
 }

@@ -31,20 +31,34 @@ function directDraft(from: Placed, ownAccountId: string, work: Workspace): Draft
 }
 
 /** The entries that follow from the rows alone, whatever the account holds. */
-export function toDrafts(placed: readonly Placed[], layout: Layout, ownAccountId: string, work: Workspace): Draft[] {
+export function toDrafts(
+  placed: readonly Placed[],
+  layout: Layout,
+  ownAccountId: string,
+  work: Workspace,
+): Draft[] {
   const direct: Draft[] = [];
   for (const from of placed) {
     const { action, balance, date, settled } = from.activity;
     if (balance !== null && action !== 'splitOut' && action !== 'splitIn') {
-      work.balances.push({ from, date: settled ?? date, isBooked: settled !== null, quantity: balance });
+      work.balances.push({
+        from,
+        date: settled ?? date,
+        isBooked: settled !== null,
+        quantity: balance,
+      });
     }
     const draft = directDraft(from, ownAccountId, work);
     if (draft) direct.push(draft);
   }
-  attachWithholding(rowsOf(placed, 'withholding'), direct.filter(({ entry }) => entry.kind === 'dividend'), work);
+  attachWithholding(
+    rowsOf(placed, 'withholding'),
+    direct.filter(({ entry }) => entry.kind === 'dividend'),
+    work,
+  );
   // Half of an exchange is shares that came or went without a trade.
- const moved = rowsOf(placed, 'sharesIn', 'sharesOut');
- return direct.concat(
+  const moved = rowsOf(placed, 'sharesIn', 'sharesOut');
+  return direct.concat(
     pairedSplits(rowsOf(placed, 'splitOut', 'splitIn'), work),
     exchanges(rowsOf(placed, 'exchange'), (side) => moved.push(side), work),
     sharesMoved(moved, layout.handKept ?? false, work),

@@ -15,7 +15,10 @@ export interface Ratio {
 }
 
 /** One row of a file in the ledger's terms, before its security and account are settled. */
-export interface Activity extends Record<Exclude<NumberField, 'levy' | 'netAmount'>, Decimal | null> {
+export interface Activity extends Record<
+  Exclude<NumberField, 'levy' | 'netAmount'>,
+  Decimal | null
+> {
   row: number;
   action: Action;
   /** The US trade date. */

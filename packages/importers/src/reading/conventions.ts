@@ -7,7 +7,8 @@ export interface SpellingAnswers {
   decimalMark?: DecimalMark;
 }
 
-export type SpellingQuestion = ({ kind: 'date-order' } & DateDoubt) | { kind: 'decimal-mark'; example: string };
+export type SpellingQuestion =
+  ({ kind: 'date-order' } & DateDoubt) | { kind: 'decimal-mark'; example: string };
 
 interface Hints {
   usualOrder?: DateOrder;
@@ -24,13 +25,14 @@ export function findSpelling(
   const dates = new Set<string>();
   const evidence = new MarkEvidence();
   for (const cells of rows) {
-    for (const field of DATE_FIELDS) if (cells[field]) dates.add(cells[field].replace(/,? \d\d?:\d\d.*$/, ''));
+    for (const field of DATE_FIELDS)
+      if (cells[field]) dates.add(cells[field].replace(/,? \d\d?:\d\d.*$/, ''));
     for (const field of NUMBER_FIELDS) if (cells[field]) evidence.see(cells[field]);
   }
   const dateOrder = answers.dateOrder ?? findDateOrder(dates, usualOrder);
   if (typeof dateOrder !== 'string') return { kind: 'date-order', ...dateOrder };
   const decimalMark = answers.decimalMark ?? evidence.mark;
   const isUnsure = decimalMark === 'mixed' || (!decimalMark && separator === ';');
- if (isUnsure && evidence.doubtful) return { kind: 'decimal-mark', example: evidence.doubtful };
+  if (isUnsure && evidence.doubtful) return { kind: 'decimal-mark', example: evidence.doubtful };
   return { dateOrder, decimalMark: decimalMark ?? 'point' };
 }

@@ -1,4 +1,15 @@
-import { abs, add, decimal, divide, max, multiply, round, subtract, ZERO, type Decimal } from '@seohak/ledger';
+import {
+  abs,
+  add,
+  decimal,
+  divide,
+  max,
+  multiply,
+  round,
+  subtract,
+  ZERO,
+  type Decimal,
+} from '@seohak/ledger';
 import type { Action, Field, NumberField } from '../layouts/layout';
 import type { Activity, ProblemReason } from './activity';
 
@@ -64,13 +75,15 @@ function trade(action: Action, number: NumberOf, trustsAmount: boolean): Figures
   const { fee, tax, rate, baseRate } = costs(number);
   const charges = add(fee ?? ZERO, tax ?? ZERO);
   let amount = grossAmount(action, number, charges);
-  const price = size(given) ?? (amount === null ? required(given, 'price') : divide(amount, quantity));
+  const price =
+    size(given) ?? (amount === null ? required(given, 'price') : divide(amount, quantity));
   const product = multiply(quantity, price);
   if (amount !== null && !trustsAmount) {
     const gap = abs(subtract(amount, product));
     // Some tables' amount is the cash that moved, and then the fees would count twice.
     if (charges > TOLERANCE && abs(subtract(gap, charges)) < TOLERANCE / 2n) amount = null;
-    else if (gap > max(TOLERANCE, multiply(product, TOLERANCE))) throw new RowFault('amount-mismatch', 'amount');
+    else if (gap > max(TOLERANCE, multiply(product, TOLERANCE)))
+      throw new RowFault('amount-mismatch', 'amount');
   }
   const kept = { quantity: round(quantity, 6), price: round(price, 4) };
   const total = amount ?? product;
@@ -92,7 +105,9 @@ function trade(action: Action, number: NumberOf, trustsAmount: boolean): Figures
 function dividend(number: NumberOf): Figures {
   const stated = number('amount') ?? number('netAmount');
   if (stated !== null && stated < ZERO) throw new RowFault('negative', 'amount');
-  const amount = size(stated) ?? multiply(required(size(number('quantity')), 'amount'), required(number('price'), 'amount'));
+  const amount =
+    size(stated) ??
+    multiply(required(size(number('quantity')), 'amount'), required(number('price'), 'amount'));
   return { ...NO_FIGURES, ...costs(number), amount: round(amount, 6) };
 }
 

@@ -3,9 +3,14 @@ import type { Activity } from './activity';
 
 /** Whether the rows run from new to old; null where they do not tell. */
 function runsBackwards(activities: readonly Activity[]): boolean | null {
-  for (const dateOf of [({ date }: Activity) => date, ({ date, settled }: Activity) => settled ?? date]) {
+  for (const dateOf of [
+    ({ date }: Activity) => date,
+    ({ date, settled }: Activity) => settled ?? date,
+  ]) {
     const dates = activities.filter(({ isUndated }) => !isUndated).map(dateOf);
-    const steps = new Set(dates.slice(1).map((date, index) => compareText(date, dates[index] ?? date)));
+    const steps = new Set(
+      dates.slice(1).map((date, index) => compareText(date, dates[index] ?? date)),
+    );
     if (steps.has(1) !== steps.has(-1)) return steps.has(-1);
   }
   return null;
@@ -13,12 +18,17 @@ function runsBackwards(activities: readonly Activity[]): boolean | null {
 
 function byReference(a: Activity, b: Activity): number {
   const [first, second] = [a.settled ?? '', b.settled ?? ''];
-  return compareText(first, second) || a.reference.length - b.reference.length || compareText(a.reference, b.reference);
+  return (
+    compareText(first, second) ||
+    a.reference.length - b.reference.length ||
+    compareText(a.reference, b.reference)
+  );
 }
 
 /** Oldest first. A day's rows follow the broker's numbers, or else the file's direction. */
 export function inTimeOrder(activities: Activity[], newestFirst = false): Activity[] {
-  const forwards = (runsBackwards(activities) ?? newestFirst) ? [...activities].reverse() : activities;
+  const forwards =
+    (runsBackwards(activities) ?? newestFirst) ? [...activities].reverse() : activities;
   return [...groupBy(forwards, ({ date }) => date)]
     .sort(([a], [b]) => compareText(a, b))
     .flatMap(([, day]) => (day.every(({ reference }) => reference) ? day.sort(byReference) : day));

@@ -31,7 +31,8 @@ function* allCells(table: Table, records: RecordReader): Iterable<Cells> {
 /** Of a file that lists holdings date by date, only the newest list counts. */
 function newestSnapshot(activities: Activity[], skipped: Skipped): Activity[] {
   const newest = activities.filter(({ date }) => date === activities[activities.length - 1]?.date);
-  if (newest.length < activities.length) skipped['older-snapshot'] = activities.length - newest.length;
+  if (newest.length < activities.length)
+    skipped['older-snapshot'] = activities.length - newest.length;
   return newest;
 }
 
@@ -41,7 +42,10 @@ export async function readStatement(
   options: ReadOptions,
 ): Promise<Statement | SpellingQuestion> {
   const records = new RecordReader(layout, table);
-  const spelling = findSpelling(allCells(table, records), options, { usualOrder: layout.dateOrder, separator: table.separator });
+  const spelling = findSpelling(allCells(table, records), options, {
+    usualOrder: layout.dateOrder,
+    separator: table.separator,
+  });
   if ('kind' in spelling) return spelling;
   const rows = new RowReader(layout, records, { ...spelling, today: options.today });
   const activities: Activity[] = [];
@@ -75,5 +79,10 @@ export async function readStatement(
     options.onProgress,
   );
   const ordered = inTimeOrder(activities, layout.newestFirst);
-  return { layout, activities: layout.snapshots ? newestSnapshot(ordered, skipped) : ordered, skipped, problems };
+  return {
+    layout,
+    activities: layout.snapshots ? newestSnapshot(ordered, skipped) : ordered,
+    skipped,
+    problems,
+  };
 }

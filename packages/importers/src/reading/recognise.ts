@@ -12,7 +12,16 @@ const REFUSED: [FileFault, string[]][] = [
   ['tax-statement', ['양도일자', '양도가액', '취득가액']],
   ['domestic-only', ['거래일', '종목명', '입금/입고/매도', '출금/출고/매수', '예수금잔액(원)']],
 ];
-const FIGURES: MappedField[] = ['date', 'settled', 'type', 'quantity', 'price', 'fee', 'tax', 'rate'];
+const FIGURES: MappedField[] = [
+  'date',
+  'settled',
+  'type',
+  'quantity',
+  'price',
+  'fee',
+  'tax',
+  'rate',
+];
 
 /** Headers as common as `date` and `symbol` fit many tables; a column of figures left unread shows a false fit. */
 function leavesFiguresUnread({ columns }: Layout, header: string[]): boolean {
@@ -22,7 +31,10 @@ function leavesFiguresUnread({ columns }: Layout, header: string[]): boolean {
   const isRead = (field: MappedField): boolean =>
     [columns[field] ?? []].flat().some((name) => keys.includes(keyOf(name)));
   const readsAnyFigure = keys.some((key) => /^(quantity|amount|ratio|tosymbol)$/.test(key));
-  return !readsAnyFigure || FIGURES.some((field) => guess[field] && !isRead(field) && !known.includes(keyOf(guess[field])));
+  return (
+    !readsAnyFigure ||
+    FIGURES.some((field) => guess[field] && !isRead(field) && !known.includes(keyOf(guess[field])))
+  );
 }
 
 function tableOf(source: Source, layout: Layout): Table | null {
@@ -31,7 +43,8 @@ function tableOf(source: Source, layout: Layout): Table | null {
   if (layout.signature.length === 0) return null;
   for (const grid of source.grids) {
     const start = findHeader(grid, layout.signature, layout.rowsPerRecord);
-    if (start < 0 || (layout.hasCommonHeaders && leavesFiguresUnread(layout, grid[start] ?? []))) continue;
+    if (start < 0 || (layout.hasCommonHeaders && leavesFiguresUnread(layout, grid[start] ?? [])))
+      continue;
     return tableAt(source, grid, start, layout.rowsPerRecord);
   }
   return null;
@@ -39,19 +52,26 @@ function tableOf(source: Source, layout: Layout): Table | null {
 
 /** The row with the most headers that we know; failing that, the first full row above dates and numbers. */
 function likeliestHeader(grid: Grid): { start: number; score: number } {
-  const rows = grid.slice(0, HEADER_SEARCH_ROWS).map((cells) => cells.slice(0, FILE_LIMITS.columns));
+  const rows = grid
+    .slice(0, HEADER_SEARCH_ROWS)
+    .map((cells) => cells.slice(0, FILE_LIMITS.columns));
   const scores = rows.map((cells) => Object.keys(guessMapping(cells)).length);
   const score = Math.max(0, ...scores);
   if (score >= 2) return { start: scores.indexOf(score), score };
-  const hasFigures = (cells: string[] = []): boolean => cells.filter((cell) => /^\W{0,2}\d[\d\s,./-]*$/.test(cell)).length >= 2;
+  const hasFigures = (cells: string[] = []): boolean =>
+    cells.filter((cell) => /^\W{0,2}\d[\d\s,./-]*$/.test(cell)).length >= 2;
   const start = rows.findIndex(
-    (cells, index) => cells.filter((cell) => /\S/.test(cell)).length >= 3 && (hasFigures(cells) || hasFigures(rows[index + 1])),
+    (cells, index) =>
+      cells.filter((cell) => /\S/.test(cell)).length >= 3 &&
+      (hasFigures(cells) || hasFigures(rows[index + 1])),
   );
   return { start, score: start < 0 ? 0 : 1 };
 }
 
 function unknownTable(source: Source): Table {
-  const [best] = source.grids.map((grid) => ({ grid, ...likeliestHeader(grid) })).sort((a, b) => b.score - a.score);
+  const [best] = source.grids
+    .map((grid) => ({ grid, ...likeliestHeader(grid) }))
+    .sort((a, b) => b.score - a.score);
   if (!best || best.score === 0) {
     const isEmpty = source.grids.length > 0 && source.grids.every((grid) => grid.every(isBlank));
     throw new FileError(isEmpty ? 'empty' : 'unrelated');
@@ -62,7 +82,9 @@ function unknownTable(source: Source): Table {
   const isHeadless = best.score === 1 && header.some((cell) => /^\W{0,2}\d[\d\s,./-]*$/.test(cell));
   const names = header.map((cell) => (isHeadless ? '' : cell.trim()));
   return {
-    header: names.map((name, index) => (name && names.indexOf(name) === index ? name : `#${index + 1}`)),
+    header: names.map((name, index) =>
+      name && names.indexOf(name) === index ? name : `#${index + 1}`,
+    ),
     records: isHeadless ? [{ row: best.start + 1, cells: header }, ...records] : records,
     separator: source.separator,
   };

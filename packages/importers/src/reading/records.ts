@@ -1,6 +1,14 @@
 import { keyOf, plainText } from '../cells/text';
 import { memoize } from '../collections';
-import { isNothing, SKIP_REASONS, type Action, type Cells, type Field, type Layout, type SkipReason } from '../layouts/layout';
+import {
+  isNothing,
+  SKIP_REASONS,
+  type Action,
+  type Cells,
+  type Field,
+  type Layout,
+  type SkipReason,
+} from '../layouts/layout';
 import type { Table, TableRecord } from './table';
 
 const TOTAL = /^(.*(합계|총계|소계)|계|(sub|grand|transactions)?totals?):?$/;
@@ -27,7 +35,10 @@ export class RecordReader {
     this.indexOf = memoize((header) => keys.indexOf(keyOf(header)));
     this.fields = Object.entries(layout.columns).map(([field, headers]) => [
       field as Field,
-      [headers ?? []].flat().map(this.indexOf).filter((index) => index >= 0),
+      [headers ?? []]
+        .flat()
+        .map(this.indexOf)
+        .filter((index) => index >= 0),
     ]);
     this.meaningOf = memoize((word) => {
       const key = keyOf(word);
@@ -49,7 +60,8 @@ export class RecordReader {
     for (const [field, indexes] of this.fields) {
       for (const index of indexes) {
         const cell = row[index]?.trim();
-        if (cell && cell !== '-' && (cells[field] === undefined || isNothing(cells[field]))) cells[field] = cell;
+        if (cell && cell !== '-' && (cells[field] === undefined || isNothing(cells[field])))
+          cells[field] = cell;
       }
     }
     if (cells.type) cells.type = this.plain(cells.type);
@@ -58,7 +70,8 @@ export class RecordReader {
   }
 
   adapt(cells: Cells, { cells: row }: TableRecord): Cells[] | SkipReason {
-    const adapted = this.layout.adapt?.(cells, (header) => row[this.indexOf(header)]?.trim() ?? '') ?? cells;
+    const adapted =
+      this.layout.adapt?.(cells, (header) => row[this.indexOf(header)]?.trim() ?? '') ?? cells;
     return typeof adapted === 'string' || Array.isArray(adapted) ? adapted : [adapted];
   }
 

@@ -4,7 +4,14 @@ import { readNumber, type DecimalMark } from '../cells/numbers';
 import { readRatio } from '../cells/ratios';
 import { freeText, keyOf, plainText } from '../cells/text';
 import { memoize } from '../collections';
-import { isNegative, type Action, type Cells, type DateField, type Layout, type SkipReason } from '../layouts/layout';
+import {
+  isNegative,
+  type Action,
+  type Cells,
+  type DateField,
+  type Layout,
+  type SkipReason,
+} from '../layouts/layout';
 import { readFigures, RowFault, type NumberOf } from './figures';
 import type { Activity, SecurityName } from './activity';
 import { isSkip, type Meaning, type RecordReader } from './records';
@@ -48,14 +55,15 @@ export class RowReader {
     if (!(cells.symbol || cells.isin || cells.name)) throw new RowFault('missing-value', 'symbol');
     if (meaning === 'rename' && !cells.toSymbol) throw new RowFault('missing-value', 'toSymbol');
     const ratio = meaning === 'split' ? readRatio(cells.ratio ?? '') : null;
-    if (meaning === 'split' && !ratio) throw new RowFault(cells.ratio ? 'bad-ratio' : 'missing-value', 'ratio');
+    if (meaning === 'split' && !ratio)
+      throw new RowFault(cells.ratio ? 'bad-ratio' : 'missing-value', 'ratio');
 
     const settled = this.date(cells, 'settled');
     const date = this.date(cells, 'date') ?? (settled && this.dateOfBooking(meaning, settled));
     if (!date && !(this.layout.datesOptional && meaning === 'buy')) {
       throw new RowFault('missing-value', this.layout.columns.date ? 'date' : 'settled');
     }
-    
+
     const action = date ? meaning : 'opening';
     return {
       row,
@@ -64,7 +72,9 @@ export class RowReader {
       isUndated: !date,
       settled,
       sharesAsOf: this.date(cells, 'sharesAsOf'),
-      security: this.security(`${cells.symbol ?? ''}\x1f${cells.isin ?? ''}\x1f${cells.name ?? ''}`),
+      security: this.security(
+        `${cells.symbol ?? ''}\x1f${cells.isin ?? ''}\x1f${cells.name ?? ''}`,
+      ),
       toSecurity: meaning === 'rename' ? this.security(cells.toSymbol ?? '') : null,
       ratio,
       account: this.text(cells.account ?? ''),

@@ -31,7 +31,9 @@ function padded(cells: string[] = [], width: number): string[] {
 /** The index of the row that holds all these headers, or -1. */
 export function findHeader(grid: Grid, signature: readonly string[], height = 1): number {
   const wanted = signature.map(keyOf);
-  const rows = grid.slice(0, HEADER_SEARCH_ROWS).map((cells) => cells.slice(0, FILE_LIMITS.columns).map(keyOf));
+  const rows = grid
+    .slice(0, HEADER_SEARCH_ROWS)
+    .map((cells) => cells.slice(0, FILE_LIMITS.columns).map(keyOf));
   return rows.findIndex((_, index) => {
     const keys = rows.slice(index, index + height).flat();
     return wanted.every((key) => keys.includes(key));
@@ -42,7 +44,8 @@ export function findHeader(grid: Grid, signature: readonly string[], height = 1)
 function rejoinThousands(cells: string[]): string[] {
   const joined: string[] = [];
   for (const cell of cells) {
-    const isTail = /^0\d\d(\.\d+)?$/.test(cell) && /^[1-9][\d,]*$/.test(joined[joined.length - 1] ?? '');
+    const isTail =
+      /^0\d\d(\.\d+)?$/.test(cell) && /^[1-9][\d,]*$/.test(joined[joined.length - 1] ?? '');
     joined.push(isTail ? `${joined.pop()},${cell}` : cell);
   }
   return joined;
@@ -50,7 +53,9 @@ function rejoinThousands(cells: string[]): string[] {
 
 function checkSeparators(records: TableRecord[], width: number, source: Source): void {
   // Some programs end every row but the header with a separator.
-  const hasTrailing = records.every(({ cells }) => cells.length > width && isBlank(cells.slice(width)));
+  const hasTrailing = records.every(
+    ({ cells }) => cells.length > width && isBlank(cells.slice(width)),
+  );
   if (hasTrailing && records.length > 1) return;
   for (const record of records) {
     if (record.cells.length <= width) continue;
@@ -60,8 +65,10 @@ function checkSeparators(records: TableRecord[], width: number, source: Source):
   }
   const last = records[records.length - 1];
   const othersAreWhole = records.every((record) => record === last || record.cells.length >= width);
-  const isShort = last !== undefined && last.cells.length < width && /^\W*\d|^\w+$/.test(last.cells[0] ?? '');
-  if (source.hasOpenQuote || (source.endsAbruptly && isShort && othersAreWhole)) throw new FileError('cut-off');
+  const isShort =
+    last !== undefined && last.cells.length < width && /^\W*\d|^\w+$/.test(last.cells[0] ?? '');
+  if (source.hasOpenQuote || (source.endsAbruptly && isShort && othersAreWhole))
+    throw new FileError('cut-off');
 }
 
 /** The records under the header that starts at `start`, each `height` rows tall. */
@@ -80,7 +87,11 @@ export function tableAt(source: Source, grid: Grid, start: number, height = 1): 
   if (height === 1) return { header, records: rows, separator: source.separator };
 
   // A record's first row is the one with the date, so a stray row cannot put the pairs out of step.
-  const dateColumn = Math.max(header.findIndex((cell) => keyOf(cell).includes('거래일')), 0) % width;
+  const dateColumn =
+    Math.max(
+      header.findIndex((cell) => keyOf(cell).includes('거래일')),
+      0,
+    ) % width;
   const records: TableRecord[] = [];
   for (const { row, cells } of rows) {
     const open = records[records.length - 1];

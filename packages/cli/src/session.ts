@@ -65,7 +65,7 @@ export class Session {
     const planned = await planImport(input.statement, {
       entries,
       documents,
-      providerSplits: this.providerSplits,
+      providerSplits: () => this.providerSplits,
       account: this.accountFor(input.statement.layout),
       answers: (question) => answerFrom(this.options, question),
       importId,

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { zipSync } from 'fflate';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -9,10 +10,10 @@ const half = (name: string) =>
   fixture(`brokers/${name}`).subarray(0, fixture(`brokers/${name}`).length / 2);
 const HEADER = 'date,type,symbol,quantity,price,amount';
 
-/** A small archive whose directory says that its one entry unpacks to 2 GB. */
+/** A small archive whose directory says that its one entry unpacks to more than the limit. */
 function oversizedWorkbook() {
-  const archive = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(1000) }));
-  archive.writeUInt32LE(2 ** 31, archive.indexOf('PK\x01\x02') + 24);
+  const archive = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': randomBytes(300_000) }));
+  archive.writeUInt32LE(FILE_LIMITS.unpackedBytes + 1, archive.indexOf('PK\x01\x02') + 24);
   return archive;
 }
 
@@ -165,6 +166,6 @@ it.each([
         .catch((error: unknown) => error);
       if (outcome instanceof Error) expect(outcome).toBeInstanceOf(FileError);
     }),
-    { seed: 7, numRuns: Number(process.env.MUTATIONS ?? 120) },
+    { seed: 7, numRuns: 120 },
   );
 });

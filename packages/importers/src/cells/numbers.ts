@@ -39,7 +39,7 @@ export function readNumber(cell: string, mark: DecimalMark): Decimal | null {
     .replace(/^'|^="|"$|^USD ?| ?(shares?|sh)$| ?\$$/gi, '')
     .replace(/(\d)[ '’](?=\d{3}(\D|$))/g, '$1');
   if (mark === 'comma') text = text.replace(/[.,]/g, (found) => (found === ',' ? '.' : ','));
-  if (EXPONENT.test(text)) return decimal(Number(text));
+  if (EXPONENT.test(text)) return Math.abs(Number(text)) < 1e15 ? decimal(Number(text)) : null;
   const bracketed = /^\((.+)\)$/.exec(text)?.[1];
   const value = parseTypedNumber(bracketed ?? text);
   return value !== null && bracketed ? negate(value) : value;

@@ -212,7 +212,7 @@ describe("release 1's", () => {
 
 describe('the Hometax rows', () => {
   const sheet = (bytes: Uint8Array) =>
-    utils.sheet_to_json(read(bytes).Sheets['자료']!, { header: 1, defval: null });
+    utils.sheet_to_json(read(bytes).Sheets['자료']!, { header: 1, defval: '' });
   async function linesWith(tables: RateTable[]) {
     const { device } = await imported(fixture('brokers/kiwoom-history-cp949.csv'));
     return taxYear(taxBook(replay(device.entries, { rates: baseRates(tables) })), 2024).lines;

@@ -5,7 +5,7 @@ export async function pdfText(bytes: Uint8Array): Promise<string> {
   // pdf.js takes over the buffer that it is given, and prints its warnings on standard output.
   const document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
   try {
-    return (await extractText(document, { mergePages: true })).text;
+    return (await extractText(document)).text.join('\n');
   } finally {
     await document.loadingTask.destroy();
   }

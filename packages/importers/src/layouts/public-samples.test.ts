@@ -35,7 +35,9 @@ describe.skipIf(!existsSync(FOLDER))('public samples', () => {
       0,
     ],
   ])('%s', async (name, shares, dividends, skipped, problemCount) => {
-    const { device, plan } = await imported(sample(name));
+    const naming = ({ key }: Question) =>
+      key === 'security/US9220427424' ? { symbol: 'VT' } : undefined;
+    const { device, plan } = await imported(sample(name), { answers: naming });
     expect(device.shares).toEqual(shares);
     expect(device.figures().dividends).toBe(dividends);
     expect(plan.skipped).toEqual(skipped);

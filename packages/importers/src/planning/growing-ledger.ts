@@ -23,10 +23,11 @@ export class GrowingLedger {
     await forEachPaced(
       drafts,
       (draft) => {
-        this.known.identify(draft);
-        const [fault] = checkEntry(draft.entry, now);
-        if (!fault) valid.push(draft);
-        else
+        const fault = checkEntry(draft.entry, now).find(({ field }) => field !== 'id');
+        if (!fault) {
+          this.known.identify(draft);
+          valid.push(draft);
+        } else
           this.work.problems.push({
             row: draft.from.activity.row,
             reason: fault.problem === 'future' ? 'future-date' : 'out-of-range',

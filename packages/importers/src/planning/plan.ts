@@ -23,8 +23,8 @@ export interface PlanOptions {
   /** The user's live entries and documents. */
   entries: readonly Entry[];
   documents: Documents;
-  /** The splits that the ledger applies by itself. */
-  providerSplits: SplitsBySymbol;
+  /** The splits that the ledger applies by itself, once it also holds these symbols. */
+  providerSplits: (symbols: string[]) => Promise<SplitsBySymbol> | SplitsBySymbol;
   account: AccountChoice;
   answers: AnswerSource;
   importId: string;
@@ -91,13 +91,13 @@ function newDocuments(
 /** Works out what a statement adds to the ledger, or what must be asked first. It changes nothing. */
 export async function planImport(statement: Statement, options: PlanOptions): Promise<Planned> {
   const { layout, activities } = statement;
-  const { entries: existing, documents, providerSplits, importId, now, firstSequence } = options;
+  const { entries: existing, documents, importId, now, firstSequence } = options;
   const interview = new Interview(options.answers);
   const work: Workspace = {
     existing,
     accounts: new AccountBook(documents),
     interview,
-    knownSplits: splitLookUp(providerSplits, existing),
+    knownSplits: () => [],
     importId,
     now,
     balances: [],
@@ -111,6 +111,9 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
   const placed = place(activities, { securities, accountId, firstSequence }, work);
   if (interview.open.length > 0) return asking();
 
+  const symbols = [...new Set(placed.map(({ symbol }) => symbol))];
+  const providerSplits = await options.providerSplits(symbols);
+  work.knownSplits = splitLookUp(providerSplits, existing);
   const sameLayout = readBatches(documents).filter((batch) => batch.layout === layout.id);
   const ledger = new GrowingLedger(
     work,
@@ -143,9 +146,7 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
     createdKeys,
   };
   const find = securityFinder(ledger.whole);
-  const symbols = new Set(
-    [...new Set(placed.map(({ symbol }) => symbol))].map((symbol) => find(symbol)?.symbol),
-  );
+  const current = new Set(symbols.map((symbol) => find(symbol)?.symbol));
   const { open, closed } = holdingsOf(ledger.whole);
   return {
     plan: {
@@ -155,7 +156,7 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
       skipped: work.skipped,
       problems: work.problems.sort((a, b) => a.row - b.row),
       addedSplits,
-      holdings: [...open, ...closed].filter(({ symbol }) => symbols.has(symbol)),
+      holdings: [...open, ...closed].filter(({ symbol }) => current.has(symbol)),
       balances: checkBalances(ledger.whole, work.balances),
       overlappedOpenings: overlappedOpenings(ledger.added, work),
     },

@@ -1,4 +1,5 @@
 import { tradeDateOfSettlement } from '@seohak/contract';
+import { toPlain } from '@seohak/ledger';
 import { readDate, type DateOrder } from '../cells/dates';
 import { readNumber, type DecimalMark } from '../cells/numbers';
 import { readRatio } from '../cells/ratios';
@@ -83,7 +84,7 @@ export class RowReader {
       method: this.key(cells.method ?? ''),
       isRia: this.key(cells.ria ?? '') === 'yes',
       note: cells.note ? freeText(cells.note) : '',
-      reference: cells.reference?.replace(/^0+|\.0+$|,/g, '') ?? '',
+      reference: cells.reference ? this.reference(cells.reference) : '',
       ...readFigures(action, this.numbersOf(cells), this.layout.standsAlone ?? false),
     };
   }
@@ -99,6 +100,12 @@ export class RowReader {
     if (key === '' || DOLLAR.test(key)) return false;
     if (!CURRENCY.test(key)) throw new RowFault('unknown-type', 'currency');
     return true;
+  }
+
+  /** A spreadsheet respells a row's number like any other. */
+  private reference(cell: string): string {
+    const value = readNumber(cell, this.conventions.decimalMark);
+    return value === null ? cell : toPlain(value);
   }
 
   /** Only trades are booked days after they happen. */

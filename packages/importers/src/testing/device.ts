@@ -78,7 +78,7 @@ export class Device {
     return planImport(statement, {
       entries: this.entries,
       documents: this.documents,
-      providerSplits: this.splits,
+      providerSplits: () => this.splits,
       account:
         choices.account ??
         (layout.broker ? suggestAccount(this.documents, layout.broker, 'ko') : { id: 'default' }),

@@ -1,4 +1,4 @@
-import { MAX_WATCHLIST_ITEMS } from '@seohak/contract';
+import { WATCHLIST_SYMBOLS } from '@seohak/contract';
 
 import type { watchlist as ko } from '../ko/watchlist';
 
@@ -10,7 +10,7 @@ export const watchlist: typeof ko = {
   popular: 'Popular stocks',
   inviteTitle: 'Start your watchlist',
   openWatchlist: 'Open watchlist',
-  full: `A watchlist holds up to ${MAX_WATCHLIST_ITEMS} stocks.`,
+  full: `A watchlist holds up to ${WATCHLIST_SYMBOLS} stocks.`,
   remove: (symbol) => `Delete ${symbol}`,
   removed: (symbol) => `Removed ${symbol}`,
   undo: 'Undo',

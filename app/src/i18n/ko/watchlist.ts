@@ -1,4 +1,4 @@
-import { MAX_WATCHLIST_ITEMS } from '@seohak/contract';
+import { WATCHLIST_SYMBOLS } from '@seohak/contract';
 
 export const watchlist = {
   add: '종목 추가',
@@ -8,7 +8,7 @@ export const watchlist = {
   popular: '많이 찾는 종목',
   inviteTitle: '관심종목부터 담아 볼까요?',
   openWatchlist: '관심종목 보기',
-  full: `관심종목은 ${MAX_WATCHLIST_ITEMS}개까지 담을 수 있어요.`,
+  full: `관심종목은 ${WATCHLIST_SYMBOLS}개까지 담을 수 있어요.`,
   remove: (symbol: string): string => `${symbol} 삭제`,
   removed: (symbol: string): string => `${symbol} 종목을 뺐어요`,
   undo: '되돌리기',

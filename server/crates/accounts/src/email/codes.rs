@@ -39,8 +39,13 @@ pub async fn issue(
     Ok((challenge, code))
 }
 
+/// Ends a code that was never delivered. It still counts against the network that asked for it.
 pub async fn withdraw(connection: &mut Connection, challenge: Uuid) -> QueryResult<()> {
-    diesel::delete(codes::table.find(challenge)).execute(connection).await.map(drop)
+    diesel::update(codes::table.find(challenge))
+        .set(codes::used.eq(true))
+        .execute(connection)
+        .await
+        .map(drop)
 }
 
 /// Uses the code up and gives its address, or counts a wrong guess. Call it inside a transaction.

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use actix_web::web::{Data, Json};
 use actix_web::{HttpResponse, delete, get, patch};
 use base::{ApiResult, Connection, Services, Valid};
@@ -12,6 +14,8 @@ use uuid::Uuid;
 
 use super::{Currency, Profile, nickname::Nickname};
 use crate::{SignedIn, apple, provider::Providers, refusal::AccountErrorCode, schema::profiles};
+
+const REVOCATION_WAIT: Duration = Duration::from_secs(5);
 
 pub fn routes(config: &mut ServiceConfig) {
     config.service(get_profile).service(update_profile).service(delete_account);
@@ -91,7 +95,9 @@ async fn delete_account(
     });
     let grants = deletion.await?;
     if let Some(apple) = &providers.apple {
-        apple::grants::revoke(&services.database, apple, grants).await;
+        let revocation = apple::grants::revoke(&services.database, apple, grants);
+        // Housekeeping revokes whatever a slow Apple leaves over.
+        let _ = tokio::time::timeout(REVOCATION_WAIT, revocation).await;
     }
     Ok(HttpResponse::NoContent().finish())
 }

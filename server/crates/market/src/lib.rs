@@ -1,45 +1,112 @@
 //! Polls the provider and serves its cache to every client.
 
+mod documents;
+mod prices;
+mod routes;
+mod settings;
+mod shared_cache;
+mod upkeep;
+
+use std::sync::Arc;
+
 use actix_web::web::Data;
-use base::{Limits, Services};
+use arc_swap::ArcSwap;
+use base::{Lease, MarketClock, Services};
+use jiff::civil::Date;
+use market_data::{AssetKind, Calendar, Catalogue, LiveMarket, MarketData, SampleMarket};
+pub use market_data::{calendar_json, symbols_json};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-#[derive(Clone, clap::Args)]
-#[group(id = "market")]
-pub struct Settings {}
-
-impl Settings {
-    pub fn production_faults(&self) -> Vec<&'static str> {
-        Vec::new()
-    }
-}
-
-pub const LIMITS: Limits = &[];
-
-/// Schemas that no route names.
-#[derive(utoipa::OpenApi)]
-pub struct ApiDoc;
+use self::{
+    documents::Documents,
+    prices::{Poller, Prices, share_between_instances},
+    settings::ProviderChoice,
+    shared_cache::SharedCache,
+};
+pub use self::{
+    routes::{ApiDoc, LIMITS, routes},
+    settings::Settings,
+};
 
 #[derive(Clone)]
-pub struct Market {}
+pub struct Market {
+    provider: Arc<dyn MarketData>,
+    /// The same as `provider`, when that is the sample market.
+    sample: Option<Arc<SampleMarket>>,
+    catalogue: Arc<ArcSwap<Catalogue>>,
+    calendar: Arc<Calendar>,
+    extra_closures: Vec<Date>,
+    clock: MarketClock,
+    prices: Arc<Prices>,
+    poller: Arc<Poller>,
+    documents: Arc<Documents>,
+}
 
 impl Market {
-    pub async fn start(_services: &Services, _settings: &Settings) -> anyhow::Result<Self> {
-        Ok(Self {})
+    /// Waits for the database, never for the provider.
+    pub async fn start(services: &Services, settings: &Settings) -> anyhow::Result<Self> {
+        let (clock, interval) = (services.clock, settings.poll_interval());
+        let calendar = Arc::new(Calendar::new(&settings.extra_market_closures));
+        let sample = (settings.market_provider == ProviderChoice::Sample)
+            .then(|| Arc::new(SampleMarket::new(calendar.clone(), clock)));
+        let provider: Arc<dyn MarketData> = match &sample {
+            Some(sample) => sample.clone(),
+            None => Arc::new(LiveMarket::new(
+                &services.upstream,
+                &settings.live,
+                &calendar,
+                clock,
+                interval,
+            )),
+        };
+        let cache = SharedCache::new(services.database.clone(), provider.name());
+        let catalogue = Arc::new(ArcSwap::from_pointee(Catalogue::new([])));
+        let prices = Arc::new(Prices::new(interval));
+        let poller = Arc::new(Poller {
+            prices: prices.clone(),
+            provider: provider.clone(),
+            catalogue: catalogue.clone(),
+            calendar: calendar.clone(),
+            clock,
+            max_symbols: settings.max_polled_symbols,
+            turn: tokio::sync::Mutex::default(),
+        });
+        let market = Self {
+            documents: Arc::new(Documents::new(provider.clone(), calendar.clone(), clock, &cache)),
+            extra_closures: settings.extra_market_closures.clone(),
+            poller: poller.clone(),
+            provider,
+            sample,
+            catalogue,
+            calendar,
+            clock,
+            prices,
+        };
+
+        let lease = Lease::compete(services, "market").await;
+        share_between_instances(services, &market.prices, &cache, &lease).await;
+        services.spawn(async move { poller.run(lease).await });
+        upkeep::start(services, market.clone(), cache);
+        Ok(market)
     }
 
     /// Hands each worker what the handlers extract.
     pub fn share(&self, config: &mut ServiceConfig) {
         config.app_data(Data::new(self.clone()));
     }
-}
 
-pub fn routes(_config: &mut ServiceConfig) {}
+    pub fn provider(&self) -> Arc<dyn MarketData> {
+        self.provider.clone()
+    }
 
-pub fn calendar_json() -> anyhow::Result<serde_json::Value> {
-    Ok(serde_json::Value::Null)
-}
+    pub fn catalogue(&self) -> Arc<Catalogue> {
+        self.catalogue.load_full()
+    }
 
-pub fn symbols_json() -> anyhow::Result<serde_json::Value> {
-    Ok(serde_json::Value::Null)
+    /// The stocks and ETFs that clients of any instance have asked for lately, oldest demand first.
+    pub fn symbols_in_demand(&self) -> Vec<String> {
+        let mut symbols = self.prices.demand.symbols();
+        symbols.retain(|symbol| AssetKind::of(symbol) == AssetKind::Stock);
+        symbols
+    }
 }

@@ -106,7 +106,9 @@ mod tests {
     #[test]
     fn reads_odd_dates_or_goes_without() {
         let expected = "2026-03-08T22:16:00Z".parse().ok();
-        for date in ["Sun, 08 Mar 2026 22:16 GMT", "Mon, 8 Mar 2026 17:16:00 EST", " 2026-03-08T22:16:00Z"] {
+        for date in
+            ["Sun, 08 Mar 2026 22:16 GMT", "Mon, 8 Mar 2026 17:16:00 EST", " 2026-03-08T22:16:00Z"]
+        {
             assert_eq!(instant(date), expected, "{date}");
         }
         assert_eq!(instant("yesterday"), None);

@@ -133,8 +133,18 @@ test('search and look-up give names', async () => {
 test.each([
   ['no symbols', '/quotes', 400, 'invalid_request'],
   ['a bad revision', '/quotes?symbols=AAPL&since=NaN', 400, 'invalid_request'],
-  ['too many quotes', `/quotes?symbols=${'^DJI,'.repeat(MAX_QUOTE_SYMBOLS)}^DJI`, 400, 'too_many_symbols'],
-  ['too many closes', `/history/closes?symbols=${'F,'.repeat(MAX_HISTORY_SYMBOLS)}F`, 400, 'too_many_symbols'],
+  [
+    'too many quotes',
+    `/quotes?symbols=${'^DJI,'.repeat(MAX_QUOTE_SYMBOLS)}^DJI`,
+    400,
+    'too_many_symbols',
+  ],
+  [
+    'too many closes',
+    `/history/closes?symbols=${'F,'.repeat(MAX_HISTORY_SYMBOLS)}F`,
+    400,
+    'too_many_symbols',
+  ],
   ['a long search', `/symbols?q=${'a'.repeat(101)}`, 400, 'invalid_request'],
   ['an unknown range', '/candles?symbol=AAPL&range=2d', 400, 'invalid_request'],
   ['an unlisted chart', '/candles?symbol=..%2Fx', 404, 'unknown_symbol'],

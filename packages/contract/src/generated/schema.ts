@@ -137,6 +137,58 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/candles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A symbol's chart */
+        get: operations["get_candles"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dev/outage": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Make polls of the sample market fail, or work again */
+        put: operations["set_outage"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dev/prices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Fix sample prices */
+        put: operations["pin_prices"];
+        post?: never;
+        /** Let all sample prices move again */
+        delete: operations["unpin_prices"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -149,6 +201,60 @@ export interface paths {
          *     served without them.
          */
         get: operations["health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/history/actions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Splits and dividends
+         * @description In the sample market the splits are real and the dividends made up.
+         */
+        get: operations["list_corporate_actions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/history/closes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Split-adjusted closes of finished days */
+        get: operations["list_closes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/history/rates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Daily won for a dollar */
+        get: operations["get_base_rates"];
         put?: never;
         post?: never;
         delete?: never;
@@ -217,6 +323,23 @@ export interface paths {
         patch: operations["update_lot"];
         trace?: never;
     };
+    "/market": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Indices, their futures, USD/KRW and the session */
+        get: operations["get_market"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me": {
         parameters: {
             query?: never;
@@ -236,6 +359,26 @@ export interface paths {
         patch: operations["update_profile"];
         trace?: never;
     };
+    "/quotes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Current prices
+         * @description The first request for a symbol waits up to 1.8 s for its price.
+         */
+        get: operations["list_quotes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/ready": {
         parameters: {
             query?: never;
@@ -245,6 +388,57 @@ export interface paths {
         };
         /** The instance can reach its database, so it can take edits. */
         get: operations["ready"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sparklines": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The day's movement of several symbols */
+        get: operations["list_sparklines"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/symbols": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search stocks and ETFs, best match first */
+        get: operations["search_symbols"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/symbols/lookup": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The names of given symbols */
+        get: operations["look_up_symbols"];
         put?: never;
         post?: never;
         delete?: never;
@@ -313,6 +507,36 @@ export interface components {
             /** @description Where Apple's web page sent the user back to. The iOS sheet has none. */
             redirect_uri?: string | null;
         };
+        /**
+         * @description Only `ecos` is the base rate (기준환율) itself; `ecb` is an estimate of it.
+         * @enum {string}
+         */
+        BaseRateSource: "ecos" | "ecb" | "sample";
+        BaseRates: components["schemas"]["DailyValueRun"] & {
+            source: components["schemas"]["BaseRateSource"];
+        };
+        /** @description Prices are adjusted for splits. */
+        Candle: {
+            c: string;
+            h: string;
+            l: string;
+            o: string;
+            /**
+             * Format: date-time
+             * @description When the candle starts.
+             */
+            t: string;
+            /** Format: int64 */
+            v: number;
+        };
+        /** @enum {string} */
+        CandleInterval: "5m" | "30m" | "1d" | "1wk" | "1mo";
+        CandleSeries: {
+            candles: components["schemas"]["Candle"][];
+            interval: components["schemas"]["CandleInterval"];
+            stale: boolean;
+            symbol: string;
+        };
         Change: {
             /** @description The version that was edited, and the device's own unanswered operations on it. */
             based_on: string[];
@@ -338,6 +562,22 @@ export interface components {
             /** @enum {string} */
             status: "refused";
         };
+        /** @enum {string} */
+        ChartRange: "1d" | "1w" | "1m" | "3m" | "1y" | "5y";
+        Closes: components["schemas"]["DailyValueRun"] & {
+            /**
+             * @description Every split that the closes are adjusted for, whatever `from` is. When this list changes,
+             *     closes fetched earlier no longer fit.
+             */
+            splits: components["schemas"]["ProviderSplit"][];
+            symbol: string;
+        };
+        ClosesList: {
+            items: components["schemas"]["Closes"][];
+            /** @description Symbols to ask for again in a few seconds. */
+            pending: string[];
+            provider: components["schemas"]["MarketProvider"];
+        };
         CodeAnswer: {
             /** Format: uuid */
             challenge: string;
@@ -358,8 +598,28 @@ export interface components {
          * @enum {string}
          */
         CommonErrorCode: "invalid_request" | "unauthorized" | "forbidden" | "not_found" | "too_large" | "rate_limited" | "internal" | "unavailable";
+        CorporateActions: {
+            dividends: components["schemas"]["ProviderDividend"][];
+            splits: components["schemas"]["ProviderSplit"][];
+            symbol: string;
+        };
+        CorporateActionsList: {
+            items: components["schemas"]["CorporateActions"][];
+            /** @description Symbols to ask for again in a few seconds. */
+            pending: string[];
+            provider: components["schemas"]["MarketProvider"];
+        };
         /** @enum {string} */
         Currency: "USD" | "KRW";
+        DailyValueRun: {
+            /**
+             * Format: date
+             * @description Null when there are no values.
+             */
+            start: string | null;
+            /** @description One for each calendar day from `start`, null on a day without one. */
+            values: (string | null)[];
+        };
         /**
          * Format: date
          * @description A calendar date, which no time zone moves.
@@ -414,6 +674,18 @@ export interface components {
             code: string;
             message: string;
         };
+        /** @enum {string} */
+        ExtendedSession: "PRE" | "POST";
+        FxRate: {
+            /** Format: date-time */
+            as_of: string;
+            change: string | null;
+            change_pct: string | null;
+            pair: string;
+            prev_rate: string | null;
+            rate: string;
+            symbol: string;
+        };
         /** @description The OAuth client of each platform. Client ids are public. */
         GoogleClients: {
             /** @description Google's OAuth client for the Android app. */
@@ -431,6 +703,28 @@ export interface components {
             /** @description A random value. The provider was given its SHA-256, in hexadecimal. */
             nonce: string;
         };
+        /** @enum {string} */
+        IndexCode: "NASDAQ" | "SP500" | "DOW";
+        /** @description The app chooses between the two by its own clock. */
+        IndexPair: {
+            cash: components["schemas"]["IndexQuote"] | null;
+            code: components["schemas"]["IndexCode"];
+            futures: components["schemas"]["IndexQuote"] | null;
+        };
+        IndexQuote: {
+            /** Format: date-time */
+            as_of: string;
+            change: string | null;
+            change_pct: string | null;
+            code: components["schemas"]["IndexCode"];
+            /** Format: int32 */
+            delay_minutes: number;
+            level: string;
+            source: components["schemas"]["IndexSource"];
+            symbol: string;
+        };
+        /** @enum {string} */
+        IndexSource: "INDEX" | "FUTURES";
         /**
          * Format: date-time
          * @description An instant, to the millisecond.
@@ -492,6 +786,31 @@ export interface components {
             /** @description In the order in which they were last written, deleted ones included. */
             items: components["schemas"]["Entry"][];
         };
+        /** @enum {string} */
+        MarketErrorCode: "unknown_symbol" | "too_many_symbols" | "market_data_unavailable";
+        MarketOverview: {
+            /**
+             * Format: int64
+             * @description How far `START_TIME` has moved the market's clock from real time.
+             */
+            clock_offset_ms: number;
+            /** @description One-off closing days that the app's bundled calendar may lack. */
+            extra_closures: string[];
+            fx: components["schemas"]["FxRate"] | null;
+            indices: components["schemas"]["IndexPair"][];
+            /**
+             * Format: date-time
+             * @description The market's clock.
+             */
+            now: string;
+            provider: components["schemas"]["MarketProvider"];
+            session: components["schemas"]["MarketSession"];
+            stale: boolean;
+        };
+        /** @enum {string} */
+        MarketProvider: "sample" | "yahoo" | "alpaca";
+        /** @enum {string} */
+        MarketSession: "PRE" | "REGULAR" | "POST" | "CLOSED";
         NewSession: {
             profile: components["schemas"]["Profile"];
             /** @description Sent back as `Authorization: Bearer`. */
@@ -505,8 +824,23 @@ export interface components {
             base_rev: number;
             symbols: string[];
         };
+        Outage: {
+            failing: boolean;
+        };
         /** @enum {string} */
         PageLanguage: "ko" | "en";
+        PinnedPrice: {
+            /** @description Shown at any hour. */
+            ext_price?: string | null;
+            ext_session?: components["schemas"]["ExtendedSession"] | null;
+            prev_close?: string | null;
+            /** @description Null leaves the symbol without a price. */
+            price: string | null;
+            symbol: string;
+        };
+        PinnedPrices: {
+            prices: components["schemas"]["PinnedPrice"][];
+        };
         Profile: {
             /** Format: date-time */
             created_at: string;
@@ -526,6 +860,26 @@ export interface components {
         ProfileChange: {
             default_currency?: components["schemas"]["Currency"] | null;
             nickname?: string | null;
+        };
+        ProviderDividend: {
+            /** @description Dollars a share as paid at the time: later splits do not change it. */
+            amount: string;
+            /**
+             * Format: date
+             * @description The ex-date.
+             */
+            date: string;
+        };
+        ProviderSplit: {
+            /**
+             * Format: date
+             * @description The ex-date.
+             */
+            date: string;
+            /** Format: int32 */
+            ratio_new: number;
+            /** Format: int32 */
+            ratio_old: number;
         };
         Pulled: {
             /** Format: uuid */
@@ -562,12 +916,81 @@ export interface components {
             /** Format: int64 */
             revision: number;
         };
+        /** @description All but the `ext_` fields describe the regular session that opened last. */
+        Quote: {
+            /** Format: date-time */
+            as_of: string;
+            change: string | null;
+            change_pct: string | null;
+            /**
+             * Format: int32
+             * @description How late the source's prices are.
+             */
+            delay_minutes: number;
+            /** Format: date-time */
+            ext_as_of: string | null;
+            /** @description Measured from `price`. */
+            ext_change_pct: string | null;
+            /** @description Present only from the pre-market or after-hours session under way or just ended. */
+            ext_price: string | null;
+            ext_session: components["schemas"]["ExtendedSession"] | null;
+            high: string | null;
+            low: string | null;
+            open: string | null;
+            prev_close: string | null;
+            price: string;
+            source: components["schemas"]["MarketProvider"];
+            symbol: string;
+            /**
+             * Format: date
+             * @description The date of `as_of` in New York.
+             */
+            trade_date: string;
+            /** Format: int64 */
+            volume: number | null;
+        };
+        QuoteList: {
+            provider: components["schemas"]["MarketProvider"];
+            quotes: components["schemas"]["Quote"][];
+            /** Format: int64 */
+            revision: number;
+            /** @description The last poll failed for one of the symbols, or polls have stopped. */
+            stale: boolean;
+            /** @description Listed symbols that have no price, or have lost theirs. */
+            unpriced: string[];
+        };
         /** @enum {string} */
         SignInMethod: "email" | "apple" | "google";
         /** @description The client ids that the app signs in with. A platform without one shows no button. */
         SignInProviders: {
             apple: components["schemas"]["AppleClients"];
             google: components["schemas"]["GoogleClients"];
+        };
+        Sparkline: {
+            /** @description Open, high, low and close of each 15 minutes. */
+            candles: [
+                string,
+                string,
+                string,
+                string
+            ][];
+            /** @description How many candles the whole day will have. */
+            slots: number;
+            symbol: string;
+        };
+        SparklineList: {
+            items: components["schemas"]["Sparkline"][];
+            /** @description Symbols to ask for again in a few seconds. */
+            pending: string[];
+        };
+        SymbolInfo: {
+            exchange: string;
+            name: string;
+            name_ko: string | null;
+            symbol: string;
+        };
+        SymbolList: {
+            items: components["schemas"]["SymbolInfo"][];
         };
         /** @enum {string} */
         SyncErrorCode: "history_changed" | "stale_watchlist" | "invalid_record" | "watchlist_full" | "ledger_full" | "documents_full";
@@ -850,6 +1273,125 @@ export interface operations {
             };
         };
     };
+    get_candles: {
+        parameters: {
+            query: {
+                /** @example AAPL */
+                symbol: string;
+                /** @description `1d`, the default, is the regular session that opened last. */
+                range?: components["schemas"]["ChartRange"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CandleSeries"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    set_outage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Outage"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    pin_prices: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PinnedPrices"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    unpin_prices: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     health: {
         parameters: {
             query?: never;
@@ -865,6 +1407,107 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_corporate_actions: {
+        parameters: {
+            query: {
+                /**
+                 * @description Separated by commas. Those that are not listed are left out of the answer.
+                 * @example AAPL,BRK.B
+                 */
+                symbols: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CorporateActionsList"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_closes: {
+        parameters: {
+            query: {
+                /**
+                 * @description Separated by commas. Those that are not listed are left out of the answer.
+                 * @example AAPL,BRK.B
+                 */
+                symbols: string;
+                /** @description The first day wanted. Without it, all that there is since 2000. */
+                from?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClosesList"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_base_rates: {
+        parameters: {
+            query?: {
+                /** @description The first day wanted. Without it, all that there is since 2000. */
+                from?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BaseRates"];
                 };
             };
             /** @description An error */
@@ -1040,6 +1683,34 @@ export interface operations {
             };
         };
     };
+    get_market: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MarketOverview"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     get_profile: {
         parameters: {
             query?: never;
@@ -1126,6 +1797,42 @@ export interface operations {
             };
         };
     };
+    list_quotes: {
+        parameters: {
+            query: {
+                /**
+                 * @description Separated by commas. A symbol that is not listed or has no price is left out.
+                 * @example AAPL,BRK.B
+                 */
+                symbols: string;
+                /** @description The `revision` of an earlier answer for the same symbols. Only what changed since is sent. */
+                since?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuoteList"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     ready: {
         parameters: {
             query?: never;
@@ -1141,6 +1848,105 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_sparklines: {
+        parameters: {
+            query: {
+                /**
+                 * @description Separated by commas. Those that are not listed are left out of the answer.
+                 * @example AAPL,BRK.B
+                 */
+                symbols: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SparklineList"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    search_symbols: {
+        parameters: {
+            query?: {
+                /** @description A symbol, an English or Korean name, or initial consonants. Empty gives the best known. */
+                q?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SymbolList"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    look_up_symbols: {
+        parameters: {
+            query: {
+                /**
+                 * @description Separated by commas. Those that are not listed are left out of the answer.
+                 * @example AAPL,BRK.B
+                 */
+                symbols: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SymbolList"];
                 };
             };
             /** @description An error */

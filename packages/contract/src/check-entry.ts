@@ -1,5 +1,6 @@
 import type { EntryDraft } from './entry-draft';
-import { syncLimits, type EntryKind } from './records';
+import { NOTE_CHARACTERS } from './generated/limits';
+import type { EntryKind } from './records';
 
 export type EntryProblem =
   | 'required'
@@ -74,7 +75,7 @@ const ratioTerm: Check<number> = (term) => {
 
 const note: Check<string> = (text) => {
   const characters = Array.from(text);
-  if (characters.length > syncLimits.noteCharacters) return 'too_long';
+  if (characters.length > NOTE_CHARACTERS) return 'too_long';
   // Postgres stores neither NUL nor half of a surrogate pair.
   return characters.some((one) => one === '\0' || /^[\ud800-\udfff]$/.test(one))
     ? 'malformed'

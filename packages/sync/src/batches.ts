@@ -1,8 +1,8 @@
-import { syncLimits, type Change } from '@seohak/contract';
+import { CHANGES_PER_PUSH, type Change } from '@seohak/contract';
 import { isEntry, jsonBytes } from './record';
 
-/** Under the 1 MB that proxies allow a request by default. */
-const BATCH_BYTES = 900_000;
+/** Small enough to go up a throttled mobile link well before a request times out. */
+const BATCH_BYTES = 300_000;
 
 /**
  * Splits changes into requests. Deleted documents go first, as they make room for others, and
@@ -14,7 +14,7 @@ export function* inBatches(changes: Change[]): Generator<Change[]> {
   let bytes = 0;
   for (const change of [...changes].sort((a, b) => turn(a) - turn(b))) {
     const size = jsonBytes(change) + 1;
-    if (batch.length === syncLimits.changesPerPush || bytes + size > BATCH_BYTES) {
+    if (batch.length === CHANGES_PER_PUSH || bytes + size > BATCH_BYTES) {
       yield batch;
       batch = [];
       bytes = 0;

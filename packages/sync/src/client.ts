@@ -6,7 +6,7 @@ import { keyOf } from './record';
 import type { Replica } from './replica';
 import type { Device } from './stage';
 import type { Bookmarks, Patch, State } from './state';
-import { HistoryChanged, type Transport } from './transport';
+import { isHistoryChanged, type Transport } from './transport';
 
 /** Reported between the requests of a transfer that takes more than one. */
 export interface SyncProgress {
@@ -50,7 +50,7 @@ export class SyncClient {
       try {
         if ((await this.pull()) && (await this.push())) return;
       } catch (error) {
-        if (!(error instanceof HistoryChanged)) throw error;
+        if (!isHistoryChanged(error)) throw error;
         await this.uploadAgain();
       }
     }

@@ -1,10 +1,10 @@
-import { checkEntry, syncLimits, type Entry, type EntryDraft } from '@seohak/contract';
+import { checkEntry, DOCUMENT_BYTES, ENTRIES_PER_USER, type Entry, type EntryDraft } from '@seohak/contract';
 import { UserDataError } from './errors';
 import { isEntry, jsonBytes } from './record';
 import type { Replica } from './replica';
 import { correctedNow, stage, type Device, type Edit } from './stage';
 import { shownRecord, type State } from './state';
-import { addSymbols, reorderSymbols, symbolOfKey, watchlistKey } from './watchlist';
+import { addSymbols, isWatchlistKey, reorderSymbols, symbolOfKey, watchlistKey } from './watchlist';
 
 export interface Edits {
   entries?: readonly EntryDraft[];
@@ -25,9 +25,9 @@ function deletions(state: State, keys: readonly string[]): Edit[] {
 
 function checkRoom(state: State, drafts: readonly EntryDraft[]): void {
   const added = drafts.filter(({ id }) => !state.slots.has(id)).length;
-  if (added === 0 || state.slots.size + added <= syncLimits.entriesPerUser) return;
+  if (added === 0 || state.slots.size + added <= ENTRIES_PER_USER) return;
   const held = [...state.slots.keys()].filter((key) => !key.includes('/')).length;
-  if (held + added > syncLimits.entriesPerUser) throw new UserDataError('ledger_full');
+  if (held + added > ENTRIES_PER_USER) throw new UserDataError('ledger_full');
 }
 
 export function entryEdits(state: State, device: Device, drafts: readonly EntryDraft[]): Edit[] {
@@ -45,7 +45,7 @@ export function entryEdits(state: State, device: Device, drafts: readonly EntryD
 }
 
 function documentEdit({ key, value }: { key: string; value: unknown }): Edit {
-  if (!DOCUMENT_KEY.test(key) || jsonBytes(value) > syncLimits.documentBytes) {
+  if (!DOCUMENT_KEY.test(key) || isWatchlistKey(key) || jsonBytes(value) > DOCUMENT_BYTES) {
     throw new UserDataError('invalid', { cause: key });
   }
   return { key, value, deleted: false };

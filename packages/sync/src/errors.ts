@@ -1,4 +1,4 @@
-export type UserDataErrorCode = 'store_failed' | 'watchlist_full' | 'ledger_full' | 'invalid';
+type UserDataErrorCode = 'store_failed' | 'watchlist_full' | 'ledger_full' | 'invalid';
 
 /** An edit was not saved, and nothing of it was. */
 export class UserDataError extends Error {
@@ -9,3 +9,6 @@ export class UserDataError extends Error {
     super(`The edit was not saved: ${code}`, options);
   }
 }
+
+export const isStoreFailure = (error: unknown): boolean =>
+  error instanceof UserDataError && error.code === 'store_failed';

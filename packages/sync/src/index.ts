@@ -1,12 +1,12 @@
 export { SyncClient, type SyncProgress } from './client';
 export { Editor, type Edits } from './editor';
-export { UserDataError, type UserDataErrorCode } from './errors';
+export { isStoreFailure, UserDataError } from './errors';
 export type { Journal, JournalPage } from './journal';
-export { clearMergedGuest, mergeGuest, previewMerge, type MergePreview } from './merge';
+export { clearMergedGuest, hasUnmergedData, mergeGuest, previewMerge, type MergePreview } from './merge';
 export { isEntry } from './record';
 export { Replica } from './replica';
 export type { Device } from './stage';
 export type { SetAside } from './state';
-export { SignedOut, type Transport } from './transport';
+export { httpTransport, type Transport } from './transport';
 export { NO_USER_DATA, pendingOf, viewOf, type Pending, type UserData } from './view';
 export { symbolOfKey } from './watchlist';

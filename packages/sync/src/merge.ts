@@ -1,11 +1,11 @@
-import { syncLimits, type Entry } from '@seohak/contract';
+import { WATCHLIST_SYMBOLS, type Entry } from '@seohak/contract';
 import { entryEdits } from './editor';
 import { sameJson } from './record';
 import type { Replica } from './replica';
 import { stage, type Device, type Edit } from './stage';
 import type { Patch, State } from './state';
 import { viewOf } from './view';
-import { addSymbols, watchlistKey } from './watchlist';
+import { addSymbols, ORDER_KEY, watchlistKey } from './watchlist';
 
 /** What merging the guest's data would add to an account. */
 export interface MergePreview {
@@ -45,7 +45,7 @@ function likelyDuplicates(incoming: Entry[], held: readonly Entry[]): Entry[] {
 function compare(guest: State, account: State): MergePreview & { incoming: Entry[] } {
   const [theirs, ours] = [viewOf(guest), viewOf(account)];
   const missing = theirs.watchlist.filter((symbol) => !ours.watchlist.includes(symbol));
-  const room = Math.max(0, syncLimits.watchlistSymbols - ours.watchlist.length);
+  const room = Math.max(0, WATCHLIST_SYMBOLS - ours.watchlist.length);
   const incoming = theirs.entries.filter(({ id }) => !account.live(id));
   const held = ours.entries.filter(({ id }) => !guest.live(id));
   return {
@@ -57,10 +57,16 @@ function compare(guest: State, account: State): MergePreview & { incoming: Entry
   };
 }
 
-/** Null when the guest has nothing. */
-export function previewMerge(guest: State, account: State): MergePreview | null {
-  const { watchlist, entries, documents } = viewOf(guest);
-  if (watchlist.length + entries.length + documents.size === 0) return null;
+/** Whether the guest holds anything that has not been merged into this account already. */
+export function hasUnmergedData(guest: State, account: State): boolean {
+  const merged = new Set(account.bookmarks.merged);
+  return [...guest.slots].some(
+    ([key, { pending }]) =>
+      key !== ORDER_KEY && pending && !pending.record.deleted && !merged.has(pending.operation_id),
+  );
+}
+
+export function previewMerge(guest: State, account: State): MergePreview {
   const { symbols, overflow, entries: count, duplicates } = compare(guest, account);
   return { symbols, overflow, entries: count, duplicates };
 }

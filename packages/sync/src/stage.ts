@@ -1,4 +1,4 @@
-import { syncLimits, type UserRecord } from '@seohak/contract';
+import { BASES_PER_CHANGE, type UserRecord } from '@seohak/contract';
 import { keyOf } from './record';
 import { shownRecord, type Patch, type State } from './state';
 
@@ -36,7 +36,7 @@ export function stage(state: State, device: Device, edits: Edit[]): Patch | null
         : confirmed
           ? [confirmed.version]
           : [];
-      if (bases.length > syncLimits.basesPerChange) bases.splice(-2, 1);
+      if (bases.length > BASES_PER_CHANGE) bases.splice(-2, 1);
       return [
         key,
         { confirmed, pending: { operation_id: device.newId(), based_on: bases, record } },

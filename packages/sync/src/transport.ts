@@ -1,13 +1,17 @@
-import type { Change, Pulled, Pushed } from '@seohak/contract';
+import { answerOf, ApiError, type ApiClient, type Change, type Pulled, type Pushed } from '@seohak/contract';
 
-/** The server, for one account. Any other failure than these two is worth trying again. */
+/** The server, for one account. */
 export interface Transport {
   pull(checkpoint: string | null, since: number): Promise<Pulled>;
   push(checkpoint: string | null, changes: Change[]): Promise<Pushed>;
 }
 
-/** The server does not know the checkpoint: its database has gone back to an earlier state. */
-export class HistoryChanged extends Error {}
+export const httpTransport = (api: ApiClient): Transport => ({
+  pull: (checkpoint, since) =>
+    answerOf(api.GET('/sync', { params: { query: { since, checkpoint: checkpoint ?? undefined } } })),
+  push: (checkpoint, changes) => answerOf(api.POST('/sync', { body: { checkpoint, changes } })),
+});
 
-/** The token is dead. The queue waits for the next sign-in. */
-export class SignedOut extends Error {}
+/** The server does not know the checkpoint: its database has gone back to an earlier state. */
+export const isHistoryChanged = (error: unknown): boolean =>
+  error instanceof ApiError && error.code === 'history_changed';

@@ -1,4 +1,4 @@
-import { syncLimits, type UserDocument } from '@seohak/contract';
+import { WATCHLIST_SYMBOLS, type UserDocument } from '@seohak/contract';
 import { UserDataError } from './errors';
 import { correctedNow, type Device, type Edit } from './stage';
 import type { State } from './state';
@@ -6,7 +6,7 @@ import type { State } from './state';
 // Each symbol is a document of its own and the order is another, so that an add never
 // competes with a reorder.
 const PREFIX = 'watchlist/';
-const ORDER_KEY = `${PREFIX}order`;
+export const ORDER_KEY = `${PREFIX}order`;
 
 interface Item {
   symbol: string;
@@ -42,7 +42,7 @@ export function watchlistItems(state: State): Item[] {
 export function addSymbols(state: State, device: Device, symbols: readonly string[]): Edit[] {
   const items = watchlistItems(state);
   const added = [...new Set(symbols)].filter((symbol) => !state.live(watchlistKey(symbol)));
-  if (added.length > 0 && items.length + added.length > syncLimits.watchlistSymbols) {
+  if (added.length > 0 && items.length + added.length > WATCHLIST_SYMBOLS) {
     throw new UserDataError('watchlist_full');
   }
   const first = Math.max(

@@ -1,36 +1,23 @@
-import { Editor, UserDataError, type Edits } from '@seohak/sync';
+import { Editor, isStoreFailure, type Edits } from '@seohak/sync';
 import { getDefaultStore } from 'jotai';
+import { syncNow } from './account';
 import { openStoreAtom, storeFailuresAtom } from './atoms';
-import type { OpenStore } from './open-store';
 import { device } from './replicas';
 
 const atoms = getDefaultStore();
 
-/** The current owner's store, as soon as the session has been read. */
-export function currentStore(): Promise<OpenStore> {
-  return new Promise((resolve) => {
-    const settle = (): void => {
-      const store = atoms.get(openStoreAtom);
-      if (!store) return;
-      unsubscribe();
-      resolve(store);
-    };
-    const unsubscribe = atoms.sub(openStoreAtom, settle);
-    settle();
-  });
-}
-
 async function edit(work: (editor: Editor) => Promise<void>): Promise<void> {
-  const store = await currentStore();
+  const store = atoms.get(openStoreAtom);
   try {
     await work(new Editor(await store.open(), device));
   } catch (error) {
-    if (error instanceof UserDataError && error.code === 'store_failed') {
+    if (isStoreFailure(error)) {
       atoms.set(storeFailuresAtom, (count) => count + 1);
     }
     throw error;
   }
   store.publish();
+  void syncNow();
 }
 
 const actions = {
@@ -45,13 +32,12 @@ const actions = {
   newId: (): string => device.newId(),
   /** Count up from it for a batch. */
   nextSequence(): number {
-    const replica = atoms.get(openStoreAtom)?.replica;
+    const { replica } = atoms.get(openStoreAtom);
     return replica ? new Editor(replica, device).nextSequence() : device.now();
   },
   /** Tries again after the store failed to open; the status atom gives the result. */
   reopen(): void {
-    currentStore()
-      .then((store) => store.open())
+    atoms.get(openStoreAtom).open()
       .catch(() => undefined);
   },
 };

@@ -1,19 +1,13 @@
 import { atom, type Atom } from 'jotai';
-import { LOADING, OpenStore, type Snapshot } from './open-store';
+import { credentialsAtom } from '../session';
+import { OpenStore, type Snapshot } from './open-store';
 import { GUEST } from './replicas';
 
-const ownerAtom = atom<string | undefined>(GUEST);
+const ownerAtom = atom((get) => get(credentialsAtom)?.userId ?? GUEST);
 
-/** Null while the session is being read, so that the guest's data never flashes by. */
-export const openStoreAtom = atom((get) => {
-  const owner = get(ownerAtom);
-  return owner === undefined ? null : new OpenStore(owner);
-});
+export const openStoreAtom = atom((get) => new OpenStore(get(ownerAtom)));
 
-const snapshotAtom = atom((get) => {
-  const store = get(openStoreAtom);
-  return store ? get(store.snapshotAtom) : LOADING;
-});
+const snapshotAtom = atom((get) => get(get(openStoreAtom).snapshotAtom));
 
 const part = <Name extends keyof Snapshot>(name: Name): Atom<Snapshot[Name]> =>
   atom((get) => get(snapshotAtom)[name]);
@@ -31,3 +25,6 @@ export const syncProgressAtom = part('progress');
 
 /** Counts writes that the device's storage refused, so that each can be announced. */
 export const storeFailuresAtom = atom(0);
+
+/** Whether the last sync stopped because the device's storage refused a write. */
+export const syncBlockedByStoreAtom = atom(false);

@@ -1,4 +1,5 @@
 export { UserDataError } from '@seohak/sync';
+export { syncNow, useAccountData } from './account';
 export { useUserDataActions } from './actions';
 export {
   documentsAtom,
@@ -6,6 +7,7 @@ export {
   pendingAtom,
   setAsideAtom,
   storeFailuresAtom,
+  syncBlockedByStoreAtom,
   syncProgressAtom,
   unsentCountAtom,
   userDataStatusAtom,

@@ -17,7 +17,7 @@ export interface Snapshot extends UserData {
   progress: SyncProgress | null;
 }
 
-export const LOADING: Snapshot = {
+const LOADING: Snapshot = {
   ...NO_USER_DATA,
   status: 'loading',
   pending: pendingOf([]),

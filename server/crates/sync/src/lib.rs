@@ -6,13 +6,11 @@ mod limits;
 mod record;
 mod routes;
 mod schema;
-mod skeleton;
 mod storage;
 mod writer;
 
 pub use limits::LIMITS;
 pub use routes::routes;
-pub use skeleton::*;
 
 base::refusals! {
     pub enum SyncErrorCode {

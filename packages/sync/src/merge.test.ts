@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { hasUnmergedData, mergeGuest, previewMerge } from './merge';
+import { openEditor, purchase } from './testing';
+
+async function guestAndAccount() {
+  const [guest, account] = [await openEditor(), await openEditor()];
+  return {
+    guest,
+    account,
+    preview: () => previewMerge(guest.replica.state, account.replica.state),
+    isOffered: () => hasUnmergedData(guest.replica.state, account.replica.state),
+    merge: (skipDuplicates: boolean) =>
+      mergeGuest(guest.replica.state, account.replica, account.device, { skipDuplicates }),
+  };
+}
+
+test("the guest's symbols follow the account's, as far as there is room", async () => {
+  const { guest, account, preview, merge } = await guestAndAccount();
+  const held = Array.from({ length: 48 }, (_, index) => `S${index}`);
+  for (const symbol of held) await account.editor.addSymbol(symbol);
+  for (const symbol of ['Z', 'S3', 'A', 'M']) await guest.editor.addSymbol(symbol);
+  expect(preview()).toMatchObject({ symbols: ['Z', 'A'], overflow: ['M'] });
+  await merge(false);
+  expect(account.view().watchlist).toEqual([...held, 'Z', 'A']);
+});
+
+test.each([
+  [true, 3],
+  [false, 4],
+])('with skipDuplicates %s, the account ends with %i entries', async (skip, count) => {
+  const { guest, account, preview, merge } = await guestAndAccount();
+  const shared = purchase(9, { symbol: 'MSFT' });
+  await account.editor.save({ entries: [purchase(1, { unit_price_usd: '100.00' }), shared] });
+  await guest.editor.save({ entries: [purchase(2), purchase(3), shared] });
+  expect(preview()).toMatchObject({ entries: 2, duplicates: [{ id: purchase(2).id }] });
+  await merge(skip);
+  expect(account.view().entries).toHaveLength(count);
+  expect(account.view().setAside).toEqual([]);
+});
+
+test("where both have a setting, the account's stands and the guest's is set aside", async () => {
+  const { guest, account, merge } = await guestAndAccount();
+  await account.editor.save({ documents: [{ key: 'tax/2024', value: 'fifo' }] });
+  await guest.editor.save({ documents: [{ key: 'tax/2024', value: 'average' }] });
+  await merge(false);
+  expect(account.view().documents.get('tax/2024')).toBe('fifo');
+  expect(account.view().setAside).toMatchObject([{ record: { value: 'average' } }]);
+});
+
+test('a merge is offered only while the guest holds something new', async () => {
+  const { guest, isOffered, merge } = await guestAndAccount();
+  await guest.editor.addSymbol('AAPL');
+  await guest.editor.removeSymbol('AAPL');
+  expect(isOffered()).toBe(false);
+  await guest.editor.save({ entries: [purchase(1)] });
+  expect(isOffered()).toBe(true);
+  await merge(false);
+  expect(isOffered()).toBe(false);
+  expect(guest.view().entries).toHaveLength(1);
+});

@@ -41,25 +41,28 @@ test('an add on one device survives a reorder on the other', async () => {
   for (const { view } of [a, b]) expect(view().watchlist).toEqual(['NVDA', 'AAPL', 'MSFT', 'TSLA']);
 });
 
-test.each(['earlier', 'later'])('the %s edit syncs first; the loser can be brought back', async (first) => {
-  const { a, b, clocks, syncAll } = await pair();
-  clocks.a = -60_000;
-  await a.editor.save({ entries: [purchase(1, { note: 'earlier' })] });
-  await b.editor.save({ entries: [purchase(1, { note: 'later' })] });
-  clocks.a = 0;
-  const [leader, follower] = first === 'earlier' ? [a, b] : [b, a];
-  await leader.sync();
-  await syncAll();
-  for (const { view } of [a, b]) expect(view().entries).toMatchObject([{ note: 'later' }]);
+test.each(['earlier', 'later'])(
+  'the %s edit syncs first; the loser can be brought back',
+  async (first) => {
+    const { a, b, clocks, syncAll } = await pair();
+    clocks.a = -60_000;
+    await a.editor.save({ entries: [purchase(1, { note: 'earlier' })] });
+    await b.editor.save({ entries: [purchase(1, { note: 'later' })] });
+    clocks.a = 0;
+    const [leader, follower] = first === 'earlier' ? [a, b] : [b, a];
+    await leader.sync();
+    await syncAll();
+    for (const { view } of [a, b]) expect(view().entries).toMatchObject([{ note: 'later' }]);
 
-  const { setAside } = follower.view();
-  expect(setAside).toMatchObject([{ reason: 'superseded', record: { note: 'earlier' } }]);
-  await follower.editor.restore(setAside[0]!.id);
-  await syncAll();
-  for (const { view } of [a, b]) {
-    expect(view()).toMatchObject({ entries: [{ note: 'earlier' }], setAside: [] });
-  }
-});
+    const { setAside } = follower.view();
+    expect(setAside).toMatchObject([{ reason: 'superseded', record: { note: 'earlier' } }]);
+    await follower.editor.restore(setAside[0]!.id);
+    await syncAll();
+    for (const { view } of [a, b]) {
+      expect(view()).toMatchObject({ entries: [{ note: 'earlier' }], setAside: [] });
+    }
+  },
+);
 
 test('an edit made under a clock that jumped a year ahead does not beat later ones', async () => {
   const { a, b, clocks, syncAll } = await pair();
@@ -114,7 +117,9 @@ test('a large first sync goes in batches with progress, and later ones carry onl
   expect(b.view()).toEqual(a.view());
   expect(b.view().documents.get('import/odd')).toEqual(documents[0]!.value);
   expect(a.progress.length).toBeGreaterThan(2);
-  expect(b.progress).toEqual([1_000, 2_000].map((done) => ({ direction: 'down', done, total: 2_501 })));
+  expect(b.progress).toEqual(
+    [1_000, 2_000].map((done) => ({ direction: 'down', done, total: 2_501 })),
+  );
   expect(viewOf(a.replica.state, before).documents).toBe(before.documents);
 
   const { cursor: since } = a.replica.state.bookmarks;
@@ -178,7 +183,12 @@ test('a push is limited, and each malformed record is refused on its own', async
   await expect(push(Array(CHANGES_PER_PUSH + 1).fill(1))).rejects.toMatchObject({ status: 400 });
   await expect(push(['x'.repeat(PUSH_BYTES)])).rejects.toMatchObject({ status: 413 });
 
-  const document = (key: string, value: unknown) => ({ key, value, updated_at: '9999-01-01T00:00:00Z', deleted: false });
+  const document = (key: string, value: unknown) => ({
+    key,
+    value,
+    updated_at: '9999-01-01T00:00:00Z',
+    deleted: false,
+  });
   const bad = [
     null,
     [],

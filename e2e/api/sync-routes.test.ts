@@ -33,7 +33,13 @@ describe('/lots', () => {
     const lot = newLot();
     const answers = await Promise.all([1, 2, 3, 4].map(() => post(api, lot)));
     const updated_at = '2024-03-04T10:00:00.000Z';
-    expect(answers[0]).toMatchObject({ ...lot, updated_at, kind: 'buy', note: null, deleted: false });
+    expect(answers[0]).toMatchObject({
+      ...lot,
+      updated_at,
+      kind: 'buy',
+      note: null,
+      deleted: false,
+    });
     for (const answer of answers) expect(answer).toEqual(answers[0]);
     expect(await list(api)).toMatchObject({ items: [answers[0]], cursor: 1, has_more: false });
   });
@@ -83,7 +89,7 @@ describe('/lots', () => {
     // The others depend on the cases' own date.
     for (const rejected of cases.rejected.filter(({ problem }) => problem !== 'future')) {
       const refusal = { status: 400, code: 'invalid_request' };
-      await expect(post(api, { ...newLot(), ...rejected.with })).rejects.toMatchObject(refusal);
+      await expect(post(api, { ...cases.base, ...rejected.with })).rejects.toMatchObject(refusal);
     }
     const future = post(api, { ...newLot(), purchased_on: '9999-12-31' });
     await expect(future).rejects.toThrow('purchased_on: is in the future');

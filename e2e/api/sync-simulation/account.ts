@@ -26,7 +26,11 @@ export async function openAccount(server: TestServer) {
       (table) => `(SELECT jsonb_agg(t)::text FROM ${table} t WHERE user_id = $1)`,
     );
     const text = `SELECT ${columns.join()}`;
-    const { rows } = await database.query<string[]>({ text, values: [profile.id], rowMode: 'array' });
+    const { rows } = await database.query<string[]>({
+      text,
+      values: [profile.id],
+      rowMode: 'array',
+    });
     return rows[0]!;
   }
 

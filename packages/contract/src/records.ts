@@ -8,3 +8,6 @@ export type VersionedRecord = Schemas['VersionedRecord'];
 export type Change = Schemas['Change'];
 export type Pulled = Schemas['Pulled'];
 export type Pushed = Schemas['Pushed'];
+
+/** Read by the importers until they take NOTE_CHARACTERS. */
+export const syncLimits = { noteCharacters: 500 };

@@ -39,7 +39,8 @@ export function afterPush(state: State, changes: Change[], pushed: Pushed): Patc
       if (!isAnswered) return;
       slots.push([key, slot?.confirmed ? { confirmed: slot.confirmed } : null]);
       // Nothing is lost if what the server never had cannot be deleted there.
-      if (slot?.confirmed || !record.deleted) setAside.push([id, { id, reason: outcome.code, record }]);
+      if (slot?.confirmed || !record.deleted)
+        setAside.push([id, { id, reason: outcome.code, record }]);
       return;
     }
     slots.push([key, { confirmed: confirm(slot, outcome.current), pending }]);

@@ -1,4 +1,10 @@
-import { checkEntry, DOCUMENT_BYTES, ENTRIES_PER_USER, type Entry, type EntryDraft } from '@seohak/contract';
+import {
+  checkEntry,
+  DOCUMENT_BYTES,
+  ENTRIES_PER_USER,
+  type Entry,
+  type EntryDraft,
+} from '@seohak/contract';
 import { UserDataError } from './errors';
 import { isEntry, jsonBytes } from './record';
 import type { Replica } from './replica';

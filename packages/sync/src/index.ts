@@ -2,7 +2,13 @@ export { SyncClient, type SyncProgress } from './client';
 export { Editor, type Edits } from './editor';
 export { isStoreFailure, UserDataError } from './errors';
 export type { Journal, JournalPage } from './journal';
-export { clearMergedGuest, hasUnmergedData, mergeGuest, previewMerge, type MergePreview } from './merge';
+export {
+  clearMergedGuest,
+  hasUnmergedData,
+  mergeGuest,
+  previewMerge,
+  type MergePreview,
+} from './merge';
 export { isEntry } from './record';
 export { Replica } from './replica';
 export type { Device } from './stage';

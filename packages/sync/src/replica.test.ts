@@ -66,8 +66,11 @@ test('a wipe leaves no trace, in this tab or another', async () => {
   await expect.poll(() => second.view().entries).toEqual([]);
 });
 
-test.each(['{"format":2}', '{"format":1,"slo'])('the page %s stops the store from opening', async (text) => {
-  const journal = new MemoryJournal([{ position: 1, text }]);
-  await expect(openEditor(journal)).rejects.toMatchObject({ code: 'store_failed' });
-  expect(journal.pages).toEqual([{ position: 1, text }]);
-});
+test.each(['{"format":2}', '{"format":1,"slo'])(
+  'the page %s stops the store from opening',
+  async (text) => {
+    const journal = new MemoryJournal([{ position: 1, text }]);
+    await expect(openEditor(journal)).rejects.toMatchObject({ code: 'store_failed' });
+    expect(journal.pages).toEqual([{ position: 1, text }]);
+  },
+);

@@ -1,4 +1,11 @@
-import { answerOf, ApiError, type ApiClient, type Change, type Pulled, type Pushed } from '@seohak/contract';
+import {
+  answerOf,
+  ApiError,
+  type ApiClient,
+  type Change,
+  type Pulled,
+  type Pushed,
+} from '@seohak/contract';
 
 /** The server, for one account. */
 export interface Transport {
@@ -8,7 +15,9 @@ export interface Transport {
 
 export const httpTransport = (api: ApiClient): Transport => ({
   pull: (checkpoint, since) =>
-    answerOf(api.GET('/sync', { params: { query: { since, checkpoint: checkpoint ?? undefined } } })),
+    answerOf(
+      api.GET('/sync', { params: { query: { since, checkpoint: checkpoint ?? undefined } } }),
+    ),
   push: (checkpoint, changes) => answerOf(api.POST('/sync', { body: { checkpoint, changes } })),
 });
 

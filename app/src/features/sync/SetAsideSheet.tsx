@@ -73,8 +73,25 @@ function SetAsideItem({ item }: { item: SetAside }): ReactElement {
       ))}
       {failure}
       <Row>
-        <Button compact grow variant="secondary" label={t.discard} onPress={() => { attempt(discardSetAside([item.id])); }} testID="set-aside-discard" />
-        <Button compact grow label={t.useThis} onPress={() => { attempt(restoreSetAside(item.id)); }} testID="set-aside-restore" />
+        <Button
+          compact
+          grow
+          variant="secondary"
+          label={t.discard}
+          onPress={() => {
+            attempt(discardSetAside([item.id]));
+          }}
+          testID="set-aside-discard"
+        />
+        <Button
+          compact
+          grow
+          label={t.useThis}
+          onPress={() => {
+            attempt(restoreSetAside(item.id));
+          }}
+          testID="set-aside-restore"
+        />
       </Row>
     </Stack>
   );
@@ -87,14 +104,39 @@ function DiscardAll({ ids }: { ids: string[] }): ReactElement {
   const { discardSetAside } = useUserDataActions();
   const [isAsking, setAsking] = useState(false);
   const [failure, attempt] = useAttempt();
-  if (!isAsking) return <Button variant="plain" label={t.discardAll} onPress={() => { setAsking(true); }} />;
+  if (!isAsking)
+    return (
+      <Button
+        variant="plain"
+        label={t.discardAll}
+        onPress={() => {
+          setAsking(true);
+        }}
+      />
+    );
   return (
     <Stack gap={space.sm}>
       <Notice tone="warning" title={t.discardAllTitle} message={t.discardAllMessage} />
       {failure}
       <Row>
-        <Button compact grow variant="secondary" label={cancel} onPress={() => { setAsking(false); }} />
-        <Button compact grow variant="danger" label={t.discardAll} onPress={() => { attempt(discardSetAside(ids)); }} />
+        <Button
+          compact
+          grow
+          variant="secondary"
+          label={cancel}
+          onPress={() => {
+            setAsking(false);
+          }}
+        />
+        <Button
+          compact
+          grow
+          variant="danger"
+          label={t.discardAll}
+          onPress={() => {
+            attempt(discardSetAside(ids));
+          }}
+        />
       </Row>
     </Stack>
   );

@@ -66,10 +66,21 @@ function SetAsideNotice({ count }: { count: number }): ReactElement {
       <Notice
         tone="warning"
         message={t.setAsideCount(String(count))}
-        action={{ label: t.review, onPress: () => { setOpen(true); } }}
+        action={{
+          label: t.review,
+          onPress: () => {
+            setOpen(true);
+          },
+        }}
         testID="set-aside-notice"
       />
-      {isOpen && <SetAsideSheet onClose={() => { setOpen(false); }} />}
+      {isOpen && (
+        <SetAsideSheet
+          onClose={() => {
+            setOpen(false);
+          }}
+        />
+      )}
     </>
   );
 }

@@ -8,7 +8,8 @@ export const sync: typeof ko = {
   blocked: 'This device cannot save. Sync goes on once you free some space.',
   progress: { down: 'Downloading your records', up: 'Saving your records to your account' },
 
-  setAsideCount: (count) => (count === '1' ? '1 edit was not applied' : `${count} edits were not applied`),
+  setAsideCount: (count) =>
+    count === '1' ? '1 edit was not applied' : `${count} edits were not applied`,
   review: 'Review',
   reviewTitle: 'Edits not applied',
   more: (count) => `${count} more`,
@@ -19,7 +20,8 @@ export const sync: typeof ko = {
   discardAllMessage: 'These edits cannot be shown again. Your current records stay as they are.',
   reasons: {
     superseded: 'This record was also changed on another device, and the other version stands.',
-    invalid_record: 'The server cannot accept this. Check its dates and numbers, and enter it again.',
+    invalid_record:
+      'The server cannot accept this. Check its dates and numbers, and enter it again.',
     watchlist_full: 'Your watchlist is full. Remove another stock, then apply this.',
     ledger_full: 'Your account holds as many records as it can.',
     documents_full: 'Your account has no room for more settings.',

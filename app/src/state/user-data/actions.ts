@@ -37,7 +37,9 @@ const actions = {
   },
   /** Tries again after the store failed to open; the status atom gives the result. */
   reopen(): void {
-    atoms.get(openStoreAtom).open()
+    atoms
+      .get(openStoreAtom)
+      .open()
       .catch(() => undefined);
   },
 };

@@ -8,5 +8,10 @@ import { MemoryJournal } from './memory-journal';
 export async function openEditor(journal: Journal = new MemoryJournal(), now = () => Date.now()) {
   const replica = await Replica.open(journal);
   const device = { now, newId: randomUUID };
-  return { replica, device, editor: new Editor(replica, device), view: () => viewOf(replica.state) };
+  return {
+    replica,
+    device,
+    editor: new Editor(replica, device),
+    view: () => viewOf(replica.state),
+  };
 }

@@ -98,6 +98,10 @@ impl ApiError {
         self
     }
 
+    pub fn is(&self, refusal: impl Refusal) -> bool {
+        self.body.code == refusal.parts().1
+    }
+
     pub fn code(&self) -> &'static str {
         self.body.code
     }

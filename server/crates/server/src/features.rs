@@ -45,12 +45,11 @@ pub fn routes(config: &mut ServiceConfig) {
 pub const LIMITS: [Limits; 5] =
     [market::LIMITS, accounts::LIMITS, sync::LIMITS, chat::LIMITS, news::LIMITS];
 
-pub fn schemas() -> [openapi::OpenApi; 5] {
+pub fn schemas() -> [openapi::OpenApi; 4] {
     [
         market::ApiDoc::openapi(),
         accounts::ApiDoc::openapi(),
         sync::ApiDoc::openapi(),
         chat::ApiDoc::openapi(),
-        news::ApiDoc::openapi(),
     ]
 }

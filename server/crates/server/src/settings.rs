@@ -62,7 +62,6 @@ impl Settings {
             self.market.production_faults(),
             self.accounts.production_faults(),
             self.chat.production_faults(),
-            self.news.production_faults(),
         ]
         .concat();
         ensure!(

@@ -1,1 +1,21 @@
-export const news = {};
+export const news = {
+  filter: '뉴스 범위',
+  all: '전체',
+  mine: '내 종목',
+  sample: '샘플',
+  untranslated: '번역 없음',
+  related: '관련 뉴스',
+  loadMore: '더 보기',
+  end: '뉴스를 모두 봤어요',
+  emptyTitle: '아직 뉴스가 없어요',
+  emptyMessage: '새 소식이 들어오면 여기에 보여 드릴게요.',
+  noStocksTitle: '내 종목이 아직 없어요',
+  noStocksMessage: '관심종목과 보유 종목의 뉴스만 모아 드려요.',
+  addStocks: '종목 찾아보기',
+  original: '영어 원문',
+  openOriginal: '원문 기사 열기',
+  cannotOpen: '기사를 열지 못했어요.',
+  machineNote: '기계 번역이라 원문과 다를 수 있어요.',
+  sampleNote: '화면을 보여 드리려고 지어낸 기사예요.',
+  gone: '오래되어 지워진 뉴스예요',
+};

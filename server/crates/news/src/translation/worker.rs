@@ -12,7 +12,7 @@ use super::{
 
 const FIRST_PAUSE: Duration = Duration::from_secs(2);
 const LONGEST_PAUSE: Duration = Duration::from_mins(30);
-const BUDGET_PAUSE: Duration = Duration::from_mins(1);
+const BUDGET_PAUSE: Duration = Duration::from_mins(10);
 /// Korean is shorter than English, so a far longer answer is a model's rambling.
 const MAX_GROWTH: usize = 3;
 
@@ -48,6 +48,7 @@ impl Worker {
             Ok(Some(claim)) => claim,
             Ok(None) => return Ok(false),
             Err(error) if error.is(CommonErrorCode::RateLimited) => {
+                tracing::info!("today's translation budget is spent");
                 tokio::time::sleep(BUDGET_PAUSE).await;
                 return Ok(false);
             }

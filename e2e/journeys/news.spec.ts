@@ -44,7 +44,7 @@ test('a story shows both languages, its chip and its original', async ({
   context,
   server,
 }) => {
-  await pinPrices(server, [{ symbol: 'TSLA', price: '102', prev_close: '100' }]);
+  await pinPrices(server, { TSLA: { price: '102', prev_close: '100' } });
   await context.route('https://example.com/**', (route) => route.fulfill({ body: 'original' }));
   await page.goto('./news');
   await page.getByTestId('story-sample-03').tap();

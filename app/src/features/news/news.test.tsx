@@ -30,7 +30,7 @@ test('a card opens its story', async () => {
     nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } },
   });
   fireEvent.press(await screen.findByText('반도체주 상승'));
-  expect(navigated).toHaveBeenCalledWith('NewsDetail', { id: 'one' });
+  expect(navigated).toMatchObject([{ name: 'NewsDetail', params: { id: 'one' } }]);
 });
 
 test('a story shows both languages and opens the original in the in-app browser', async () => {

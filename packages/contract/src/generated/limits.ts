@@ -6,6 +6,7 @@ export const DOCUMENT_BYTES = 65536;
 export const DOCUMENT_BYTES_PER_USER = 16777216;
 export const ENTRIES_PER_USER = 500000;
 export const MAX_HISTORY_SYMBOLS = 60;
+export const MAX_NEWS_SYMBOLS = 600;
 export const MAX_QUOTE_SYMBOLS = 600;
 export const MAX_SEARCH_CHARS = 100;
 export const MAX_SEARCH_RESULTS = 30;

@@ -359,6 +359,40 @@ export interface paths {
         patch: operations["update_profile"];
         trace?: never;
     };
+    "/news": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A page of news. */
+        get: operations["list_news"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/news/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One story. */
+        get: operations["get_news_item"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/quotes": {
         parameters: {
             query?: never;
@@ -823,6 +857,29 @@ export interface components {
              */
             base_rev: number;
             symbols: string[];
+        };
+        /** @description All text is plain, and a summary may be empty. */
+        NewsItem: {
+            id: string;
+            /** Format: date-time */
+            published_at: string;
+            /** @description The story is made up. */
+            sample: boolean;
+            source: string;
+            summary_en: string;
+            summary_ko: string;
+            tickers: string[];
+            title_en: string;
+            title_ko: string;
+            /** @description When false, the Korean fields repeat the English. */
+            translated: boolean;
+            url: string;
+        };
+        NewsPage: {
+            /** @description Newest first. */
+            items: components["schemas"]["NewsItem"][];
+            /** @description The `before` of the next page, or null on the last. */
+            next: string | null;
         };
         Outage: {
             failing: boolean;
@@ -1784,6 +1841,69 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Profile"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_news: {
+        parameters: {
+            query?: {
+                /** @description Only stories about one of these symbols, separated by commas. */
+                symbols?: string;
+                /** @description The `next` of the page before. */
+                before?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NewsPage"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_news_item: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NewsItem"];
                 };
             };
             /** @description An error */

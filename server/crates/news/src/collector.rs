@@ -80,7 +80,11 @@ impl Collector {
                 }
                 let (name, now) = (provider.name(), self.services.clock.now());
                 let database = &self.services.database;
-                anyhow::Ok(database.transaction(async |db| stories::store(db, name, headlines, now).await).await?)
+                anyhow::Ok(
+                    database
+                        .transaction(async |db| stories::store(db, name, headlines, now).await)
+                        .await?,
+                )
             };
             let pause = match (stored.await, &topic) {
                 (Ok(()), Topic::Market(_)) => MARKET_REFRESH,

@@ -57,7 +57,8 @@ impl Mentions {
                 symbol_of.entry(name).or_insert_with(|| listing.symbol.clone());
             }
         }
-        symbol_of.retain(|name: &String, _| name.len() > 1 && !NEVER_NAMES.contains(&name.as_str()));
+        symbol_of
+            .retain(|name: &String, _| name.len() > 1 && !NEVER_NAMES.contains(&name.as_str()));
         let mut names: Vec<_> = symbol_of.keys().map(|name| regex::escape(name)).collect();
         names.sort_by_key(|name| std::cmp::Reverse(name.len()));
         let company_word = r"['’]s|,? (?i:shares|stock|earnings|CEO|Inc|Corp)";

@@ -58,7 +58,11 @@ pub async fn store(
     Ok(())
 }
 
-pub async fn prune(connection: &mut Connection, provider: Provider, now: Timestamp) -> ApiResult<()> {
+pub async fn prune(
+    connection: &mut Connection,
+    provider: Provider,
+    now: Timestamp,
+) -> ApiResult<()> {
     let of_provider = news_items::table.filter(news_items::provider.eq(provider.as_str()));
     let old = of_provider.filter(news_items::seen_at.lt((now - KEPT_FOR).to_diesel()));
     diesel::delete(old).execute(connection).await?;

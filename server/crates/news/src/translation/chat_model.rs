@@ -50,6 +50,7 @@ impl Translator for ChatModel {
             return Err(Failure::Story("the answer was cut off"));
         }
         let content = choice["message"]["content"].as_str().unwrap_or_default();
-        serde_json::from_str(content).map_err(|_| Failure::Story("the answer is not the JSON asked for"))
+        serde_json::from_str(content)
+            .map_err(|_| Failure::Story("the answer is not the JSON asked for"))
     }
 }

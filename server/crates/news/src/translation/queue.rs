@@ -60,7 +60,8 @@ pub async fn spend(connection: &mut Connection, characters: i64, budget: i64) ->
          ON CONFLICT (day) DO UPDATE SET characters = usage.characters + $1
          WHERE usage.characters + $1 <= $2",
     );
-    Ok(query.bind::<BigInt, _>(characters).bind::<BigInt, _>(budget).execute(connection).await? == 1)
+    Ok(query.bind::<BigInt, _>(characters).bind::<BigInt, _>(budget).execute(connection).await?
+        == 1)
 }
 
 pub async fn complete(
@@ -69,7 +70,8 @@ pub async fn complete(
     id: &str,
     korean: &Story,
 ) -> ApiResult<()> {
-    let texts = (news_items::title_ko.eq(&korean.title), news_items::summary_ko.eq(&korean.summary));
+    let texts =
+        (news_items::title_ko.eq(&korean.title), news_items::summary_ko.eq(&korean.summary));
     let item = news_items::table.find((provider.as_str(), id));
     diesel::update(item).set(texts).execute(connection).await?;
     Ok(())

@@ -59,7 +59,9 @@ impl Worker {
             Ok(korean) => {
                 self.pause = FIRST_PAUSE;
                 let (provider, id) = (self.provider, &claim.id);
-                self.database.run(async |db| queue::complete(db, provider, id, &korean).await).await?;
+                self.database
+                    .run(async |db| queue::complete(db, provider, id, &korean).await)
+                    .await?;
             }
             Err(Failure::Story(cause)) if self.translator.is_metered() => {
                 tracing::info!(cause, "a story stays in English");

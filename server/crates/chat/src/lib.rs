@@ -1,35 +1,66 @@
 //! The market room and its moderation.
 
-use actix_web::web::Data;
-use base::{Limits, Services};
+mod errors;
+mod events;
+mod history;
+mod limits;
+mod live;
+mod member;
+mod message;
+mod moderation;
+mod posting;
+mod schema;
+mod standing;
+mod text;
+
+use actix_web::{
+    get,
+    web::{Data, Json},
+};
+use base::Services;
+use market::Market;
+use serde::Serialize;
+use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use crate::{limits::LIMITS, live::limit_unsent_data, moderation::Command};
 
 #[derive(Clone, clap::Args)]
 #[group(id = "chat")]
-pub struct Settings {}
+pub struct Settings {
+    /// Chat sockets that this instance takes.
+    #[arg(long, env, default_value_t = 50_000)]
+    chat_sockets: usize,
 
-impl Settings {
-    pub fn production_faults(&self) -> Vec<&'static str> {
-        Vec::new()
-    }
+    /// Chat sockets that this instance takes from one address.
+    #[arg(long, env, default_value_t = 2000)]
+    chat_sockets_per_address: usize,
+
+    /// How users reach the moderators, shown with the room's rules.
+    #[arg(long, env)]
+    chat_contact: Option<String>,
 }
-
-pub const LIMITS: Limits = &[];
 
 /// Schemas that no route names.
 #[derive(utoipa::OpenApi)]
+#[openapi(components(schemas(events::ChatEvent, errors::ChatErrorCode)))]
 pub struct ApiDoc;
 
 #[derive(Clone)]
-pub struct Chat {}
+pub struct Chat {
+    market: Market,
+    live: live::Live,
+    contact: Option<String>,
+}
 
 impl Chat {
     pub async fn start(
-        _services: &Services,
-        _settings: &Settings,
-        _market: &market::Market,
+        services: &Services,
+        settings: &Settings,
+        market: &Market,
     ) -> anyhow::Result<Self> {
-        Ok(Self {})
+        let live = live::Live::start(services, settings);
+        Ok(Self { market: market.clone(), live, contact: settings.chat_contact.clone() })
     }
 
     /// Hands each worker what the handlers extract.
@@ -38,13 +69,33 @@ impl Chat {
     }
 }
 
-pub fn routes(_config: &mut ServiceConfig) {}
-
-#[derive(clap::Subcommand)]
-pub enum Command {}
-
-impl Command {
-    pub async fn run(self, _services: &Services) -> anyhow::Result<()> {
-        Ok(())
+impl Settings {
+    pub fn production_faults(&self) -> Vec<&'static str> {
+        Vec::new()
     }
+}
+
+pub fn routes(config: &mut ServiceConfig) {
+    config
+        .service(history::list_chat_messages)
+        .service(posting::post_chat_message)
+        .service(live::listen_to_chat)
+        .service(get_chat_contact)
+        .service(standing::get_chat_standing)
+        .service(standing::block_author)
+        .service(standing::unblock_author)
+        .configure(moderation::routes);
+}
+
+#[derive(Serialize, ToSchema)]
+struct ChatContact {
+    #[schema(required)]
+    contact: Option<String>,
+}
+
+/// How users reach the moderators.
+#[utoipa::path(tag = "chat", responses((status = OK, body = ChatContact)))]
+#[get("/chat/contact")]
+async fn get_chat_contact(chat: Data<Chat>) -> Json<ChatContact> {
+    Json(ChatContact { contact: chat.contact.clone() })
 }

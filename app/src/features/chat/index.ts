@@ -1,3 +1,8 @@
-import type { Feature } from '../../navigation';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 
-export const chat: Feature = {};
+import type { Feature } from '../../navigation';
+import { ChatScreen } from './ChatScreen';
+
+export const chat: Feature = {
+  tab: { name: 'Chat', path: 'chat', icon: MessagesSquare, component: ChatScreen },
+};

@@ -1,4 +1,6 @@
-import { chatLimits, type ChatEvent } from '../wire';
+import { limits } from '@seohak/contract';
+
+import type { ChatEvent } from '../wire';
 
 export interface SocketHandlers {
   onOpen: () => void;
@@ -10,7 +12,7 @@ export interface SocketHandlers {
 export type OpenSocket = (handlers: SocketHandlers) => () => void;
 
 const OPENING_DEADLINE_MS = 10_000;
-const SILENCE_DEADLINE_MS = chatLimits.heartbeat_seconds * 2500;
+const SILENCE_DEADLINE_MS = limits.chat_heartbeat_seconds * 2500;
 const FIRST_RETRY_WINDOW_MS = 2000;
 const LONGEST_RETRY_WINDOW_MS = 30_000;
 

@@ -47,10 +47,10 @@ export class Room {
     return () => this.subscribers.delete(subscriber);
   };
 
-  enter(): void {
+  readonly enter = (): void => {
     this.link.resetBackoff();
     this.link.open();
-  }
+  };
 
   leave(): void {
     this.link.close();

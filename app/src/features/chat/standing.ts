@@ -41,7 +41,6 @@ interface BlockChange {
 export function useSetBlocked(): UseMutationResult<Standing, Error, BlockChange> {
   const queryClient = useQueryClient();
   return useMutation({
-    networkMode: 'always',
     mutationFn: ({ author_id, isBlocked }) => {
       const request = { params: { path: { author_id } } };
       return answerOf(

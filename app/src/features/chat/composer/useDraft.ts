@@ -26,7 +26,6 @@ export function useDraft(onSent: (message: ChatMessage) => void): Draft {
   const unconfirmed = useRef<{ id: string; body: string }>(null);
 
   const post = useMutation({
-    networkMode: 'always',
     mutationFn: (typed: string) => {
       const body = typed.trim();
       if (unconfirmed.current?.body !== body) unconfirmed.current = { id: randomUUID(), body };

@@ -17,7 +17,6 @@ export function LogPanel(props: PanelProps): ReactElement {
       answerOf(api.GET('/chat/moderation/log', { params: { query: { before } } })),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: ({ items, has_older }) => (has_older ? items.at(-1)?.id : undefined),
-    networkMode: 'always',
     staleTime: 0,
   });
   return (

@@ -14,7 +14,6 @@ export function MutesPanel({ decide, isBusy }: PanelProps): ReactElement {
   const mutes = useQuery({
     queryKey: [...MODERATION_KEY, 'mutes'],
     queryFn: () => answerOf(api.GET('/chat/moderation/mutes')),
-    networkMode: 'always',
     staleTime: 0,
   });
   return (

@@ -39,7 +39,6 @@ function send(decision: Decision): Promise<unknown> {
 export function useModerate(): UseMutationResult<unknown, Error, Decision> {
   const queryClient = useQueryClient();
   return useMutation({
-    networkMode: 'always',
     mutationFn: send,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: MODERATION_KEY }),
   });
@@ -52,7 +51,6 @@ export function useReviewQueue(): UseQueryResult<Schemas['ReviewQueue']> {
     queryKey: [...MODERATION_KEY, 'queue'],
     queryFn: () => answerOf(api.GET('/chat/moderation/queue')),
     enabled: useIsFocused(),
-    networkMode: 'always',
     staleTime: 0,
     refetchInterval: QUEUE_REFRESH_MS,
   });

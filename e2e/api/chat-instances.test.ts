@@ -1,0 +1,96 @@
+// Two server processes on one database, heard through the app's own room logic.
+import { answerOf, createClient } from '@seohak/contract';
+import { expect, onTestFinished, test } from 'vitest';
+import { WebSocket } from 'ws';
+import { Room } from '../../app/src/features/chat/room/room';
+import { chatSocketUrl, decide, listen, readHistory, say, signInMany, signInModerator } from '../support/chat';
+import { startServer, type TestServer } from '../support/server';
+import { signIn } from '../support/sign-in';
+
+async function startPair() {
+  const first = await startServer();
+  const second = await startServer({ databaseUrl: first.databaseUrl });
+  onTestFinished(async () => void (await Promise.all([first.stop(), second.stop()])));
+  return [first, second] as const;
+}
+
+/** A client whose every new socket goes to the next server, as behind a load balancer. */
+async function enter(...servers: TestServer[]) {
+  let sockets = 0;
+  let server = servers[0]!;
+  const room = new Room({
+    fetchPage: (before) => answerOf(server.api.GET('/chat/messages', { params: { query: { before } } })),
+    openSocket({ onOpen, onEvent, onClose }) {
+      server = servers[sockets++ % servers.length]!;
+      const socket = new WebSocket(chatSocketUrl(server));
+      socket.on('open', onOpen).on('close', onClose).on('error', onClose);
+      socket.on('message', (frame) => onEvent(JSON.parse(String(frame))));
+      return () => socket.close();
+    },
+  });
+  room.setFollowing(false);
+  room.enter();
+  onTestFinished(() => room.leave());
+  await expect.poll(() => room.getState().connection).toBe('live');
+  return { messages: () => room.getState().history?.messages, sockets: () => sockets };
+}
+
+test('a message posted to one instance reaches the listeners of both', async () => {
+  const [first, second] = await startPair();
+  const listeners = await Promise.all([listen(first), listen(second)]);
+  const payload = await say(first, await signIn(first), 'to everyone');
+  for (const { events } of listeners) {
+    await expect.poll(() => events).toEqual([{ event: 'new_message', payload }]);
+  }
+});
+
+test('of 20 racing posts by one user, one passes', async () => {
+  const servers = await startPair();
+  const { token } = await signIn(servers[0]);
+  // Whatever the machine's speed, all twenty count as inside the three seconds.
+  await servers[0].sql(`
+    CREATE FUNCTION hold_turn() RETURNS trigger LANGUAGE plpgsql AS
+      $$ BEGIN NEW.last_message_at := NEW.last_message_at + interval '1 minute'; RETURN NEW; END $$;
+    CREATE TRIGGER hold_turn BEFORE UPDATE ON chat_authors FOR EACH ROW EXECUTE FUNCTION hold_turn()`);
+  const answers = await Promise.all(
+    Array.from({ length: 20 }, (_, n) => {
+      const api = createClient({ baseUrl: servers[n % 2]!.url, token: () => token });
+      return api.POST('/chat/messages', { body: { body: `attempt ${n}` } });
+    }),
+  );
+  expect(answers.map(({ response }) => response.status).sort()).toEqual([200, ...Array(19).fill(429)]);
+  expect(await readHistory(servers[1])).toHaveLength(1);
+});
+
+test.each<[string, (victim: TestServer) => Promise<unknown>]>([
+  ['one process is killed', (victim) => victim.stop('SIGKILL')],
+  [
+    'the listening connections are cut',
+    async (victim) => {
+      const cut = await victim.sql(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND query LIKE 'LISTEN%'`);
+      expect(cut).toHaveLength(2);
+    },
+  ],
+])('after %s, every client ends with the full history', async (_, fault) => {
+  const [survivor, victim] = await startPair();
+  const clients = await Promise.all([enter(survivor, victim), enter(victim, survivor)]);
+  const [moderator, users] = await Promise.all([signInModerator(survivor), signInMany(survivor, 4)]);
+  const doomed = await say(survivor, moderator, 'hidden during the fault');
+  for (const { messages } of clients) await expect.poll(messages).toEqual([doomed]);
+  const kept = await say(survivor, moderator, 'before the fault');
+  for (const { messages } of clients) await expect.poll(messages).toEqual([doomed, kept]);
+
+  await fault(victim);
+  await Promise.all([
+    decide(moderator, 'hide', doomed),
+    ...users.map(async (user) => {
+      for (let n = 0; n < 16; n += 1) await say(survivor, user, `after ${n}`);
+    }),
+  ]);
+
+  const history = await readHistory(survivor);
+  expect(history).toHaveLength(65);
+  for (const { messages } of clients) await expect.poll(messages).toEqual(history);
+  await expect.poll(clients[1].sockets).toBeGreaterThan(1);
+});

@@ -49,7 +49,16 @@ test('refused text gives its reason and does not use up the turn', async () => {
   expect((await post(user, { body: '🚀'.repeat(300) })).body).toHaveLength(600);
 });
 
-test('a post waits three seconds after the last, but a retry is answered and stored once', async () => {
+test('the next post is taken no sooner than three seconds after the last', async () => {
+  const user = await signIn(server);
+  const start = Date.now();
+  await post(user, { body: 'first' });
+  const next = async () => (await user.api.POST('/chat/messages', { body: { body: 'next' } })).response.status;
+  await expect.poll(next).toBe(200);
+  expect(Date.now() - start).toBeGreaterThanOrEqual(3000);
+});
+
+test('inside the wait a new post is refused, but a retry is answered and stored once', async () => {
   const [user, other] = await signInMany(server, 2);
   const first = { id: randomUUID(), body: 'once' };
   const message = await post(user!, first);

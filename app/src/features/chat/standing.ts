@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@
 import { useAtomValue } from 'jotai';
 
 import { api } from '../../state/api';
-import { userIdAtom } from '../../state/session';
+import { credentialsAtom } from '../../state/session';
 import type { Standing } from './wire';
 
 export const STANDING_KEY = ['chat', 'standing'];
@@ -21,7 +21,7 @@ interface Viewer {
 
 /** Who is reading. The server's clock ends a mute, so the server is asked again while one lasts. */
 export function useViewer(): Viewer {
-  const userId = useAtomValue(userIdAtom);
+  const userId = useAtomValue(credentialsAtom)?.userId ?? null;
   const isFocused = useIsFocused();
   const { data, isLoading, failureCount } = useQuery({
     queryKey: [...STANDING_KEY, userId],

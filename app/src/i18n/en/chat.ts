@@ -2,7 +2,7 @@ import type { chat as ko } from '../ko/chat';
 
 export const chat: typeof ko = {
   reconnecting: 'Reconnecting…',
-  offline: 'You are offline. The chat resumes when you reconnect.',
+  offline: 'Offline · Reconnecting…',
   emptyTitle: 'No messages yet',
   emptyMessage: 'Start today’s market talk. Write $TSLA to show a stock’s change.',
   messages: 'Chat messages',

@@ -1,6 +1,6 @@
 export const chat = {
   reconnecting: '다시 연결하는 중…',
-  offline: '오프라인이에요. 연결되면 이어서 볼 수 있어요.',
+  offline: '오프라인 · 다시 연결하는 중…',
   emptyTitle: '아직 대화가 없어요',
   emptyMessage: '오늘 시장 이야기를 먼저 꺼내 보세요. $TSLA처럼 쓰면 등락률이 함께 보여요.',
   messages: '채팅 메시지',

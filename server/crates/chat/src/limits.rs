@@ -17,16 +17,16 @@ pub const HEARTBEAT_SECONDS: usize = 25;
 pub const CLIENT_FRAME_BYTES: usize = 1024;
 
 pub const LIMITS: Limits = &[
-    ("chat_message_chars", MESSAGE_CHARS),
-    ("chat_post_gap_seconds", POST_GAP_SECONDS),
-    ("chat_page_size", PAGE_SIZE),
-    ("chat_blocks", BLOCKS),
-    ("chat_reports_to_hide", REPORTS_TO_HIDE),
-    ("chat_reports_per_day", REPORTS_PER_DAY),
-    ("chat_overturned_reports", OVERTURNED_REPORTS),
-    ("chat_overturned_report_days", OVERTURNED_REPORT_DAYS),
-    ("chat_longest_mute_minutes", LONGEST_MUTE_MINUTES),
-    ("chat_mutes_listed", MUTES_LISTED),
-    ("chat_heartbeat_seconds", HEARTBEAT_SECONDS),
-    ("chat_client_frame_bytes", CLIENT_FRAME_BYTES),
+    ("CHAT_MESSAGE_CHARS", MESSAGE_CHARS),
+    ("CHAT_POST_GAP_SECONDS", POST_GAP_SECONDS),
+    ("CHAT_PAGE_SIZE", PAGE_SIZE),
+    ("CHAT_BLOCKS", BLOCKS),
+    ("CHAT_REPORTS_TO_HIDE", REPORTS_TO_HIDE),
+    ("CHAT_REPORTS_PER_DAY", REPORTS_PER_DAY),
+    ("CHAT_OVERTURNED_REPORTS", OVERTURNED_REPORTS),
+    ("CHAT_OVERTURNED_REPORT_DAYS", OVERTURNED_REPORT_DAYS),
+    ("CHAT_LONGEST_MUTE_MINUTES", LONGEST_MUTE_MINUTES),
+    ("CHAT_MUTES_LISTED", MUTES_LISTED),
+    ("CHAT_HEARTBEAT_SECONDS", HEARTBEAT_SECONDS),
+    ("CHAT_CLIENT_FRAME_BYTES", CLIENT_FRAME_BYTES),
 ];

@@ -1,4 +1,4 @@
-import { limits } from '@seohak/contract';
+import { CHAT_MESSAGE_CHARS } from '@seohak/contract';
 import { useAtom } from 'jotai';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactElement, useRef, useState } from 'react';
@@ -99,7 +99,7 @@ export function Composer(props: ComposerProps): ReactElement {
           testID="chat-count"
           style={styles.count}
         >
-          {`${draft.length}/${limits.chat_message_chars}`}
+          {`${draft.length}/${CHAT_MESSAGE_CHARS}`}
         </Text>
         <Touchable label={t.send} testID="chat-send" disabled={!canSend} onPress={send}>
           <View style={[styles.send, canSend && styles.ready]}>

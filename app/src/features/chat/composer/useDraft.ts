@@ -1,4 +1,4 @@
-import { answerOf, ApiError, limits } from '@seohak/contract';
+import { answerOf, ApiError, CHAT_MESSAGE_CHARS } from '@seohak/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
@@ -42,7 +42,7 @@ export function useDraft(onSent: (message: ChatMessage) => void): Draft {
   });
 
   const length = Array.from(text.trim()).length;
-  const isTooLong = length > limits.chat_message_chars;
+  const isTooLong = length > CHAT_MESSAGE_CHARS;
   const canSend = length > 0 && !isTooLong && !post.isPending;
   return {
     text,

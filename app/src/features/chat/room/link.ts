@@ -1,4 +1,4 @@
-import { limits } from '@seohak/contract';
+import { CHAT_HEARTBEAT_SECONDS } from '@seohak/contract';
 
 import type { ChatEvent } from '../wire';
 
@@ -12,7 +12,7 @@ export interface SocketHandlers {
 export type OpenSocket = (handlers: SocketHandlers) => () => void;
 
 const OPENING_DEADLINE_MS = 10_000;
-const SILENCE_DEADLINE_MS = limits.chat_heartbeat_seconds * 2500;
+const SILENCE_DEADLINE_MS = CHAT_HEARTBEAT_SECONDS * 2500;
 const FIRST_RETRY_WINDOW_MS = 2000;
 const LONGEST_RETRY_WINDOW_MS = 30_000;
 

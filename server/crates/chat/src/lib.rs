@@ -13,6 +13,7 @@ mod schema;
 mod standing;
 mod text;
 
+use accounts::Operator;
 use actix_web::{
     get,
     web::{Data, Json},
@@ -35,10 +36,12 @@ pub struct Settings {
     /// Chat sockets that this instance takes from one address.
     #[arg(long, env, default_value_t = 2000)]
     chat_sockets_per_address: usize,
+}
 
-    /// How users reach the moderators, shown with the room's rules.
-    #[arg(long, env)]
-    chat_contact: Option<String>,
+impl Settings {
+    pub fn production_faults(&self) -> Vec<&'static str> {
+        Vec::new()
+    }
 }
 
 /// Schemas that no route names.
@@ -50,7 +53,6 @@ pub struct ApiDoc;
 pub struct Chat {
     market: Market,
     live: live::Live,
-    contact: Option<String>,
 }
 
 impl Chat {
@@ -60,18 +62,12 @@ impl Chat {
         market: &Market,
     ) -> anyhow::Result<Self> {
         let live = live::Live::start(services, settings);
-        Ok(Self { market: market.clone(), live, contact: settings.chat_contact.clone() })
+        Ok(Self { market: market.clone(), live })
     }
 
     /// Hands each worker what the handlers extract.
     pub fn share(&self, config: &mut ServiceConfig) {
         config.app_data(Data::new(self.clone()));
-    }
-}
-
-impl Settings {
-    pub fn production_faults(&self) -> Vec<&'static str> {
-        Vec::new()
     }
 }
 
@@ -96,6 +92,6 @@ struct ChatContact {
 /// How users reach the moderators.
 #[utoipa::path(tag = "chat", responses((status = OK, body = ChatContact)))]
 #[get("/chat/contact")]
-async fn get_chat_contact(chat: Data<Chat>) -> Json<ChatContact> {
-    Json(ChatContact { contact: chat.contact.clone() })
+async fn get_chat_contact(operator: Data<Operator>) -> Json<ChatContact> {
+    Json(ChatContact { contact: operator.email().map(str::to_owned) })
 }

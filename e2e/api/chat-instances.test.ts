@@ -3,7 +3,15 @@ import { answerOf, createClient } from '@seohak/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { Room } from '../../app/src/features/chat/room/room';
-import { chatSocketUrl, decide, listen, readHistory, say, signInMany, signInModerator } from '../support/chat';
+import {
+  chatSocketUrl,
+  decide,
+  listen,
+  readHistory,
+  say,
+  signInMany,
+  signInModerator,
+} from '../support/chat';
 import { startServer, type TestServer } from '../support/server';
 import { signIn } from '../support/sign-in';
 
@@ -19,7 +27,8 @@ async function enter(...servers: TestServer[]) {
   let sockets = 0;
   let server = servers[0]!;
   const room = new Room({
-    fetchPage: (before) => answerOf(server.api.GET('/chat/messages', { params: { query: { before } } })),
+    fetchPage: (before) =>
+      answerOf(server.api.GET('/chat/messages', { params: { query: { before } } })),
     openSocket({ onOpen, onEvent, onClose }) {
       server = servers[sockets++ % servers.length]!;
       const socket = new WebSocket(chatSocketUrl(server));
@@ -58,7 +67,10 @@ test('of 20 racing posts by one user, one passes', async () => {
       return api.POST('/chat/messages', { body: { body: `attempt ${n}` } });
     }),
   );
-  expect(answers.map(({ response }) => response.status).sort()).toEqual([200, ...Array(19).fill(429)]);
+  expect(answers.map(({ response }) => response.status).sort()).toEqual([
+    200,
+    ...Array(19).fill(429),
+  ]);
   expect(await readHistory(servers[1])).toHaveLength(1);
 });
 
@@ -75,7 +87,10 @@ test.each<[string, (victim: TestServer) => Promise<unknown>]>([
 ])('after %s, every client ends with the full history', async (_, fault) => {
   const [survivor, victim] = await startPair();
   const clients = await Promise.all([enter(survivor, victim), enter(victim, survivor)]);
-  const [moderator, users] = await Promise.all([signInModerator(survivor), signInMany(survivor, 4)]);
+  const [moderator, users] = await Promise.all([
+    signInModerator(survivor),
+    signInMany(survivor, 4),
+  ]);
   const doomed = await say(survivor, moderator, 'hidden during the fault');
   for (const { messages } of clients) await expect.poll(messages).toEqual([doomed]);
   const kept = await say(survivor, moderator, 'before the fault');

@@ -1,6 +1,15 @@
 import { answerOf } from '@seohak/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { decide, listen, readHistory, report, say, seedHistory, signInMany, signInModerator } from '../support/chat';
+import {
+  decide,
+  listen,
+  readHistory,
+  report,
+  say,
+  seedHistory,
+  signInMany,
+  signInModerator,
+} from '../support/chat';
 import { startServer, type TestServer } from '../support/server';
 import { signIn, type TestUser } from '../support/sign-in';
 
@@ -12,7 +21,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const isShown = async ({ id }: { id: string }) => (await readHistory(server)).some((each) => each.id === id);
+const isShown = async ({ id }: { id: string }) =>
+  (await readHistory(server)).some((each) => each.id === id);
 const queue = async () => (await answerOf(moderator.api.GET('/chat/moderation/queue'))).items;
 const log = async () => (await answerOf(moderator.api.GET('/chat/moderation/log'))).items;
 const MUTES = '/chat/moderation/mutes/{author_id}';
@@ -35,11 +45,13 @@ test('three distinct reports hide a message; once restored, reports no longer do
   await Promise.all(later.map((reporter) => report(reporter, message)));
   expect(await isShown(message)).toBe(true);
   expect(await queue()).not.toContainEqual(message);
-  await expect.poll(() => room.events).toEqual([
-    { event: 'new_message', payload: message },
-    { event: 'hide_message', payload: { id: message.id } },
-    { event: 'restore_message', payload: message },
-  ]);
+  await expect
+    .poll(() => room.events)
+    .toEqual([
+      { event: 'new_message', payload: message },
+      { event: 'hide_message', payload: { id: message.id } },
+      { event: 'restore_message', payload: message },
+    ]);
 });
 
 test('racing reports hide a message once, and a moderator confirms it', async () => {
@@ -62,7 +74,9 @@ test('reports are capped daily, even when they race, and suspended after five ar
   const messages = (await readHistory(server)).slice(0, 35);
 
   const outcomes = await Promise.allSettled(messages.map((message) => report(eager!, message)));
-  const refusals = outcomes.flatMap((each) => (each.status === 'rejected' ? [each.reason.code] : []));
+  const refusals = outcomes.flatMap((each) =>
+    each.status === 'rejected' ? [each.reason.code] : [],
+  );
   expect(refusals).toEqual(Array(5).fill('too_many_reports'));
 
   for (const message of messages.slice(0, 5)) {
@@ -88,7 +102,10 @@ test('a muted user learns until when, and posts again after an unmute or the end
 
   await answerOf(moderator.api.DELETE(MUTES, { params: { path: { author_id } } }));
   await say(server, user, 'sorry');
-  expect((await log()).slice(0, 2)).toMatchObject([{ action: 'unmute' }, { action: 'mute', muted_until }]);
+  expect((await log()).slice(0, 2)).toMatchObject([
+    { action: 'unmute' },
+    { action: 'mute', muted_until },
+  ]);
 
   await mute(moderator, author_id, 1);
   await server.sql('UPDATE profiles SET muted_until = now() WHERE id = $1', [user.profile.id]);
@@ -110,7 +127,15 @@ test('only the server command makes a moderator, and revoking takes effect at on
     answerOf(user.api.GET('/chat/moderation/mutes')),
     answerOf(user.api.GET('/chat/moderation/log')),
   ];
-  const codes = () => Promise.all(attempts().map((each) => each.then(() => 'ok', ({ code }) => code)));
+  const codes = () =>
+    Promise.all(
+      attempts().map((each) =>
+        each.then(
+          () => 'ok',
+          ({ code }) => code,
+        ),
+      ),
+    );
 
   expect(message.from_moderator).toBe(true);
   expect(await codes()).toEqual(Array(7).fill('forbidden'));

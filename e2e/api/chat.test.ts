@@ -14,10 +14,15 @@ const post = (user: Pick<TestUser, 'api'>, body: { body: string; id?: string }) 
 const page = (before: string) =>
   answerOf(server.api.GET('/chat/messages', { params: { query: { before } } }));
 const setLastPost = (user: TestUser, when: string) =>
-  server.sql(`UPDATE chat_authors SET last_message_at = ${when} WHERE user_id = $1`, [user.profile.id]);
+  server.sql(`UPDATE chat_authors SET last_message_at = ${when} WHERE user_id = $1`, [
+    user.profile.id,
+  ]);
 
 test('a guest hears and reads a post, without learning the user’s id, and cannot post', async () => {
-  const [user, guest] = await Promise.all([signIn(server, { nickname: '새벽매수' }), listen(server)]);
+  const [user, guest] = await Promise.all([
+    signIn(server, { nickname: '새벽매수' }),
+    listen(server),
+  ]);
   const message = await post(user, { body: '  hello $TSLA\n' });
 
   expect(message).toMatchObject({ nickname: '새벽매수', body: 'hello $TSLA', ticker: 'TSLA' });
@@ -29,7 +34,7 @@ test('a guest hears and reads a post, without learning the user’s id, and cann
 
 test('the ticker is the first listed symbol, and never an amount', async () => {
   const user = await signIn(server);
-  const tickers = { '$TSLA는': 'TSLA', '$brk.b': 'BRK.B', $100: null, '$NOSUCH $nvda': 'NVDA' };
+  const tickers = { $TSLA는: 'TSLA', '$brk.b': 'BRK.B', $100: null, '$NOSUCH $nvda': 'NVDA' };
   for (const [body, ticker] of Object.entries(tickers)) {
     expect(await say(server, user, body)).toMatchObject({ body, ticker });
   }
@@ -53,7 +58,8 @@ test('the next post is taken no sooner than three seconds after the last', async
   const user = await signIn(server);
   const start = Date.now();
   await post(user, { body: 'first' });
-  const next = async () => (await user.api.POST('/chat/messages', { body: { body: 'next' } })).response.status;
+  const next = async () =>
+    (await user.api.POST('/chat/messages', { body: { body: 'next' } })).response.status;
   await expect.poll(next).toBe(200);
   expect(Date.now() - start).toBeGreaterThanOrEqual(3000);
 });
@@ -74,7 +80,9 @@ test('inside the wait a new post is refused, but a retry is answered and stored 
 
 test('pages through messages of one instant with none missed or doubled', async () => {
   await seedHistory(server, await signIn(server), 120);
-  await server.sql(`UPDATE chat_messages SET created_at = '2020-01-01Z' WHERE body LIKE 'message %'`);
+  await server.sql(
+    `UPDATE chat_messages SET created_at = '2020-01-01Z' WHERE body LIKE 'message %'`,
+  );
   const stored = await server.sql('SELECT id FROM chat_messages ORDER BY created_at, id');
 
   expect((await readHistory(server)).map(({ id }) => ({ id }))).toEqual(stored);
@@ -90,8 +98,14 @@ test('a deleted account’s messages read "Deleted user", in open rooms too', as
   const { id, author_id } = await post(user, { body: 'goodbye' });
   await answerOf(user.api.DELETE('/me'));
 
-  await expect.poll(() => guest.events).toContainEqual({ event: 'forget_author', payload: { author_id } });
-  expect((await page('')).items[0]).toMatchObject({ id, nickname: 'Deleted user', author_id: null });
+  await expect
+    .poll(() => guest.events)
+    .toContainEqual({ event: 'forget_author', payload: { author_id } });
+  expect((await page('')).items[0]).toMatchObject({
+    id,
+    nickname: 'Deleted user',
+    author_id: null,
+  });
 });
 
 test('a block is the user’s own, and can be undone', async () => {
@@ -103,7 +117,9 @@ test('a block is the user’s own, and can be undone', async () => {
   expect((await block(user)).blocked).toEqual([{ ...params.path, nickname: '도배왕' }]);
   expect((await answerOf(pest.api.GET('/chat/me'))).blocked).toEqual([]);
   await expect(block(pest)).rejects.toMatchObject({ code: 'own_message' });
-  expect((await answerOf(user.api.DELETE('/chat/blocks/{author_id}', { params }))).blocked).toEqual([]);
+  expect((await answerOf(user.api.DELETE('/chat/blocks/{author_id}', { params }))).blocked).toEqual(
+    [],
+  );
 });
 
 test('the block list has a limit', async () => {
@@ -119,7 +135,9 @@ test('the block list has a limit', async () => {
     [author_id],
   );
   const params = { path: { author_id: spare.id } };
-  await expect(answerOf(user.api.PUT('/chat/blocks/{author_id}', { params }))).rejects.toMatchObject({
+  await expect(
+    answerOf(user.api.PUT('/chat/blocks/{author_id}', { params })),
+  ).rejects.toMatchObject({
     code: 'too_many_blocks',
   });
   expect((await answerOf(user.api.GET('/chat/me'))).blocked).toHaveLength(1000);

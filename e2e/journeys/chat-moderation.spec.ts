@@ -4,7 +4,10 @@ import { report, say, signInMany, signInModerator } from '../support/chat';
 import { messageWith, openChat, openMenu, press } from '../support/chat-page';
 import { signIn } from '../support/sign-in';
 
-test('reports hide messages, and a moderator restores one and confirms the other', async ({ browser, server }) => {
+test('reports hide messages, and a moderator restores one and confirms the other', async ({
+  browser,
+  server,
+}) => {
   const [author, reader, ...others] = await signInMany(server, 4);
   const fair = await say(server, author!, '테슬라는 고평가예요');
   const spam = await say(server, author!, '무조건 오르는 종목');
@@ -12,7 +15,11 @@ test('reports hide messages, and a moderator restores one and confirms the other
   const page = await openChat(browser, server, reader);
 
   await openMenu(page, fair.body);
-  await expect(page.getByTestId('chat-menu').getByRole('button')).toHaveText(['', '신고', '사용자 차단']);
+  await expect(page.getByTestId('chat-menu').getByRole('button')).toHaveText([
+    '',
+    '신고',
+    '사용자 차단',
+  ]);
   await press(page, '신고');
   await expect(page.getByText('신고했어요')).toBeVisible();
   await expect(messageWith(page, fair.body)).toHaveCount(0);
@@ -69,7 +76,10 @@ test('a moderator hides and mutes from the menu, and unmutes', async ({ browser,
   await expect(messageWith(page, 'one more')).toBeVisible();
 });
 
-test('a blocked author is gone until unblocked, and a deleted one loses the name', async ({ browser, server }) => {
+test('a blocked author is gone until unblocked, and a deleted one loses the name', async ({
+  browser,
+  server,
+}) => {
   const [reader, friend] = await signInMany(server, 2);
   const pest = await signIn(server, { nickname: '도배왕' });
   await say(server, pest, '첫 도배');

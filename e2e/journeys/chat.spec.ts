@@ -18,11 +18,16 @@ async function scrollUpTo(page: Page, n: number) {
 /** Where the message stands once the list has come to rest. */
 async function restingTop(page: Page, n: number) {
   let top = NaN;
-  await expect.poll(async () => top === (top = await topOf(page, n)), { intervals: [300] }).toBe(true);
+  await expect
+    .poll(async () => top === (top = await topOf(page, n)), { intervals: [300] })
+    .toBe(true);
   return top;
 }
 
-test('older and newer messages arrive without moving the one being read', async ({ browser, server }) => {
+test('older and newer messages arrive without moving the one being read', async ({
+  browser,
+  server,
+}) => {
   const user = await signIn(server);
   await seedHistory(server, user, 120);
   const page = await openChat(browser, server);
@@ -48,7 +53,10 @@ test('older and newer messages arrive without moving the one being read', async 
   await expect(page.getByTestId('chat-newest')).toHaveCount(0);
 });
 
-test('after "Reconnecting…" nothing is missing, doubled or wrongly shown', async ({ browser, server }) => {
+test('after "Reconnecting…" nothing is missing, doubled or wrongly shown', async ({
+  browser,
+  server,
+}) => {
   const moderator = await signInModerator(server);
   await say(server, moderator, '남는 글');
   const doomed = await say(server, moderator, '숨길 글');
@@ -73,7 +81,10 @@ test('after "Reconnecting…" nothing is missing, doubled or wrongly shown', asy
   await expect(page.getByTestId('chat-body')).toHaveText(['남는 글', '놓친 글']);
 });
 
-test('the composer counts code points, explains a refusal, keeps its text, and rests offline', async ({ browser, server }) => {
+test('the composer counts code points, explains a refusal, keeps its text, and rests offline', async ({
+  browser,
+  server,
+}) => {
   const page = await openChat(browser, server, await signIn(server));
   const input = page.getByTestId('chat-input');
 
@@ -104,8 +115,16 @@ test('Enter completes a Hangul syllable before it sends', async ({ browser, serv
   const input = page.getByTestId('chat-input');
   await input.fill('가즈');
   const keyboard = await page.context().newCDPSession(page);
-  await keyboard.send('Input.imeSetComposition', { text: 'ㅇ', selectionStart: 1, selectionEnd: 1 });
-  await keyboard.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key: 'Enter', windowsVirtualKeyCode: 229 });
+  await keyboard.send('Input.imeSetComposition', {
+    text: 'ㅇ',
+    selectionStart: 1,
+    selectionEnd: 1,
+  });
+  await keyboard.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
   await keyboard.send('Input.insertText', { text: '아' });
   await input.press('Enter');
 

@@ -21,7 +21,9 @@ export async function listen(server: TestServer) {
 
 /** Posts as if the user's last message were long past. */
 export async function say(server: TestServer, user: TestUser, body: string) {
-  await server.sql('UPDATE chat_authors SET last_message_at = NULL WHERE user_id = $1', [user.profile.id]);
+  await server.sql('UPDATE chat_authors SET last_message_at = NULL WHERE user_id = $1', [
+    user.profile.id,
+  ]);
   return answerOf(user.api.POST('/chat/messages', { body: { body } }));
 }
 
@@ -55,7 +57,7 @@ export async function seedHistory(server: TestServer, user: TestUser, count: num
 /** The whole history as a guest pages through it, oldest first. */
 export async function readHistory(server: TestServer) {
   const messages: Schemas['ChatMessage'][] = [];
-  for (let hasOlder = true; hasOlder; ) {
+  for (let hasOlder = true; hasOlder;) {
     const query = { before: messages.at(-1)?.id };
     const page = await answerOf(server.api.GET('/chat/messages', { params: { query } }));
     messages.push(...page.items);

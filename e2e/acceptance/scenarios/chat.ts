@@ -33,7 +33,9 @@ export const chatScenarios: Scenario[] = [
       await reader.see('ticker-chip-TSLA', '$TSLA');
 
       // However slow the driver is, its second send falls inside the three seconds.
-      await server.sql(`UPDATE chat_authors SET last_message_at = last_message_at + interval '10 minutes'`);
+      await server.sql(
+        `UPDATE chat_authors SET last_message_at = last_message_at + interval '10 minutes'`,
+      );
       await sender.see('chat-count', /^0\/300/);
       await sender.type('chat-input', 'again');
       await sender.tap('chat-send');

@@ -29,7 +29,13 @@ async function enterRoom() {
 
 function signIn(standing = {}) {
   getDefaultStore().set(startSessionAtom, { token: 'token', profile: { id: 'user' } } as never);
-  serve('GET /chat/me', { author_id: 'me', is_moderator: false, muted_until: null, blocked: [], ...standing });
+  serve('GET /chat/me', {
+    author_id: 'me',
+    is_moderator: false,
+    muted_until: null,
+    blocked: [],
+    ...standing,
+  });
 }
 
 test('a guest reads in Korea time, and is asked to sign in', async () => {
@@ -37,7 +43,10 @@ test('a guest reads in Korea time, and is asked to sign in', async () => {
   expect(screen.getByText('21:16')).toBeTruthy();
   fireEvent.press(screen.getByText('$TSLA'));
   fireEvent.press(screen.getByText('로그인하고 채팅하기'));
-  expect(navigated).toMatchObject([{ name: 'QuoteDetail', params: { symbol: 'TSLA' } }, { name: 'SignIn' }]);
+  expect(navigated).toMatchObject([
+    { name: 'QuoteDetail', params: { symbol: 'TSLA' } },
+    { name: 'SignIn' },
+  ]);
 
   await act(async () => socket.onclose());
   expect(screen.getByText('다시 연결하는 중…')).toBeTruthy();
@@ -51,7 +60,13 @@ test('a failed send keeps its text, and its retry keeps its id', async () => {
     const post = await request.json();
     return posts.push(post) === 1
       ? new Response(JSON.stringify({ code: 'unavailable', message: '' }), { status: 503 })
-      : { ...message, ...post, author_id: 'me', ticker: null, created_at: '2027-01-06T12:17:00.000000Z' };
+      : {
+          ...message,
+          ...post,
+          author_id: 'me',
+          ticker: null,
+          created_at: '2027-01-06T12:17:00.000000Z',
+        };
   });
   const input = screen.getByTestId('chat-input');
   fireEvent.changeText(input, ' 가자🚀 ');
@@ -68,7 +83,10 @@ test('a failed send keeps its text, and its retry keeps its id', async () => {
 
 test('a moderator’s menu and review sheet open', async () => {
   signIn({ is_moderator: true });
-  serve('GET /chat/moderation/queue', { items: [{ ...message, id: 'm0', body: '신고된 글' }], total: 1 });
+  serve('GET /chat/moderation/queue', {
+    items: [{ ...message, id: 'm0', body: '신고된 글' }],
+    total: 1,
+  });
   await enterRoom();
   fireEvent(screen.getByText(message.body), 'longPress');
   for (const action of ['신고', '사용자 차단', '숨기기', '채팅 제한']) {

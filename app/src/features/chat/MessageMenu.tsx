@@ -44,7 +44,8 @@ export function MessageMenu(props: MessageMenuProps): ReactElement | null {
 
   function actionsFor({ id, author_id, nickname, from_moderator }: ChatMessage): MenuAction[] {
     const isOwn = author_id === standing?.author_id;
-    const report = (): Promise<unknown> => answerOf(api.POST('/reports', { body: { message_id: id } }));
+    const report = (): Promise<unknown> =>
+      answerOf(api.POST('/reports', { body: { message_id: id } }));
     const actions: MenuAction[] = [];
     if (!isOwn) actions.push({ label: t.report, icon: Flag, onPress: attempt(report, t.reported) });
     if (!isOwn && author_id) {

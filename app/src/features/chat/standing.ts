@@ -1,6 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { answerOf } from '@seohak/contract';
-import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 
 import { api } from '../../state/api';
@@ -30,7 +35,11 @@ export function useViewer(): Viewer {
     staleTime: 0,
     refetchInterval: ({ state }) => (state.data?.muted_until ? REFRESH_WHILE_MUTED_MS : REFRESH_MS),
   });
-  return { isSignedIn: userId !== null, standing: data, isLoading: isLoading && failureCount === 0 };
+  return {
+    isSignedIn: userId !== null,
+    standing: data,
+    isLoading: isLoading && failureCount === 0,
+  };
 }
 
 interface BlockChange {

@@ -72,7 +72,8 @@ export const chat = {
     message_empty: '보낼 내용을 입력해 주세요.',
     message_too_long: '300자까지 보낼 수 있어요.',
     message_unprintable: '보낼 수 없는 특수 문자가 들어 있어요.',
-    tip_room_invitation: '리딩방 피해를 막기 위해 오픈채팅 링크, 메신저 아이디, 전화번호는 보낼 수 없어요.',
+    tip_room_invitation:
+      '리딩방 피해를 막기 위해 오픈채팅 링크, 메신저 아이디, 전화번호는 보낼 수 없어요.',
     message_id_taken: '보내지 못했어요. 내용을 조금 고쳐서 다시 보내 주세요.',
     posting_too_fast: '메시지는 3초에 한 번 보낼 수 있어요.',
     muted: '채팅이 제한된 상태예요.',

@@ -48,7 +48,9 @@ export function Composer(props: ComposerProps): ReactElement {
 
   const isOpen = isOnline && mutedUntil === null;
   const canSend = isOpen && draft.canSend;
-  const problem = draft.isTooLong ? t.errors.message_too_long : draft.error && errorText(draft.error);
+  const problem = draft.isTooLong
+    ? t.errors.message_too_long
+    : draft.error && errorText(draft.error);
   const send = (): void => {
     if (canSend) draft.send();
     input.current?.focus();

@@ -41,5 +41,7 @@ const MOST_LINES = 10;
 /** Joins the lines past the tenth, so that one message cannot fill the screen. */
 export function limitLines(body: string): string {
   const lines = body.split(/\s*[\n\r\u2028\u2029]\s*/);
-  return [...lines.slice(0, MOST_LINES - 1), lines.slice(MOST_LINES - 1).join(' ')].join('\n').trimEnd();
+  return [...lines.slice(0, MOST_LINES - 1), lines.slice(MOST_LINES - 1).join(' ')]
+    .join('\n')
+    .trimEnd();
 }

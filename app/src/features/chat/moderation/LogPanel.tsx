@@ -24,7 +24,9 @@ export function LogPanel(props: PanelProps): ReactElement {
       <PanelList query={log} emptyTitle={t.emptyLog}>
         {log.data?.pages
           .flatMap(({ items }) => items)
-          .map((entry) => <LogEntry key={entry.id} entry={entry} {...props} />)}
+          .map((entry) => (
+            <LogEntry key={entry.id} entry={entry} {...props} />
+          ))}
       </PanelList>
       {log.hasNextPage && (
         <Button
@@ -39,7 +41,11 @@ export function LogPanel(props: PanelProps): ReactElement {
   );
 }
 
-function LogEntry({ entry, decide, isBusy }: PanelProps & { entry: Schemas['AuditEntry'] }): ReactElement {
+function LogEntry({
+  entry,
+  decide,
+  isBusy,
+}: PanelProps & { entry: Schemas['AuditEntry'] }): ReactElement {
   const t = useMessages('chat');
   const language = useLanguage();
   const time = (instant: string): string => formatKoreaDateTime(Date.parse(instant), language);

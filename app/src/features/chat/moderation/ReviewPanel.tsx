@@ -19,7 +19,11 @@ export function ReviewPanel(props: PanelProps): ReactElement {
   );
 }
 
-function ReviewCard({ message, decide, isBusy }: PanelProps & { message: ChatMessage }): ReactElement {
+function ReviewCard({
+  message,
+  decide,
+  isBusy,
+}: PanelProps & { message: ChatMessage }): ReactElement {
   const t = useMessages('chat');
   const time = formatKoreaDateTime(Date.parse(message.created_at), useLanguage());
   const [mute, setMute] = useState<'offered' | 'choosing' | 'done'>('offered');
@@ -67,7 +71,13 @@ function ReviewCard({ message, decide, isBusy }: PanelProps & { message: ChatMes
       )}
       <Text>{limitLines(message.body)}</Text>
       <Row align="stretch" style={{ marginTop: 6 }}>
-        <Button grow compact variant="secondary" label={t.restore} {...deciding({ action: 'restore', id })} />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          label={t.restore}
+          {...deciding({ action: 'restore', id })}
+        />
         <Button grow compact label={t.confirmHide} {...deciding({ action: 'hide', id })} />
       </Row>
     </Stack>

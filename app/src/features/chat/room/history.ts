@@ -42,7 +42,8 @@ export function keepNewest(history: History, count: number): History {
 
 function insert(history: History, message: ChatMessage): History {
   const { messages, hasOlder } = history;
-  const at = messages.findLastIndex((other) => !isBefore(message, other)) + 1;
+  const next = messages.findIndex((other) => isBefore(message, other));
+  const at = next === -1 ? messages.length : next;
   const isKnown = messages[at - 1]?.id === message.id;
   // Ahead of the run it would leave a gap; it comes with its page.
   const isOlderThanLoaded = at === 0 && hasOlder && messages.length > 0;

@@ -1,17 +1,19 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import type { ChatEvent, ChatMessage } from '../wire';
+import type { SocketHandlers } from './link';
 import { Room } from './room';
 
 const PAGE = 3;
 
 /** A room whose socket and answers the test moves by hand. */
 function stage() {
-  const rows = [];
-  const answers = [];
-  const sockets = [];
+  const rows: { message: ChatMessage; hidden: boolean }[] = [];
+  const answers: { send: () => void; reject: (error: Error) => void }[] = [];
+  const sockets: (SocketHandlers & { state: string })[] = [];
   const open = () => sockets.find((socket) => socket.state === 'open');
-  const emit = (event, payload) => open()?.onEvent({ event, payload });
+  const emit = (event: string, payload: object) => open()?.onEvent({ event, payload } as ChatEvent);
   const visible = () => rows.filter((row) => !row.hidden).map((row) => row.message);
 
   const room = new Room({
@@ -35,12 +37,12 @@ function stage() {
     shown: () => room.getState().history?.messages.map(({ body }) => body),
     post(body = String(rows.length)) {
       const id = String(rows.length).padStart(6, '0');
-      const message = { id, body, created_at: id, author_id: 'a', nickname: 'n', ticker: null };
+      const message = { id, body, created_at: id, author_id: 'a' } as ChatMessage;
       rows.push({ message, hidden: false });
       emit('new_message', message);
       return message;
     },
-    toggle(index) {
+    toggle(index: number) {
       const row = rows[index % rows.length];
       if (!row) return;
       row.hidden = !row.hidden;
@@ -53,7 +55,7 @@ function stage() {
       socket.state = 'open';
       socket.onOpen();
     },
-    drop: () => sockets.at(-1).onClose(),
+    drop: () => sockets.at(-1)!.onClose(),
     async answer() {
       answers.shift()?.send();
       await vi.advanceTimersByTimeAsync(0);
@@ -78,7 +80,19 @@ afterEach(() => void vi.useRealTimers());
 
 test('ends with the whole history, whatever happens to sockets and requests', async () => {
   const step = fc.tuple(
-    fc.constantFrom('post', 'post', 'toggle', 'accept', 'drop', 'answer', 'answer', 'fail', 'wait', 'older', 'follow'),
+    fc.constantFrom(
+      'post',
+      'post',
+      'toggle',
+      'accept',
+      'drop',
+      'answer',
+      'answer',
+      'fail',
+      'wait',
+      'older',
+      'follow',
+    ),
     fc.nat(50),
   );
   await fc.assert(
@@ -92,12 +106,12 @@ test('ends with the whole history, whatever happens to sockets and requests', as
         else await world[action](n);
       }
       await world.settle();
-      while (world.room.getState().history.hasOlder) {
+      while (world.room.getState().history!.hasOlder) {
         void world.room.loadOlder();
         await world.answer();
       }
       world.room.leave();
-      expect(world.room.getState().history.messages).toEqual(world.visible());
+      expect(world.room.getState().history!.messages).toEqual(world.visible());
     }),
     { seed: 4, numRuns: 1000 },
   );
@@ -137,8 +151,8 @@ test('keeps a bounded run while the reader follows a busy room', async () => {
   const world = stage();
   await world.settle();
   for (let n = 0; n < 700; n += 1) world.post();
-  const { messages, hasOlder } = world.room.getState().history;
-  expect([messages.length, messages.at(-1).body, hasOlder]).toEqual([500, '699', true]);
+  const { messages, hasOlder } = world.room.getState().history!;
+  expect([messages.length, messages.at(-1)!.body, hasOlder]).toEqual([500, '699', true]);
 });
 
 test('replaces a socket that falls silent, and keeps one that has heartbeats', async () => {

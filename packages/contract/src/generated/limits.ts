@@ -2,6 +2,18 @@
 
 export const BASES_PER_CHANGE = 8;
 export const CHANGES_PER_PUSH = 1000;
+export const CHAT_BLOCKS = 1000;
+export const CHAT_CLIENT_FRAME_BYTES = 1024;
+export const CHAT_HEARTBEAT_SECONDS = 25;
+export const CHAT_LONGEST_MUTE_MINUTES = 525600;
+export const CHAT_MESSAGE_CHARS = 300;
+export const CHAT_MUTES_LISTED = 1000;
+export const CHAT_OVERTURNED_REPORTS = 5;
+export const CHAT_OVERTURNED_REPORT_DAYS = 30;
+export const CHAT_PAGE_SIZE = 50;
+export const CHAT_POST_GAP_SECONDS = 3;
+export const CHAT_REPORTS_PER_DAY = 30;
+export const CHAT_REPORTS_TO_HIDE = 3;
 export const DOCUMENT_BYTES = 65536;
 export const DOCUMENT_BYTES_PER_USER = 16777216;
 export const ENTRIES_PER_USER = 500000;

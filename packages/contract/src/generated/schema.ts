@@ -154,6 +154,196 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/chat/blocks/{author_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Blocks an author. */
+        put: operations["block_author"];
+        post?: never;
+        /** Unblocks an author. */
+        delete: operations["unblock_author"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/contact": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** How users reach the moderators. */
+        get: operations["get_chat_contact"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The user's own author id, role, mute and blocks. */
+        get: operations["get_chat_standing"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A page of the room's history. */
+        get: operations["list_chat_messages"];
+        put?: never;
+        /** Posts to the room. */
+        post: operations["post_chat_message"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/moderation/log": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A page of everything that moderators, reports and the server command have done. */
+        get: operations["list_audit_log"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/moderation/messages/{id}/hide": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Hides a message for everyone, or confirms the reports that hid it. */
+        post: operations["hide_message"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/moderation/messages/{id}/restore": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Shows a hidden message again, and overturns its reports. */
+        post: operations["restore_message"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/moderation/mutes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Who is muted now. */
+        get: operations["list_mutes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/moderation/mutes/{author_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Keeps an author from posting, counted from now. */
+        put: operations["mute_author"];
+        post?: never;
+        /** Ends a mute. */
+        delete: operations["unmute_author"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/moderation/queue": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Messages that reports have hidden and no moderator has decided on. */
+        get: operations["list_review_queue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chat/ws": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A WebSocket on which the server sends each `ChatEvent` as a text frame. */
+        get: operations["listen_to_chat"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/dev/outage": {
         parameters: {
             query?: never;
@@ -430,6 +620,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reports a message. A repeat changes nothing. */
+        post: operations["report_message"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sparklines": {
         parameters: {
             query?: never;
@@ -541,6 +748,29 @@ export interface components {
             /** @description Where Apple's web page sent the user back to. The iOS sheet has none. */
             redirect_uri?: string | null;
         };
+        AuditEntry: {
+            action: components["schemas"]["ModerationAction"];
+            body: string | null;
+            /** Format: date-time */
+            created_at: string;
+            /** Format: int64 */
+            id: number;
+            /** @description Whether a moderator's hide of the message still stands. */
+            is_removed: boolean;
+            /** Format: uuid */
+            message_id: string | null;
+            /** @description A nickname. Null for reports, the server command and deleted accounts. */
+            moderator: string | null;
+            /** Format: date-time */
+            muted_until: string | null;
+            /** @description The nickname of the user it concerns. Null for a deleted account. */
+            subject: string | null;
+        };
+        AuditPage: {
+            has_older: boolean;
+            /** @description Newest first. */
+            items: components["schemas"]["AuditEntry"][];
+        };
         /**
          * @description Only `ecos` is the base rate (기준환율) itself; `ecb` is an estimate of it.
          * @enum {string}
@@ -548,6 +778,11 @@ export interface components {
         BaseRateSource: "ecos" | "ecb" | "sample";
         BaseRates: components["schemas"]["DailyValueRun"] & {
             source: components["schemas"]["BaseRateSource"];
+        };
+        BlockedAuthor: {
+            /** Format: uuid */
+            author_id: string;
+            nickname: string;
         };
         /** @description Prices are adjusted for splits. */
         Candle: {
@@ -598,6 +833,74 @@ export interface components {
         };
         /** @enum {string} */
         ChartRange: "1d" | "1w" | "1m" | "3m" | "1y" | "5y";
+        ChatContact: {
+            contact: string | null;
+        };
+        /** @enum {string} */
+        ChatErrorCode: "message_empty" | "message_too_long" | "message_unprintable" | "tip_room_invitation" | "message_id_taken" | "posting_too_fast" | "muted" | "own_message" | "too_many_reports" | "reporting_suspended" | "too_many_blocks" | "cannot_mute_moderator" | "room_full";
+        /** @description A text frame of `/chat/ws`. */
+        ChatEvent: {
+            /** @enum {string} */
+            event: "new_message";
+            payload: components["schemas"]["ChatMessage"];
+        } | {
+            /** @enum {string} */
+            event: "hide_message";
+            payload: {
+                /** Format: uuid */
+                id: string;
+            };
+        } | {
+            /** @enum {string} */
+            event: "restore_message";
+            payload: components["schemas"]["ChatMessage"];
+        } | {
+            /** @enum {string} */
+            event: "forget_author";
+            /** @description The author's account is deleted. */
+            payload: {
+                /** Format: uuid */
+                author_id: string;
+            };
+        } | {
+            /** @enum {string} */
+            event: "heartbeat";
+            payload: Record<string, never>;
+        };
+        ChatMessage: {
+            /**
+             * Format: uuid
+             * @description Opaque. Null once the account is deleted, and the nickname is then "Deleted user".
+             */
+            author_id: string | null;
+            body: string;
+            /**
+             * Format: date-time
+             * @description Always with six decimals, so that these sort as text.
+             */
+            created_at: string;
+            from_moderator: boolean;
+            /** Format: uuid */
+            id: string;
+            nickname: string;
+            ticker: string | null;
+        };
+        ChatPage: {
+            has_older: boolean;
+            /** @description Newest first. */
+            items: components["schemas"]["ChatMessage"][];
+        };
+        ChatStanding: {
+            /** Format: uuid */
+            author_id: string;
+            blocked: components["schemas"]["BlockedAuthor"][];
+            is_moderator: boolean;
+            /**
+             * Format: date-time
+             * @description Null unless the user is muted now.
+             */
+            muted_until: string | null;
+        };
         Closes: components["schemas"]["DailyValueRun"] & {
             /**
              * @description Every split that the closes are adjusted for, whatever `from` is. When this list changes,
@@ -845,6 +1148,36 @@ export interface components {
         MarketProvider: "sample" | "yahoo" | "alpaca";
         /** @enum {string} */
         MarketSession: "PRE" | "REGULAR" | "POST" | "CLOSED";
+        /** @enum {string} */
+        ModerationAction: "auto_hide" | "hide" | "confirm" | "restore" | "mute" | "unmute" | "grant" | "revoke";
+        Mute: {
+            /** Format: uuid */
+            author_id: string;
+            /** Format: date-time */
+            muted_until: string;
+            nickname: string;
+        };
+        Mutes: {
+            /** @description Those that end first come first. */
+            items: components["schemas"]["Mute"][];
+        };
+        NewChatMessage: {
+            /** @description 1 to 300 code points, after trimming. */
+            body: string;
+            /**
+             * Format: uuid
+             * @description Chosen by the client, so that a retry does not post twice.
+             */
+            id?: string | null;
+        };
+        NewMute: {
+            /** Format: int32 */
+            minutes: number;
+        };
+        NewReport: {
+            /** Format: uuid */
+            message_id: string;
+        };
         NewSession: {
             profile: components["schemas"]["Profile"];
             /** @description Sent back as `Authorization: Bearer`. */
@@ -1015,6 +1348,12 @@ export interface components {
             stale: boolean;
             /** @description Listed symbols that have no price, or have lost theirs. */
             unpriced: string[];
+        };
+        ReviewQueue: {
+            /** @description The oldest page of them. */
+            items: components["schemas"]["ChatMessage"][];
+            /** Format: int64 */
+            total: number;
         };
         /** @enum {string} */
         SignInMethod: "email" | "apple" | "google";
@@ -1351,6 +1690,414 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["CandleSeries"];
                 };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    block_author: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                author_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatStanding"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    unblock_author: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                author_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatStanding"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_chat_contact: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatContact"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_chat_standing: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatStanding"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_chat_messages: {
+        parameters: {
+            query?: {
+                /** @description A message's id, or an instant. Without it, the newest page. */
+                before?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatPage"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    post_chat_message: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewChatMessage"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatMessage"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_audit_log: {
+        parameters: {
+            query?: {
+                /** @description An entry's id. */
+                before?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AuditPage"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    hide_message: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    restore_message: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_mutes: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Mutes"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    mute_author: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                author_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewMute"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    unmute_author: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                author_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_review_queue: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReviewQueue"];
+                };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    listen_to_chat: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            101: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description An error */
             default: {
@@ -1969,6 +2716,36 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Health"];
                 };
+            };
+            /** @description An error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    report_message: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewReport"];
+            };
+        };
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description An error */
             default: {

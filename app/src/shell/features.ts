@@ -2,9 +2,8 @@ import { brokerAccounts } from '../features/broker-accounts';
 import { chat } from '../features/chat';
 import { dividends } from '../features/dividends';
 import { entryForm } from '../features/entry-form';
-import { exporting } from '../features/export';
+import { files } from '../features/files';
 import { history } from '../features/history';
-import { importing } from '../features/import';
 import { market } from '../features/market';
 import { news } from '../features/news';
 import { portfolio } from '../features/portfolio';
@@ -31,8 +30,7 @@ export const features: readonly Feature[] = [
   tax,
   dividends,
   brokerAccounts,
-  importing,
-  exporting,
+  files,
   signIn,
   settings,
   sync,

@@ -83,6 +83,8 @@ export function readBackup(json: unknown): Backup | null {
 export interface Restoration extends Omit<Backup, 'documents'> {
   documents: StoredDocument[];
   alreadyThere: number;
+  /** Accounts, tax settings and remembered answers among `documents`. */
+  settingCount: number;
 }
 
 /** What a backup adds. Nothing that the user has now is overwritten or removed. */
@@ -106,6 +108,9 @@ export function planRestore(
   const documents = [...backup.documents]
     .filter(([key]) => !current.documents.has(key) && !isBatchKey(key))
     .map(([key, value]) => ({ key, value }));
+  const watchlist = [...new Set(backup.watchlist)].filter(
+    (symbol) => !current.watchlist.includes(symbol),
+  );
   const createdKeys = documents.map(({ key }) => key);
   const batch = {
     id: importId,
@@ -116,11 +121,13 @@ export function planRestore(
     createdKeys,
   };
   return {
-    watchlist: [...new Set(backup.watchlist)].filter(
-      (symbol) => !current.watchlist.includes(symbol),
-    ),
+    watchlist,
     entries,
-    documents: entries.length + documents.length > 0 ? [...documents, batchDocument(batch)] : [],
+    documents:
+      entries.length + documents.length + watchlist.length > 0
+        ? [...documents, batchDocument(batch)]
+        : [],
+    settingCount: documents.length,
     alreadyThere: backup.entries.length - entries.length,
   };
 }

@@ -1,4 +1,4 @@
-import { syncLimits, type Entry, type EntryKind } from '@seohak/contract';
+import { NOTE_CHARACTERS, type Entry, type EntryKind } from '@seohak/contract';
 import { toPlain, toStoredAccountId, type Decimal, type KnownSplit } from '@seohak/ledger';
 import type { Activity, Problem, Skipped } from '../reading/activity';
 import { NO_FIGURES } from '../reading/figures';
@@ -47,8 +47,8 @@ export function stored(value: Decimal | null, places = 6): string | null {
 }
 
 function shortened(note: string): string | null {
-  if (note.length <= syncLimits.noteCharacters) return note || null;
-  return [...note].slice(0, syncLimits.noteCharacters).join('').trimEnd();
+  if (note.length <= NOTE_CHARACTERS) return note || null;
+  return [...note].slice(0, NOTE_CHARACTERS).join('').trimEnd();
 }
 
 /** A draft with the activity's own figures, except where `changes` has others. */

@@ -1,11 +1,13 @@
 import type { EntryDraft } from '@seohak/contract';
-import { dayOf, decimal, toFixed, toPlain } from '@seohak/ledger';
+import { abs, dayOf, decimal, subtract, toFixed, toPlain } from '@seohak/ledger';
 import { groupBy, memoize } from '../collections';
 import { derivedId } from './documents';
 import type { Draft } from './draft';
 
 /** A dividend that the user confirmed by hand is dated by its ex-date, weeks before a broker pays it. */
-const PAYMENT_DELAY_DAYS = 40;
+const PAYMENT_DELAY_DAYS = 60;
+/** Brokers round a dividend in their own ways. */
+const ROUNDING = decimal('0.02');
 
 const plain = memoize((text) => toPlain(decimal(text)));
 
@@ -13,6 +15,10 @@ function figuresOf(entry: EntryDraft): string {
   if (entry.kind === 'split') return `${entry.ratio_new}:${entry.ratio_old}`;
   if (entry.kind === 'dividend') return toFixed(decimal(entry.amount_usd ?? 0), 2);
   return `${plain(entry.quantity ?? '0')}@${plain(entry.unit_price_usd ?? '0')}>${entry.to_account_id ?? entry.to_symbol ?? ''}`;
+}
+
+function positionOf({ account_id, symbol }: EntryDraft): string {
+  return `${account_id}|${symbol}`;
 }
 
 /** What makes two entries the same event, whichever file or form they came from. */
@@ -41,7 +47,7 @@ export class Duplicates {
     const typed = existing.filter(
       ({ kind, import_id }) => kind === 'dividend' && import_id === null,
     );
-    this.typedDividends = groupBy(typed, (entry) => fingerprint(entry, ''));
+    this.typedDividends = groupBy(typed, positionOf);
   }
 
   /** Gives the draft its id. Call it for all of a file's drafts, in order, before `isNew`. */
@@ -80,9 +86,12 @@ export class Duplicates {
 
   private typedDividend(entry: EntryDraft): EntryDraft | undefined {
     if (entry.kind !== 'dividend') return undefined;
-    return this.typedDividends.get(fingerprint(entry, ''))?.find((typed) => {
+    return this.typedDividends.get(positionOf(entry))?.find((typed) => {
       const delay = dayOf(entry.purchased_on) - dayOf(typed.purchased_on);
-      return !this.claimed.has(typed) && delay >= 0 && delay <= PAYMENT_DELAY_DAYS;
+      const gap = abs(subtract(decimal(entry.amount_usd ?? 0), decimal(typed.amount_usd ?? 0)));
+      return (
+        !this.claimed.has(typed) && gap <= ROUNDING && delay >= 0 && delay <= PAYMENT_DELAY_DAYS
+      );
     });
   }
 }

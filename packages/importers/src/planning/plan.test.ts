@@ -57,6 +57,15 @@ describe('importing again', () => {
     expect((await device.import(file)).entries).toEqual([]);
   });
 
+  it('knows a dividend that was confirmed on its ex-date', async () => {
+    const dividend = (date: string, amount: string) =>
+      `date,type,symbol,amount\n${date},dividend,ZZZ,${amount}`;
+    const { device } = await imported(dividend('2025-03-03', '3.01'));
+    device.entries = device.entries.map((entry) => ({ ...entry, import_id: null }));
+    expect((await device.import(dividend('2025-04-01', '3'))).entries).toEqual([]);
+    expect((await device.import(dividend('2025-07-01', '3'))).entries).toHaveLength(1);
+  });
+
   it('gives two devices the same ids, so that their imports merge', async () => {
     const ids = async () =>
       (await imported(fixture('brokers/kiwoom-history-cp949.csv'))).plan.entries.map(

@@ -1,3 +1,0 @@
-import type { Feature } from '../../navigation';
-
-export const exporting: Feature = {};

@@ -1,7 +1,0 @@
-export {};
-
-declare module '../../navigation/routes' {
-  interface Routes {
-    Export: undefined;
-  }
-}

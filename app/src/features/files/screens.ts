@@ -1,0 +1,2 @@
+export { ExportScreen } from './export/ExportScreen';
+export { ImportScreen } from './import/ImportScreen';

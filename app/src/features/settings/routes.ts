@@ -3,5 +3,6 @@ export {};
 declare module '../../navigation/routes' {
   interface Routes {
     Settings: undefined;
+    Attribution: undefined;
   }
 }

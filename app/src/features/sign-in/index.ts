@@ -1,3 +1,14 @@
 import type { Feature } from '../../navigation';
+import { MergeScreen } from './MergeScreen';
+import { NicknameScreen } from './NicknameScreen';
+import { SessionKeeper } from './SessionKeeper';
+import { SignInScreen } from './SignInScreen';
 
-export const signIn: Feature = {};
+export const signIn: Feature = {
+  screens: {
+    SignIn: { path: 'sign-in', component: SignInScreen },
+    Nickname: { path: 'settings/nickname', component: NicknameScreen },
+    MergeGuestData: { path: 'settings/merge', component: MergeScreen },
+  },
+  Background: SessionKeeper,
+};

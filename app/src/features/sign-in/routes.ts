@@ -3,5 +3,7 @@ export {};
 declare module '../../navigation/routes' {
   interface Routes {
     SignIn: undefined;
+    Nickname: undefined;
+    MergeGuestData: undefined;
   }
 }

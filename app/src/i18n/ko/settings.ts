@@ -1,1 +1,69 @@
-export const settings = {};
+export const settings = {
+  guestTitle: '로그인하고 기록을 지키세요',
+  guestPitch: '지금은 관심종목과 거래 기록이 이 기기에만 있어요.',
+  signIn: '로그인',
+  account: '계정',
+  nickname: '닉네임',
+  signedInWith: '로그인 방법',
+  methods: { email: '이메일', apple: 'Apple', google: 'Google' },
+  userId: '회원 번호',
+  mergeGuestData: '로그인 전 기록 합치기',
+
+  display: '화면',
+  defaultCurrency: '기본 통화',
+  language: '언어',
+  languages: { system: '기기 설정', ko: '한국어', en: 'English' },
+  theme: '테마',
+  themes: { system: '기기 설정', light: '밝게', dark: '어둡게' },
+  changeColors: '상승·하락 색상',
+  changeColorChoices: { redUp: '빨강·파랑', greenUp: '초록·빨강' },
+  hideAmounts: '금액 숨기기',
+  hideAmountsHint: '내 자산의 금액을 가려요.',
+
+  records: '내 기록',
+  brokerAccounts: '증권 계좌',
+  importing: '거래 내역 가져오기',
+  exporting: '내보내기',
+
+  about: '정보',
+  attribution: '데이터 출처',
+  legal: { terms: '이용약관', privacy: '개인정보 처리방침', 'account-deletion': '계정 삭제 안내' },
+  version: '버전',
+
+  signOut: '로그아웃',
+  signOutTitle: '로그아웃할까요?',
+  signOutMessage: '기록은 계정에 남아 있어서, 다시 로그인하면 그대로 볼 수 있어요.',
+  signedOut: '로그아웃했어요',
+  signOutFailed: '로그아웃하지 못했어요. 다시 시도해 주세요.',
+  unsentTitle: (count: string): string => `계정에 저장되지 않은 변경이 ${count}건 있어요`,
+  unsentMessage: '이 기기에 남겨 두면 다음에 로그인할 때 이어서 저장할 수 있어요.',
+  keepAndSignOut: '기기에 남기고 로그아웃',
+  discardAndSignOut: '버리고 로그아웃',
+
+  deleteAccount: '계정 삭제',
+  deleteTitle: '계정을 삭제할까요?',
+  deleteMessage:
+    '프로필, 관심종목, 거래 기록이 서버와 이 기기에서 모두 지워지고 되돌릴 수 없어요. 채팅에 쓴 글은 ‘탈퇴한 사용자’의 글로 남아요. 필요한 기록은 먼저 내보내 주세요.',
+  deleted: '계정을 삭제했어요',
+  deleteFailed: '계정을 삭제하지 못했어요. 연결을 확인하고 다시 시도해 주세요.',
+
+  sources: {
+    quotes: '시세, 차트, 배당과 분할',
+    providers: {
+      sample: '샘플 데이터예요. 실제 시세가 아니에요.',
+      yahoo: 'Yahoo Finance. 선물 시세는 10분 늦어요.',
+      alpaca: 'Alpaca. 실시간 시세는 IEX 거래소의 체결만 반영해요.',
+    },
+    unknownProvider: '서버에 연결하면 보여 드릴게요.',
+    rates: '세금 계산에 쓰는 환율',
+    ratesSource:
+      '한국은행 경제통계시스템(ECOS)의 매매기준율. 없으면 유럽중앙은행(ECB) 환율로 추정하고, 추정이라고 표시해요.',
+    symbols: '종목 이름',
+    symbolsSource: 'Nasdaq Trader 종목 목록, 한국투자증권 종목 정보',
+    news: '뉴스',
+    newsSource: '기사마다 표시된 매체에 저작권이 있어요. 한국어 제목과 요약은 기계 번역이에요.',
+    design: '글꼴과 아이콘',
+    designSource: 'Pretendard (SIL OFL 1.1), Lucide (ISC), Font Awesome Free (CC BY 4.0)',
+    disclaimer: '모든 정보는 참고용이며 늦거나 틀릴 수 있어요. 투자 권유가 아니에요.',
+  },
+};

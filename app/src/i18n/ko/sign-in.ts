@@ -1,1 +1,69 @@
-export const signIn = {};
+import type { Schemas } from '@seohak/contract';
+
+const refusals: Record<Schemas['AccountErrorCode'], string> = {
+  invalid_email: '이메일 주소를 다시 확인해 주세요.',
+  code_just_sent: '방금 인증번호를 보냈어요. 1분 뒤에 다시 받을 수 있어요.',
+  too_many_codes: '인증번호를 너무 많이 요청했어요. 나중에 다시 시도해 주세요.',
+  mail_failed: '메일을 보내지 못했어요. 주소를 확인하고 다시 시도해 주세요.',
+  wrong_code: '인증번호가 맞지 않아요.',
+  code_expired: '더 이상 쓸 수 없는 인증번호예요. 새로 받아 주세요.',
+  too_many_guesses: '인증번호를 너무 많이 틀렸어요. 내일 다시 시도해 주세요.',
+  provider_not_configured: '지금은 이 방법으로 로그인할 수 없어요.',
+  identity_rejected: '계정을 확인하지 못했어요. 다시 시도해 주세요.',
+  invalid_nickname: '한글, 영문, 숫자, 밑줄(_)로 2~16자를 입력해 주세요.',
+  reserved_nickname: '쓸 수 없는 닉네임이에요.',
+  nickname_taken: '같거나 비슷한 닉네임이 이미 있어요.',
+};
+
+export const signIn = {
+  title: '로그인',
+  headline: '어느 기기에서나\n같은 포트폴리오',
+  pitch: '관심종목과 거래 기록을 계정에 보관하고, 채팅에도 참여할 수 있어요.',
+  email: '이메일',
+  sendCode: '인증번호 받기',
+  or: '또는',
+  withApple: 'Apple로 계속하기',
+  withGoogle: 'Google로 계속하기',
+  consent: '로그인하면 만 14세 이상이며 아래 내용에 동의하는 것으로 봐요.',
+  terms: '이용약관',
+  privacy: '개인정보 처리방침',
+
+  codeHeadline: '인증번호를 입력해 주세요',
+  codeSentTo: (email: string): string => `${email} 주소로 보냈어요.`,
+  code: '인증번호',
+  codeHint: (minutes: number): string =>
+    `${minutes}분 동안 쓸 수 있어요. 메일이 없으면 스팸함도 확인해 주세요.`,
+  codeIncomplete: (digits: number): string => `숫자 ${digits}자리를 입력해 주세요.`,
+  resend: '인증번호 다시 받기',
+  resendIn: (seconds: number): string => `${seconds}초 뒤 다시 받기`,
+  resent: '인증번호를 다시 보냈어요',
+  otherEmail: '이메일 바꾸기',
+
+  nickname: '닉네임',
+  nicknameHeadline: '어떤 이름으로 불러 드릴까요?',
+  nicknamePitch: '채팅에서 다른 투자자에게 보이는 이름이에요. 설정에서 언제든 바꿀 수 있어요.',
+  nicknameHint: '한글, 영문, 숫자, 밑줄(_) 2~16자',
+
+  mergeTitle: '기록 합치기',
+  mergeHeadline: '이 기기의 기록을\n계정에 합칠까요?',
+  mergePitch: '계정에 있는 기록은 그대로 두고, 로그인 전에 만든 기록을 더해요.',
+  mergeSymbols: '관심종목',
+  mergeEntries: '거래 기록',
+  symbolCount: (count: string): string => `${count}개 추가`,
+  entryCount: (count: string): string => `${count}건 추가`,
+  overflow: (symbols: string): string => `관심종목이 가득 차서 추가하지 못해요: ${symbols}`,
+  skipDuplicates: (count: string): string => `겹치는 거래 ${count}건 빼기`,
+  duplicatesHint: '계정에 같은 거래가 이미 있어요.',
+  andMore: (count: string): string => `외 ${count}건`,
+  merge: '합치기',
+  notNow: '나중에',
+  declineHint: '합치지 않아도 기록은 이 기기에 남고, 설정에서 다시 합칠 수 있어요.',
+  merged: '기록을 계정에 합쳤어요',
+
+  signInFirst: '로그인이 필요해요',
+  signedIn: '로그인했어요',
+  expired: '로그인이 풀렸어요. 다시 로그인해 주세요.',
+  unreachable: '서버에 연결하지 못했어요',
+  failed: '문제가 생겼어요. 다시 시도해 주세요.',
+  refusals,
+};

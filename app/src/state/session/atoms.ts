@@ -4,7 +4,8 @@ import { atomWithStorage, createJSONStorage, selectAtom } from 'jotai/utils';
 
 import { secretStorage } from '../../platform/secret-storage';
 import { tokenAtom } from '../api';
-import { currencyAtom, type StoredAtom } from '../preferences';
+import { currencyAtom } from '../preferences';
+import type { StoredAtom } from '../preferences/stored-atom';
 
 export type Session = Schemas['NewSession'];
 
@@ -29,6 +30,8 @@ export const profileAtom = atom((get) => get(storedSessionAtom)?.profile ?? null
 /** True once the server has ended the session, until the user signs in again. */
 export const signedOutByServerAtom = atom(false);
 
+export const deletingAccountAtom = atom(false);
+
 export const startSessionAtom = atom(null, (_get, set, session: Session) => {
   // A new account takes the device's currency instead, at the next profile sync.
   if (session.profile.nickname_chosen) set(currencyAtom, session.profile.default_currency);
@@ -38,7 +41,7 @@ export const startSessionAtom = atom(null, (_get, set, session: Session) => {
 
 /** Call it with the token that got a 401. The account's data stays on the device. */
 export const sessionExpiredAtom = atom(null, (get, set, token: string) => {
-  if (get(storedSessionAtom)?.token !== token) return;
+  if (get(storedSessionAtom)?.token !== token || get(deletingAccountAtom)) return;
   set(storedSessionAtom, null);
   set(signedOutByServerAtom, true);
 });

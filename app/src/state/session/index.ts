@@ -7,4 +7,4 @@ export {
   startSessionAtom,
 } from './atoms';
 export { changeNickname, refreshProfileAtom, syncProfile } from './profile';
-export { deleteAccountOnServer, endSession, endTokenOnServer, tokensToEndAtom } from './sign-out';
+export { deleteAccount, endSession, endTokenOnServer, tokensToEndAtom } from './sign-out';

@@ -2,7 +2,7 @@ import { answerOf, ApiError, createClient } from '@seohak/contract';
 import { getDefaultStore } from 'jotai';
 
 import { api, serverUrl } from '../api';
-import { secretAtom, storedSessionAtom } from './atoms';
+import { deletingAccountAtom, secretAtom, storedSessionAtom } from './atoms';
 
 const store = getDefaultStore();
 
@@ -29,7 +29,17 @@ export async function endTokenOnServer(token: string): Promise<void> {
   store.set(tokensToEndAtom, (tokens) => tokens.filter((other) => other !== token));
 }
 
-/** Deletes the account on the server. The caller erases the device's copy and ends the session. */
-export async function deleteAccountOnServer(): Promise<void> {
-  await answerOf(api.DELETE('/me'));
+/** Deletes the account on the server, has `eraseDeviceCopy` remove what is here, and becomes a guest. */
+export async function deleteAccount(eraseDeviceCopy: () => Promise<void>): Promise<void> {
+  // Other requests meet the dead token first. Ending the session on their 401 would close the
+  // account's store before it is erased.
+  store.set(deletingAccountAtom, true);
+  try {
+    await answerOf(api.DELETE('/me'));
+    await eraseDeviceCopy().finally(() => {
+      store.set(storedSessionAtom, null);
+    });
+  } finally {
+    store.set(deletingAccountAtom, false);
+  }
 }

@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useMessages } from '../../i18n';
+import { deleteAccount } from '../../state/session';
+import { useAccountData } from '../../state/user-data';
+import { ListRow, toast, useConfirm } from '../../ui';
+
+export function DeleteAccountRow(): ReactElement {
+  const t = useMessages('settings');
+  const confirm = useConfirm();
+  const account = useAccountData();
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(() => account.wipe()),
+    onSuccess: () => void toast(t.deleted),
+    onError: () => void toast.error(t.deleteFailed),
+  });
+
+  async function ask(): Promise<void> {
+    const question = {
+      title: t.deleteTitle,
+      message: t.deleteMessage,
+      confirmLabel: t.deleteAccount,
+    };
+    if (await confirm({ ...question, destructive: true })) deletion.mutate();
+  }
+
+  return (
+    <ListRow
+      title={t.deleteAccount}
+      tone="danger"
+      trailing={deletion.isPending ? <ActivityIndicator aria-label={t.deleteAccount} /> : null}
+      testID="settings-delete-account"
+      onPress={deletion.isPending ? undefined : () => void ask()}
+    />
+  );
+}

@@ -130,6 +130,29 @@ test('a large first sync goes in batches with progress, and later ones carry onl
   expect(await answerOf(api.GET('/lots'))).toMatchObject({ has_more: true, cursor: 1_002 });
 });
 
+test('a device away for longer than checkpoints are kept brings nothing old back', async () => {
+  const { a, b, profile, syncAll } = await pair();
+  await a.editor.save({ entries: purchases(2) });
+  await syncAll();
+  await server.sql('UPDATE checkpoints SET number = -5000 WHERE user_id = $1', [profile.id]);
+  await a.editor.save({ deleteEntries: [purchase(1).id] });
+  await a.sync();
+  await server.sql('UPDATE checkpoints SET number = 0 WHERE user_id = $1 AND number > -5000', [
+    profile.id,
+  ]);
+  for (let quantity = 1; quantity <= 40; quantity++) {
+    await a.editor.save({ entries: [purchase(2, { quantity: String(quantity) })] });
+    await a.sync();
+  }
+  const kept = await server.sql('SELECT FROM checkpoints WHERE user_id = $1', [profile.id]);
+  expect(kept).toHaveLength(41);
+
+  await syncAll();
+  for (const { view } of [a, b]) {
+    expect(view()).toMatchObject({ entries: [{ quantity: '40' }], setAside: [] });
+  }
+});
+
 test('a reader that polls during racing writes misses none', async () => {
   const { api, b } = await pair();
   let isWriting = true;

@@ -2,6 +2,7 @@
 -- A device presents the last id that it saw. An unknown one means that the database was restored.
 CREATE TABLE checkpoints (
     user_id uuid NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+    number bigint NOT NULL,
     -- Counts the user's writes. It is taken under the profile's lock, so its order is commit order.
     revision bigint NOT NULL,
     id uuid NOT NULL,
@@ -9,7 +10,7 @@ CREATE TABLE checkpoints (
     entries bigint NOT NULL,
     symbols bigint NOT NULL,
     document_bytes bigint NOT NULL,
-    PRIMARY KEY (user_id, revision)
+    PRIMARY KEY (user_id, number)
 );
 
 -- The ledger. A purchase lot is an entry of kind 'buy'. Deleted rows stay until the account goes.

@@ -1,22 +1,28 @@
 import type { Journal, JournalPage } from '@seohak/sync';
-import { openDB, type DBSchema } from 'idb';
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 
 interface Schema extends DBSchema {
   pages: { key: number; value: JournalPage };
 }
 
 /** One IndexedDB database for each owner: an account's id, or the guest. */
-export async function openJournal(owner: string): Promise<Journal> {
+export function openJournal(owner: string): Promise<Journal> {
   const name = `user-data-${owner}`;
-  const database = await openDB<Schema>(name, 1, {
-    upgrade: (created) => created.createObjectStore('pages', { keyPath: 'position' }),
-  });
+  let connection: IDBPDatabase<Schema> | null = null;
+  const connect = async (): Promise<IDBPDatabase<Schema>> =>
+    (connection ??= await openDB<Schema>(name, 1, {
+      upgrade: (created) => created.createObjectStore('pages', { keyPath: 'position' }),
+      // A browser may close the connection, as Safari does to a tab in the background.
+      terminated: () => (connection = null),
+    }));
   const otherTabs = new BroadcastChannel(name);
 
-  return {
-    readAfter: (position) => database.getAll('pages', IDBKeyRange.lowerBound(position, true)),
+  return Promise.resolve({
+    readAfter: async (position) =>
+      (await connect()).getAll('pages', IDBKeyRange.lowerBound(position, true)),
 
     async append(after, texts, mode) {
+      const database = await connect();
       const { store, done } = database.transaction('pages', 'readwrite', { durability: 'strict' });
       const write = async (): Promise<boolean> => {
         const last = await store.openKeyCursor(null, 'prev');
@@ -46,5 +52,5 @@ export async function openJournal(owner: string): Promise<Journal> {
         otherTabs.removeEventListener('message', listener);
       };
     },
-  };
+  });
 }

@@ -36,7 +36,7 @@ function checkRoom(state: State, drafts: readonly EntryDraft[]): void {
   if (held + added > ENTRIES_PER_USER) throw new UserDataError('ledger_full');
 }
 
-export function entryEdits(state: State, device: Device, drafts: readonly EntryDraft[]): Edit[] {
+function entryEdits(state: State, device: Device, drafts: readonly EntryDraft[]): Edit[] {
   checkRoom(state, drafts);
   const now = correctedNow(state, device);
   const created_at = new Date(now).toISOString();

@@ -1,5 +1,4 @@
 import { WATCHLIST_SYMBOLS, type Entry } from '@seohak/contract';
-import { entryEdits } from './editor';
 import { sameJson } from './record';
 import type { Replica } from './replica';
 import { stage, type Device, type Edit } from './stage';
@@ -100,7 +99,7 @@ export async function mergeGuest(
     const edits: Edit[] = [
       ...addSymbols(state, device, symbols),
       ...documents.map(([key, value]) => ({ key, value, deleted: false })),
-      ...entryEdits(state, device, entries),
+      ...entries,
     ];
     const staying = new Set(overflow.map(watchlistKey));
     const merged = [...guest.slots].flatMap(([key, { pending }]) =>

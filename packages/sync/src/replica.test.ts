@@ -74,3 +74,11 @@ test.each(['{"format":2}', '{"format":1,"slo'])(
     expect(journal.pages).toEqual([{ position: 1, text }]);
   },
 );
+
+test('a save fails, rather than waits for ever, if the storage was cleared meanwhile', async () => {
+  const journal = new MemoryJournal();
+  const { editor } = await openEditor(journal);
+  await editor.addSymbol('AAPL');
+  journal.pages = [];
+  await expect(editor.addSymbol('MSFT')).rejects.toMatchObject({ code: 'store_failed' });
+});

@@ -53,8 +53,8 @@ export class Replica {
    */
   transact(plan: (state: State) => Patch | null): Promise<boolean> {
     return this.inTurn(async () => {
+      await this.catchUp();
       for (;;) {
-        await this.catchUp();
         const patch = plan(this.state);
         if (!patch) return false;
         if (!(await this.write(patch, 'extend'))) continue;
@@ -70,8 +70,8 @@ export class Replica {
   /** Erases everything, unsent edits included. */
   wipe(): Promise<void> {
     return this.inTurn(async () => {
-      do await this.catchUp();
-      while (!(await this.write({}, 'replace')));
+      let isErased = false;
+      while (!isErased) isErased = await this.write({}, 'replace');
       this.state = new State();
       this.notify();
     });
@@ -104,7 +104,13 @@ export class Replica {
 
   private async write(patch: Patch, mode: 'extend' | 'replace'): Promise<boolean> {
     const texts = encodePages(patch, mode === 'replace');
-    if (!(await guarded(() => this.journal.append(this.position, texts, mode)))) return false;
+    if (!(await guarded(() => this.journal.append(this.position, texts, mode)))) {
+      const before = this.position;
+      await this.catchUp();
+      // With nothing new to read, the journal has shrunk: its storage was cleared under us.
+      if (this.position === before) throw new UserDataError('store_failed');
+      return false;
+    }
     if (mode === 'replace') this.weight = 0;
     this.weight += texts.length * PAGE_WEIGHT + (patch.slots?.length ?? 0);
     this.position += texts.length;

@@ -48,6 +48,12 @@ export class State {
     return record?.deleted ? undefined : record;
   }
 
+  /** Edits that exist only here: those that wait, and those that the server refused. */
+  get unsentCount(): number {
+    const refused = [...this.setAside.values()].filter(({ reason }) => reason !== 'superseded');
+    return this.pendingKeys.size + refused.length;
+  }
+
   apply(patch: Patch): void {
     for (const [key, slot] of patch.slots ?? []) {
       if (slot) this.slots.set(key, slot);

@@ -1,15 +1,17 @@
 import type { Change, Schemas } from '@seohak/contract';
+import type { Edits } from '@seohak/sync';
 import { purchase } from '@seohak/sync/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 
 import { credentialsAtom, startSessionAtom } from '../../state/session';
-import { entriesAtom, pendingAtom, syncNow, useUserDataActions } from '../../state/user-data';
+import { entriesAtom, pendingAtom, syncNow } from '../../state/user-data';
+import { userDataActions } from '../../state/user-data/actions';
 import { renderScreen, serve } from '../../testing';
 import { SyncNotices } from './SyncNotices';
 
 const atoms = getDefaultStore();
-const { save } = useUserDataActions();
+const save = (edits: Edits) => userDataActions.save(edits);
 
 async function signInAs(id: string) {
   const profile = { id, default_currency: 'USD' } as Schemas['Profile'];

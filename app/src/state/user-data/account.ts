@@ -87,7 +87,7 @@ const accountData = {
   async flush(): Promise<number> {
     const { replica } = await currentLink();
     await syncNow();
-    return replica.state.pendingKeys.size;
+    return replica.state.unsentCount;
   },
 
   /** Erases the account's store. Nothing syncs from then on, so the session must end next. */

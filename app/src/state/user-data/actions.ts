@@ -20,7 +20,7 @@ async function edit(work: (editor: Editor) => Promise<void>): Promise<void> {
   void syncNow();
 }
 
-const actions = {
+export const userDataActions = {
   addSymbol: (symbol: string): Promise<void> => edit((editor) => editor.addSymbol(symbol)),
   removeSymbol: (symbol: string): Promise<void> => edit((editor) => editor.removeSymbol(symbol)),
   reorderSymbols: (symbols: readonly string[]): Promise<void> =>
@@ -45,4 +45,4 @@ const actions = {
 };
 
 /** Writes resolve once they are on disk, and reject with a `UserDataError` otherwise. */
-export const useUserDataActions = (): typeof actions => actions;
+export const useUserDataActions = (): typeof userDataActions => userDataActions;

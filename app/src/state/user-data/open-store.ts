@@ -60,7 +60,7 @@ export class OpenStore {
   publish(): void {
     if (!this.replica) return;
     const { state } = this.replica;
-    const unsentCount = this.owner === GUEST ? 0 : state.pendingKeys.size;
+    const unsentCount = this.owner === GUEST ? 0 : state.unsentCount;
     const pending = unsentCount > 0 ? pendingOf(state.pendingKeys) : LOADING.pending;
     this.update({ ...viewOf(state, this.snapshot), status: 'ready', pending, unsentCount });
   }

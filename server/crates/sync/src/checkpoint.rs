@@ -12,11 +12,12 @@ use crate::{
     schema::checkpoints,
 };
 
-/// A device that has missed more writes than this offers its records again, which is harmless.
-const KEPT_REVISIONS: i64 = 1_000;
+/// A device that has missed more than these offers its records again, which is harmless.
+const KEPT_CHECKPOINTS: i64 = 2_000;
 
 #[derive(Debug, Clone, Copy, Default, Queryable, Selectable, Insertable)]
 pub struct Checkpoint {
+    number: i64,
     pub revision: i64,
     /// Nil before the user's first write.
     id: Uuid,
@@ -29,7 +30,7 @@ impl Checkpoint {
     pub async fn latest(connection: &mut Connection, user_id: Uuid) -> ApiResult<Self> {
         let newest = checkpoints::table
             .filter(checkpoints::user_id.eq(user_id))
-            .order(checkpoints::revision.desc())
+            .order(checkpoints::number.desc())
             .select(Self::as_select());
         Ok(newest.first(connection).await.optional()?.unwrap_or_default())
     }
@@ -89,19 +90,15 @@ impl Checkpoint {
         }
     }
 
-    /// Stores this state under a new id, as the successor of the one at `previous_revision`.
-    pub async fn record(
-        &mut self,
-        connection: &mut Connection,
-        user_id: Uuid,
-        previous_revision: i64,
-    ) -> ApiResult<()> {
+    /// Stores this state as the next checkpoint.
+    pub async fn record(&mut self, connection: &mut Connection, user_id: Uuid) -> ApiResult<()> {
+        self.number += 1;
         self.id = Uuid::new_v4();
         let row = (checkpoints::user_id.eq(user_id), &*self);
         diesel::insert_into(checkpoints::table).values(row).execute(connection).await?;
         let expired = checkpoints::table
             .filter(checkpoints::user_id.eq(user_id))
-            .filter(checkpoints::revision.lt(previous_revision - KEPT_REVISIONS));
+            .filter(checkpoints::number.le(self.number - KEPT_CHECKPOINTS));
         diesel::delete(expired).execute(connection).await?;
         Ok(())
     }

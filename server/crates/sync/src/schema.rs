@@ -1,8 +1,9 @@
 //! The tables of `V4__sync.sql`.
 
 diesel::table! {
-    checkpoints (user_id, revision) {
+    checkpoints (user_id, number) {
         user_id -> Uuid,
+        number -> BigInt,
         revision -> BigInt,
         id -> Uuid,
         entries -> BigInt,

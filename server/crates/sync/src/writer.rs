@@ -80,7 +80,7 @@ impl<'a> Writer<'a> {
 
         if self.checkpoint.revision > before {
             self.storage.put(held.values().filter(|stored| stored.revision > before)).await?;
-            self.checkpoint.record(self.storage.connection, self.storage.user_id, before).await?;
+            self.checkpoint.record(self.storage.connection, self.storage.user_id).await?;
         }
         Ok(outcomes)
     }

@@ -134,6 +134,7 @@ test('a tick re-renders only the row whose price changed', async () => {
     serve('GET /quotes', {
       provider: 'sample',
       revision: 1,
+      unpriced: [],
       quotes: symbols.map((symbol) => quoteOf(symbol, symbol === 'AAPL' ? { price } : {})),
     });
   const rendered = new Set<string>();

@@ -34,4 +34,4 @@ jest.mock('../platform/store', () => {
 
 globalThis.fetch = answerRequest;
 setUpTests();
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 30_000 });

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_CHARS } from '@seohak/contract';
 import { bundledSymbols } from '@seohak/contract/symbols';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -8,7 +9,6 @@ import { displayName, rememberSymbols, type SymbolInfo, useSymbolSearch } from '
 import { EmptyState, Notice, Row, SearchField, SkeletonRows, space, Text, Touchable } from '../ui';
 
 const POPULAR = bundledSymbols.slice(0, 12);
-const MAX_QUERY_LENGTH = 50;
 
 interface SymbolSearchListProps {
   onPick: (symbol: string) => void;
@@ -31,7 +31,7 @@ export function SymbolSearchList({ onPick, renderAction }: SymbolSearchListProps
           autoFocus
           label={t.title}
           placeholder={t.placeholder}
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={MAX_SEARCH_CHARS}
           testID="search-input"
           value={text}
           onChangeText={setText}

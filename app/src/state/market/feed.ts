@@ -1,4 +1,4 @@
-import { answerOf } from '@seohak/contract';
+import { answerOf, MAX_QUOTE_SYMBOLS } from '@seohak/contract';
 import { getDefaultStore } from 'jotai';
 
 import { api } from '../api';
@@ -22,7 +22,7 @@ const POLL_MS = 15_000;
 const SPARKLINE_POLL_MS = 120_000;
 /** The server prices a symbol that is new to it within this time. */
 const FIRST_PRICE_MS = 2000;
-const SYMBOLS_PER_REQUEST = 300;
+const RECONNECT_MS = 500;
 
 const store = getDefaultStore();
 
@@ -50,15 +50,16 @@ async function loadOverview(): Promise<boolean> {
 }
 
 async function loadQuotes(symbols: string[], since?: number): Promise<boolean> {
-  const { quotes, provider, revision, stale } = await answerOf(
+  const { quotes, unpriced, provider, revision, stale } = await answerOf(
     api.GET('/quotes', { params: { query: { symbols: symbols.join(','), since } } }),
   );
   await adoptProvider(provider);
   const priced = new Set(quotes.map(({ symbol }) => symbol));
-  const unpriced = since === undefined ? symbols.filter((symbol) => !priced.has(symbol)) : [];
+  // A whole answer also leaves out the symbols that are no longer listed.
+  const gone = since === undefined ? symbols.filter((symbol) => !priced.has(symbol)) : unpriced;
   for (const symbol of symbols) revisions.set(symbol, revision);
-  for (const symbol of unpriced) revisions.delete(symbol);
-  store.set(quotesAtom, (held) => mergeQuotes(held, quotes, stale ? [] : unpriced));
+  for (const symbol of gone) revisions.delete(symbol);
+  store.set(quotesAtom, (held) => mergeQuotes(held, quotes, stale ? [] : gone));
   store.set(answeredSymbolsAtom, (answered) =>
     symbols.every((symbol) => answered.has(symbol)) ? answered : new Set([...answered, ...symbols]),
   );
@@ -70,7 +71,7 @@ function requestQuotes(symbols: string[]): Promise<boolean>[] {
   const batches = (confirmed: boolean): string[][] =>
     inBatches(
       symbols.filter((symbol) => revisions.has(symbol) === confirmed),
-      SYMBOLS_PER_REQUEST,
+      MAX_QUOTE_SYMBOLS,
     );
   return [
     ...batches(false).map((batch) => loadQuotes(batch)),
@@ -138,7 +139,9 @@ export function startFeed(): () => void {
     pause,
     store.sub(foregroundAtom, resume),
     store.sub(onlineAtom, () => {
-      if (store.get(onlineAtom)) resume();
+      if (!store.get(onlineAtom) || store.get(feedStateAtom) === 'live') return;
+      // After a pause, or a connection that fails every other request would be asked without end.
+      timers.push(setTimeout(resume, RECONNECT_MS));
     }),
   ];
   resume();

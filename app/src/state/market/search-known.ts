@@ -1,6 +1,6 @@
-import type { SymbolInfo } from './types';
+import { MAX_SEARCH_RESULTS } from '@seohak/contract';
 
-const MAX_RESULTS = 30;
+import type { SymbolInfo } from './types';
 
 function fold(text: string): string {
   return text
@@ -22,5 +22,5 @@ export function searchKnown(known: Iterable<SymbolInfo>, text: string): SymbolIn
         fold(name_ko ?? '').includes(wanted),
     )
     .sort((a, b) => isExact(b) - isExact(a))
-    .slice(0, MAX_RESULTS);
+    .slice(0, MAX_SEARCH_RESULTS);
 }

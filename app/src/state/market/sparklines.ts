@@ -1,4 +1,4 @@
-import { answerOf } from '@seohak/contract';
+import { answerOf, MAX_HISTORY_SYMBOLS } from '@seohak/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
@@ -14,7 +14,6 @@ export interface Sparkline {
   candles: { open: number; high: number; low: number; close: number }[];
 }
 
-const SYMBOLS_PER_REQUEST = 60;
 const RETRY_MS = 2000;
 const RETRIES = 5;
 
@@ -50,7 +49,7 @@ async function loadBatch(symbols: string[], retries: number): Promise<void> {
 /** Never rejects: a sparkline that fails to load stays as it was. */
 export async function loadSparklines(symbols: string[], retries = RETRIES): Promise<void> {
   await Promise.allSettled(
-    inBatches(symbols, SYMBOLS_PER_REQUEST).map((batch) => loadBatch(batch, retries)),
+    inBatches(symbols, MAX_HISTORY_SYMBOLS).map((batch) => loadBatch(batch, retries)),
   );
 }
 

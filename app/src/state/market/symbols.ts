@@ -1,4 +1,4 @@
-import { answerOf } from '@seohak/contract';
+import { answerOf, MAX_QUOTE_SYMBOLS } from '@seohak/contract';
 import { bundledSymbols } from '@seohak/contract/symbols';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
@@ -12,7 +12,6 @@ import { Demand, inBatches } from './demand';
 import type { SymbolInfo } from './types';
 
 const MAX_REMEMBERED = 1000;
-const SYMBOLS_PER_LOOKUP = 50;
 
 const store = getDefaultStore();
 
@@ -42,7 +41,7 @@ async function lookUp(symbols: string[]): Promise<void> {
 
 // Where a look-up fails, the symbol stands in for its name.
 const nameDemand = new Demand(
-  (symbols) => void Promise.allSettled(inBatches(symbols, SYMBOLS_PER_LOOKUP).map(lookUp)),
+  (symbols) => void Promise.allSettled(inBatches(symbols, MAX_QUOTE_SYMBOLS).map(lookUp)),
 );
 
 export function useSymbolInfo(symbol: string): SymbolInfo | undefined {

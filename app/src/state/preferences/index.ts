@@ -1,5 +1,6 @@
 import { storedAtom } from './stored-atom';
 
+export type { StoredAtom } from './stored-atom';
 export { storedAtom };
 
 export type Currency = 'KRW' | 'USD';

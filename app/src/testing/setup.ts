@@ -17,6 +17,14 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual<Crypto>('node:crypto').randomUUID.bind(null),
 }));
 jest.mock('expo-linking', () => ({ createURL: (path: string) => `seohak://${path}` }));
+jest.mock('expo-secure-store', () => {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key: string) => values.get(key) ?? null,
+    setItem: (key: string, value: string) => values.set(key, value),
+    deleteItemAsync: (key: string) => Promise.resolve(void values.delete(key)),
+  };
+});
 jest.mock('expo-sqlite/kv-store', () => {
   const values = new Map<string, string>();
   return {

@@ -8,6 +8,7 @@ import { outcomeOf } from '../support/outcome';
 import { startServer, type TestServer } from '../support/server';
 import { newEmail } from '../support/sign-in';
 
+const SECRET_KEY = '3f9a1c07be5d48e2a6f0c91d7b24e853';
 const inboxes = new Map<string, ParsedMail>();
 const refused = new Set<string>();
 const smtp = new SMTPServer({
@@ -34,7 +35,10 @@ beforeAll(async () => {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const { port } = smtp.server.address() as AddressInfo;
   const SMTP_URL = `smtp://seohak:p%40ss%2Fword@127.0.0.1:${port}`;
-  server = await startServer({ env: { SMTP_URL, MAIL_FROM: '서학 <no-reply@seohak.example>' } });
+  const logging = { LOG_FORMAT: 'json', LOG_LEVEL: 'trace' };
+  server = await startServer({
+    env: { SMTP_URL, MAIL_FROM: '서학 <no-reply@seohak.example>', SECRET_KEY, ...logging },
+  });
 });
 afterAll(async () => {
   await server.stop();
@@ -54,7 +58,13 @@ test('the code arrives in a Korean mail, signs in, and stays out of the log and 
     server.api.POST('/auth/verify', { body: { challenge, code } }),
   );
   expect(profile.email).toBe(email);
-  for (const secret of [code, email, token]) expect(server.log()).not.toContain(secret);
+  await answerOf(server.api.GET('/me', { headers: { authorization: `Bearer ${token}` } }));
+  const passwords = ['p@ss', 'p%40ss', new URL(server.databaseUrl).password];
+  const log = server.log();
+  expect(
+    [code, email, token, SECRET_KEY, ...passwords].filter((secret) => log.includes(secret)),
+  ).toEqual([]);
+  for (const line of log.split('\n').slice(0, -1)) expect(JSON.parse(line)).toHaveProperty('level');
   const [stored] = await server.sql('SELECT code_digest FROM sign_in_codes WHERE challenge = $1', [
     challenge,
   ]);

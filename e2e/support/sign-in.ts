@@ -42,10 +42,10 @@ export async function signIn(
   const { email = newEmail(), nickname } = options;
   const body = await requestCode(server, email);
   const session = await answerOf(server.api.POST('/auth/verify', { body }));
-  const { token } = session;
+  const { token, identity } = session;
   const api = createClient({ baseUrl: server.url, token: () => token });
   const profile = nickname
     ? await answerOf(api.PATCH('/me', { body: { nickname } }))
     : session.profile;
-  return { email, token, profile, api };
+  return { email, token, identity, profile, api };
 }

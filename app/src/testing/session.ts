@@ -5,6 +5,7 @@ import type { Session } from '../state/session';
 export function sessionOf(profile: Partial<Schemas['Profile']> = {}): Session {
   return {
     token: 'test-token',
+    identity: 'test-identity',
     profile: {
       id: '00000000-0000-4000-8000-000000000001',
       nickname: '새벽매수',

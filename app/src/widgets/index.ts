@@ -5,3 +5,4 @@ export { SymbolPicker, SymbolSearchSheet } from './SymbolPicker';
 export { SymbolSearchList } from './SymbolSearchList';
 export { TickerChip } from './TickerChip';
 export { useWatchlistEdits } from './useWatchlistEdits';
+export { useLegalPages } from './useLegalPages';

@@ -7,9 +7,9 @@ import {
   currencyAtom,
   hideAmountsAtom,
   languageChoiceAtom,
+  type StoredAtom,
   themeChoiceAtom,
 } from '../../state/preferences';
-import type { StoredAtom } from '../../state/preferences/stored-atom';
 import { Card, Segmented, Stack, SwitchRow, Text } from '../../ui';
 
 export function DisplayCard(): ReactElement {

@@ -9,7 +9,7 @@ import { useMessages } from '../../i18n';
 import { Sections, useAppNavigation } from '../../navigation';
 import { profileAtom } from '../../state/session';
 import { Button, Card, ListRow, Screen, space, Stack, Text } from '../../ui';
-import { useLegalPages } from '../../widgets/useLegalPages';
+import { useLegalPages } from '../../widgets';
 import { AccountCard } from './AccountCard';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { DisplayCard } from './DisplayCard';

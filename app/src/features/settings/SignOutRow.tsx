@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { formatCount, useLanguage, useMessages } from '../../i18n';
 import { endSession } from '../../state/session';
-import { setAsideAtom, useAccountData } from '../../state/user-data';
+import { useAccountData } from '../../state/user-data';
 import { Button, ListRow, Sheet, Text, toast, useConfirm } from '../../ui';
 
 /** Erases the device's copy only when the server has everything, or the user says to. */
@@ -15,7 +14,6 @@ export function SignOutRow(): ReactElement {
   const language = useLanguage();
   const confirm = useConfirm();
   const account = useAccountData();
-  const setAside = useAtomValue(setAsideAtom);
   const [unsent, setUnsent] = useState(0);
   const onError = (): void => void toast.error(t.signOutFailed);
 
@@ -30,8 +28,7 @@ export function SignOutRow(): ReactElement {
   });
   const flush = useMutation({
     mutationFn: () => account.flush(),
-    onSuccess(queued) {
-      const onlyHere = queued + setAside.length;
+    onSuccess(onlyHere) {
       if (onlyHere > 0) setUnsent(onlyHere);
       else leave.mutate('erase');
     },

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useMessages } from '../../i18n';
 import type { Session } from '../../state/session';
 import { Button, Row, Screen, space, Stack, Text, TextField, Touchable } from '../../ui';
-import { useLegalPages } from '../../widgets/useLegalPages';
+import { useLegalPages } from '../../widgets';
 import { Headline } from './Headline';
 import { ProviderButtons } from './ProviderButtons';
 import { useAttempt } from './useAttempt';

@@ -1,26 +1,21 @@
 import type { Schemas } from '@seohak/contract';
 import { atom, getDefaultStore } from 'jotai';
-import { atomWithStorage, createJSONStorage, selectAtom } from 'jotai/utils';
+import { selectAtom } from 'jotai/utils';
 
 import { secretStorage } from '../../platform/secret-storage';
 import { tokenAtom } from '../api';
-import { currencyAtom } from '../preferences';
-import type { StoredAtom } from '../preferences/stored-atom';
+import { currencyAtom, storedAtom } from '../preferences';
 
 export type Session = Schemas['NewSession'];
 
-export function secretAtom<Value>(key: string, initial: Value): StoredAtom<Value> {
-  const storage = createJSONStorage<Value>(() => secretStorage);
-  return atomWithStorage(`seohak.${key}`, initial, storage, { getOnInit: true });
-}
-
 /** Only the user, or the server's 401, clears it. A failed request never does. */
-export const storedSessionAtom = secretAtom<Session | null>('session', null);
+export const storedSessionAtom = storedAtom<Session | null>('session', null, secretStorage);
 
 /** Null for a guest. Its identity changes only with the token. */
 export const credentialsAtom = selectAtom(
   storedSessionAtom,
-  (session) => session && { userId: session.profile.id, token: session.token },
+  (session) =>
+    session && { userId: session.profile.id, token: session.token, identity: session.identity },
   (before, after) => before?.token === after?.token,
 );
 

@@ -1,8 +1,10 @@
 import { answerOf, ApiError, createClient } from '@seohak/contract';
 import { getDefaultStore } from 'jotai';
 
+import { secretStorage } from '../../platform/secret-storage';
 import { api, serverUrl } from '../api';
-import { deletingAccountAtom, secretAtom, storedSessionAtom } from './atoms';
+import { storedAtom } from '../preferences';
+import { deletingAccountAtom, storedSessionAtom } from './atoms';
 
 const store = getDefaultStore();
 
@@ -10,7 +12,7 @@ const store = getDefaultStore();
 const MAX_KEPT_TOKENS = 5;
 
 /** Tokens signed out here that the server has yet to hear about. */
-export const tokensToEndAtom = secretAtom<string[]>('tokensToEnd', []);
+export const tokensToEndAtom = storedAtom<string[]>('tokensToEnd', [], secretStorage);
 
 /** Works offline too: the server is told as soon as it can be reached. */
 export function endSession(): void {

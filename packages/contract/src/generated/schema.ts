@@ -1179,6 +1179,11 @@ export interface components {
             message_id: string;
         };
         NewSession: {
+            /**
+             * @description Opaque, and the same whenever this person signs in this way, even if a restore of the
+             *     database lost the account. A device knows by it whose leftover data it holds.
+             */
+            identity: string;
             profile: components["schemas"]["Profile"];
             /** @description Sent back as `Authorization: Bearer`. */
             token: string;

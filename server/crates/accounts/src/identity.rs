@@ -46,10 +46,13 @@ pub struct Identity<'a> {
 }
 
 impl Identity<'_> {
+    pub fn name(self) -> String {
+        format!("identity {} {}", self.method.stored(), self.subject)
+    }
+
     /// Finds the account, and keeps other sign-ins and deletions of it waiting until the transaction ends.
     pub async fn lock_account(self, connection: &mut Connection) -> QueryResult<Option<Uuid>> {
-        sql::lock(connection, &format!("identity {} {}", self.method.stored(), self.subject))
-            .await?;
+        sql::lock(connection, &self.name()).await?;
         identities::table
             .find((self.method.stored(), self.subject))
             .select(identities::user_id)

@@ -21,6 +21,9 @@ pub struct NewSession {
     /// Sent back as `Authorization: Bearer`.
     token: String,
     pub profile: Profile,
+    /// Opaque, and the same whenever this person signs in this way, even if a restore of the
+    /// database lost the account. A device knows by it whose leftover data it holds.
+    identity: String,
 }
 
 /// Signs `identity` in, creating its account the first time. Call it inside a transaction.
@@ -39,6 +42,7 @@ pub async fn open(
     Ok(NewSession {
         token: token::issue(keys, user_id, session_id).map_err(ApiError::internal)?,
         profile: Profile::load(connection, user_id).await?,
+        identity: hex::encode(keys.digest(&identity.name())),
     })
 }
 

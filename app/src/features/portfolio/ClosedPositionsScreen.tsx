@@ -12,7 +12,7 @@ import { Card, ChangeText, EmptyState, ListRow, Screen, space, Stack, Text } fro
 import { CurrencyToggle } from '../../widgets';
 import { AccountFilter } from '../../widgets/AccountFilter';
 import { UserDataGate } from '../../widgets/UserDataGate';
-import { CARD_INSET, CardList } from './CardList';
+import { CARD_INSET, CardList } from '../../ui/CardList';
 import { SIGNED } from './figures/text';
 
 function ClosedRow({ holding }: { holding: Holding }): ReactElement {

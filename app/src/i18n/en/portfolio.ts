@@ -77,7 +77,7 @@ export const portfolio: typeof ko = {
   unreadable: (count) => `Entries that this version cannot read: ${count}. Please update the app.`,
   review: 'Review',
 
-  entries: (count) => `${count} ${count === 1 ? 'entry' : 'entries'}`,
+  entries: (count) => `${count} ${count === '1' ? 'entry' : 'entries'}`,
   seeQuote: 'See the quote',
   deleteEntry: (entry) => `Delete ${entry}`,
   settledOn: (date) => `settled ${date}`,

@@ -82,7 +82,7 @@ export const portfolio = {
     `이 버전에서 읽을 수 없는 기록이 ${count}건 있어요. 앱을 업데이트해 주세요.`,
   review: '확인하기',
 
-  entries: (count: number): string => `거래 내역 ${count}건`,
+  entries: (count: string): string => `거래 내역 ${count}건`,
   seeQuote: '시세 보기',
   deleteEntry: (entry: string): string => `${entry} 삭제`,
   settledOn: (date: string): string => `결제 ${date}`,

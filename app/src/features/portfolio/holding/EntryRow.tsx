@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../navigation';
 import { pendingAtom } from '../../../state/user-data';
 import { Row, SwipeToDelete, Text, Touchable, useTheme } from '../../../ui';
 import { useDeleteEntry } from '../../../widgets/useDeleteEntry';
-import { CARD_INSET } from '../CardList';
+import { CARD_INSET } from '../../../ui/CardList';
 import { isDemoAtom } from '../demo/DemoPortfolio';
 import { PendingIcon } from '../figures/PendingIcon';
 import type { EntryLine } from './entry-lines';

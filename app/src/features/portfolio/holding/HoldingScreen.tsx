@@ -1,9 +1,9 @@
-import type { Security } from '@seohak/ledger';
+import { decimal, type Security } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import { type ReactElement, useMemo } from 'react';
 
-import { useMessages } from '../../../i18n';
+import { formatQuantity, useMessages } from '../../../i18n';
 import { Sections, useAppNavigation } from '../../../navigation';
 import { accountFilterAtom, holdingAtom, shownLedgerAtom } from '../../../state/ledger';
 import { useLiveQuotes, useSymbolName } from '../../../state/market';
@@ -11,7 +11,7 @@ import { Button, Card, EmptyState, IconButton, Row, Screen, Text } from '../../.
 import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
 import { AccountFilter } from '../../../widgets/AccountFilter';
 import { UserDataGate } from '../../../widgets/UserDataGate';
-import { CardList } from '../CardList';
+import { CardList } from '../../../ui/CardList';
 import { DemoNotice, isDemoAtom } from '../demo/DemoPortfolio';
 import { SettledCard } from '../figures/SettledCard';
 import { entryLines, findSecurity } from './entry-lines';
@@ -34,7 +34,7 @@ function Entries({ security }: { security: Security }): ReactElement {
       renderRow={(line) => <EntryRow {...line} />}
       heading={
         <Text variant="row" role="heading" aria-level={2} testID="entry-count">
-          {t.entries(lines.length)}
+          {t.entries(formatQuantity(decimal(lines.length)))}
         </Text>
       }
       before={

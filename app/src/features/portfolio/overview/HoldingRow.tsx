@@ -9,7 +9,7 @@ import { valuedHoldingAtom } from '../../../state/ledger';
 import { useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
 import { ChangeText, Row, Text, TickTint, Touchable, useTheme } from '../../../ui';
-import { CARD_INSET } from '../CardList';
+import { CARD_INSET } from '../../../ui/CardList';
 import { PendingIcon } from '../figures/PendingIcon';
 import { SIGNED, useShares } from '../figures/text';
 import { holdingPendingAtom } from './atoms';

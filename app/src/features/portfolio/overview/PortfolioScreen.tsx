@@ -10,7 +10,7 @@ import { Card, EmptyState, IconButton, Screen, useRefresh } from '../../../ui';
 import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
 import { AccountFilter } from '../../../widgets/AccountFilter';
 import { UserDataGate } from '../../../widgets/UserDataGate';
-import { CardList } from '../CardList';
+import { CardList } from '../../../ui/CardList';
 import { DemoNotice, isDemoAtom } from '../demo/DemoPortfolio';
 import { SettledCard } from '../figures/SettledCard';
 import { AllocationCard } from './AllocationCard';

@@ -2,7 +2,8 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { type RefreshControlProps, View } from 'react-native';
 
-import { Divider, makeStyles, radius, space, Stack } from '../../ui';
+import { Divider, Stack } from './layout';
+import { makeStyles, radius, space } from './theme';
 
 export const CARD_INSET = 18;
 

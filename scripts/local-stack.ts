@@ -1,5 +1,4 @@
 // The database and the server of one `npm start` or `npm run dev`.
-import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -45,11 +44,11 @@ function isServing(): Promise<boolean> {
   );
 }
 
-/** Serves until a signal arrives, calling `whenReady` once the server answers. */
+/** Serves for as long as `whileServing` runs, which is told when a signal came or the server died. */
 export async function serveLocally(
   binary: string,
   settings: Record<string, string>,
-  whenReady: () => Promise<void> | void,
+  whileServing: (over: AbortSignal) => Promise<void>,
 ): Promise<void> {
   if ((await getPort({ port: PORT, host: '127.0.0.1' }).catch(() => 0)) !== PORT) {
     throw new SetupError(`Port ${process.env.PORT ?? PORT} is not free. Set another PORT.`);
@@ -71,21 +70,21 @@ export async function serveLocally(
     reject: false,
     forceKillAfterDelay: 15_000,
   });
-  const isOver = (): boolean =>
-    stopSignal.aborted || server.exitCode !== null || server.signalCode !== null;
+  const over = AbortSignal.any([stopSignal, signalOfEnd(server)]);
   try {
-    await pWaitFor(async () => isOver() || isServing(), { interval: 50 });
-    if (!isOver())
-      await Promise.race([
-        server,
-        once(stopSignal, 'abort'),
-        Promise.resolve(whenReady()).then(() => server),
-      ]);
-    if (!stopSignal.aborted) throw new SetupError('The server stopped.');
+    await pWaitFor(async () => over.aborted || isServing(), { interval: 50 });
+    if (!over.aborted) await whileServing(over);
   } finally {
-    server.kill('SIGTERM');
+    if (over.aborted && !stopSignal.aborted) process.exitCode = 1;
+    server.kill();
     await server;
     await postgres?.stop();
     await release();
   }
+}
+
+function signalOfEnd(process: Promise<unknown>): AbortSignal {
+  const ended = new AbortController();
+  void process.then(() => ended.abort());
+  return ended.signal;
 }

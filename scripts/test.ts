@@ -41,6 +41,8 @@ const CHECKS: Record<string, () => Promise<void>> = {
   api: () => run('vitest', ['run', '--project', 'api']),
   screens: () => inApp('test'),
   phones: () => inApp('export:phones'),
+  // The browser tests include the archive and `npm start`, which run this build.
+  release: async () => void (await buildServer('release')),
   browser: () => run('playwright', ['test'], { cwd: join(ROOT, 'e2e') }),
 };
 

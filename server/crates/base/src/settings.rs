@@ -45,6 +45,7 @@ pub struct Settings {
 impl Settings {
     pub fn production_faults(&self) -> Vec<&'static str> {
         let faults = [
+            self.database_url.is_none().then_some("DATABASE_URL is not set."),
             self.start_time.map(|_| "START_TIME is for development only."),
             self.upstream_url.as_ref().map(|_| "UPSTREAM_URL is for development only."),
         ];

@@ -28,6 +28,8 @@ struct Arguments {
 
 #[derive(clap::Subcommand)]
 enum Command {
+    /// Checks the settings as a start would, without starting.
+    Check,
     /// Prints the OpenAPI document, limits, calendar and bundled symbols as JSON.
     Contract,
     #[command(flatten)]
@@ -39,6 +41,7 @@ async fn main() -> anyhow::Result<()> {
     let Arguments { settings, command } = Arguments::parse();
     match command {
         None => serve::run(settings).await,
+        Some(Command::Check) => settings.check(),
         Some(Command::Contract) => contract::print(),
         Some(Command::Chat(command)) => command.run(&Services::new(&settings.base)?).await,
     }

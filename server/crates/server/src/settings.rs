@@ -7,6 +7,12 @@ use std::{
 use anyhow::ensure;
 use base::Mode;
 
+#[derive(Clone, Copy, clap::ValueEnum)]
+pub enum LogFormat {
+    Json,
+    Text,
+}
+
 #[derive(Clone, clap::Args)]
 #[group(id = "server")]
 pub struct Settings {
@@ -41,6 +47,10 @@ pub struct Settings {
     /// What to log, such as `debug` or `info,chat=debug`.
     #[arg(long, env, default_value = "info")]
     pub log_level: String,
+
+    /// How log lines are written. Defaults to `json` in production and `text` in development.
+    #[arg(long, env, value_enum)]
+    pub log_format: Option<LogFormat>,
 
     #[command(flatten)]
     pub base: base::Settings,

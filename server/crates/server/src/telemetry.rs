@@ -12,7 +12,7 @@ use base::{Mode, Services};
 use metrics_exporter_prometheus::PrometheusBuilder;
 use tracing_subscriber::EnvFilter;
 
-use crate::settings::Settings;
+use crate::settings::{LogFormat, Settings};
 
 /// Libraries that write URLs, queries or mail into their debug lines, or chatter at start-up.
 const QUIET_LIBRARIES: &str = "actix_server=warn,refinery_core=warn,tokio_postgres=warn,\
@@ -22,9 +22,11 @@ const SECONDS_BUCKETS: [f64; 8] = [0.001, 0.005, 0.025, 0.1, 0.25, 1.0, 2.5, 5.0
 pub fn start_logging(settings: &Settings) -> anyhow::Result<()> {
     let filter = EnvFilter::try_new(format!("{},{QUIET_LIBRARIES}", settings.log_level));
     let logger = tracing_subscriber::fmt().with_env_filter(filter.context("LOG_LEVEL")?);
-    match settings.base.mode {
-        Mode::Production => logger.json().flatten_event(true).init(),
-        Mode::Development => logger.with_ansi(stdout().is_terminal()).with_target(false).init(),
+    match (settings.log_format, settings.base.mode) {
+        (Some(LogFormat::Json), _) | (None, Mode::Production) => {
+            logger.json().flatten_event(true).init()
+        }
+        _ => logger.with_ansi(stdout().is_terminal()).with_target(false).init(),
     }
     Ok(())
 }

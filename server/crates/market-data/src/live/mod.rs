@@ -34,6 +34,10 @@ pub struct LiveSettings {
     #[arg(long, env, default_value = "240")]
     pub yahoo_calls_per_minute: NonZeroU32,
 
+    /// Milliseconds that a call for prices may take. The default leaves a fallback time within a poll.
+    #[arg(long, env, default_value_t = 4_000)]
+    pub quote_timeout_ms: u32,
+
     /// With its secret, lets Alpaca stand in for stocks when Yahoo fails.
     #[arg(long, env, hide_env_values = true, requires = "alpaca_secret_key")]
     pub alpaca_key_id: Option<String>,
@@ -45,6 +49,12 @@ pub struct LiveSettings {
     /// A Bank of Korea ECOS key, for official base rates. Without it they are estimated.
     #[arg(long, env, hide_env_values = true)]
     pub ecos_key: Option<String>,
+}
+
+impl LiveSettings {
+    fn quote_timeout(&self) -> Duration {
+        Duration::from_millis(self.quote_timeout_ms.into())
+    }
 }
 
 pub struct LiveMarket {
@@ -68,8 +78,15 @@ impl LiveMarket {
         let alpaca_keys = given(&settings.alpaca_key_id).zip(given(&settings.alpaca_secret_key));
         Self {
             yahoo: Yahoo::new(upstream.clone(), settings, calendar.clone(), clock, poll_interval),
-            alpaca: alpaca_keys
-                .map(|keys| Alpaca::new(upstream.clone(), keys, calendar.clone(), clock)),
+            alpaca: alpaca_keys.map(|keys| {
+                Alpaca::new(
+                    upstream.clone(),
+                    keys,
+                    settings.quote_timeout(),
+                    calendar.clone(),
+                    clock,
+                )
+            }),
             ecos_key: given(&settings.ecos_key),
             upstream: upstream.clone(),
             clock,

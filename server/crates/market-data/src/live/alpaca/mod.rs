@@ -19,7 +19,6 @@ use crate::{
 };
 
 const API: &str = "https://data.alpaca.markets";
-const TIMEOUT: Duration = Duration::from_secs(4);
 /// Snapshots and the rest each get this; with their bursts they stay under the plan's 200.
 const CALLS_A_MINUTE: NonZeroU32 = NonZeroU32::new(50).unwrap();
 /// The free plan has bars of all venues once they are 15 minutes old.
@@ -31,6 +30,7 @@ pub struct Alpaca {
     upstream: Upstream,
     key_id: String,
     secret_key: String,
+    timeout: Duration,
     snapshot_budget: DefaultDirectRateLimiter,
     chart_budget: DefaultDirectRateLimiter,
     calendar: Arc<Calendar>,
@@ -41,12 +41,22 @@ impl Alpaca {
     pub fn new(
         upstream: Upstream,
         (key_id, secret_key): (String, String),
+        timeout: Duration,
         calendar: Arc<Calendar>,
         clock: MarketClock,
     ) -> Self {
         let [snapshot_budget, chart_budget] =
             [(); 2].map(|()| RateLimiter::direct(Quota::per_minute(CALLS_A_MINUTE)));
-        Self { upstream, key_id, secret_key, snapshot_budget, chart_budget, calendar, clock }
+        Self {
+            upstream,
+            key_id,
+            secret_key,
+            timeout,
+            snapshot_budget,
+            chart_budget,
+            calendar,
+            clock,
+        }
     }
 
     pub async fn quotes(&self, symbols: &[String]) -> Poll {
@@ -164,9 +174,10 @@ impl Alpaca {
         query: &[(&str, &str)],
     ) -> anyhow::Result<T> {
         ensure!(budget.check().is_ok(), "the request budget is spent");
-        let request = (self.upstream.get(&format!("{API}{path}")).query(query).timeout(TIMEOUT))
-            .header("APCA-API-KEY-ID", &self.key_id)
-            .header("APCA-API-SECRET-KEY", &self.secret_key);
+        let request =
+            (self.upstream.get(&format!("{API}{path}")).query(query).timeout(self.timeout))
+                .header("APCA-API-KEY-ID", &self.key_id)
+                .header("APCA-API-SECRET-KEY", &self.secret_key);
         fetch_json(request).await
     }
 }

@@ -10,7 +10,6 @@ use super::{API, Browser};
 use crate::live::{backoff::Backoff, fetch::fetch};
 
 const COOKIE_PAGE: &str = "https://fc.yahoo.com/";
-const TIMEOUT: Duration = Duration::from_secs(3);
 
 #[derive(Clone, PartialEq)]
 pub struct Pass {
@@ -52,13 +51,13 @@ impl Crumb {
 
 async fn obtain(browser: &Browser) -> anyhow::Result<Pass> {
     // The page is an error, but it sets the cookie.
-    let page = browser.get(COOKIE_PAGE).timeout(TIMEOUT).send().await;
+    let page = browser.get(COOKIE_PAGE).timeout(browser.quote_timeout).send().await;
     let page = page.map_err(base::UpstreamError::from)?;
     let cookies = page.headers().get_all(header::SET_COOKIE).iter();
     let pairs = cookies.filter_map(|cookie| cookie.to_str().ok()?.split(';').next());
     let cookie = pairs.collect::<Vec<_>>().join("; ");
 
-    let request = browser.get(&format!("{API}/v1/test/getcrumb")).timeout(TIMEOUT);
+    let request = browser.get(&format!("{API}/v1/test/getcrumb")).timeout(browser.quote_timeout);
     let body = fetch(request.header(header::COOKIE, &cookie)).await?;
     let crumb = str::from_utf8(&body).context("the crumb is not text")?.trim();
     ensure!(

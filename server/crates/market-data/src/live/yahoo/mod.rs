@@ -27,8 +27,6 @@ use crate::{
 
 const API: &str = "https://query1.finance.yahoo.com";
 pub const SYMBOLS_A_CALL: usize = 200;
-/// Short enough that a hanging call still leaves a fallback time within one poll.
-const QUOTE_TIMEOUT: Duration = Duration::from_secs(4);
 const CHART_PATIENCE: Duration = Duration::from_secs(10);
 const FALLBACK_CALLS_AT_ONCE: usize = 8;
 /// 2000-01-01.
@@ -38,6 +36,7 @@ const HISTORY_START_SECOND: &str = "946684800";
 struct Browser {
     upstream: Upstream,
     user_agent: String,
+    quote_timeout: Duration,
 }
 
 impl Browser {
@@ -71,7 +70,11 @@ impl Yahoo {
     ) -> Self {
         let per_minute = settings.yahoo_calls_per_minute;
         Self {
-            browser: Browser { upstream, user_agent: settings.yahoo_user_agent.clone() },
+            browser: Browser {
+                upstream,
+                user_agent: settings.yahoo_user_agent.clone(),
+                quote_timeout: settings.quote_timeout(),
+            },
             crumb: Crumb::new(poll_interval * 3),
             prices: Endpoint::new(per_minute, Duration::ZERO, poll_interval),
             charts: Endpoint::new(per_minute, CHART_PATIENCE, poll_interval),
@@ -129,7 +132,8 @@ impl Yahoo {
                 return Ok(None);
             };
             let request = self.browser.get(&format!("{API}/v7/finance/quote"));
-            let request = pass.show(request.query(&[("symbols", &list)]).timeout(QUOTE_TIMEOUT));
+            let request =
+                pass.show(request.query(&[("symbols", &list)]).timeout(self.browser.quote_timeout));
             let (status, body) = self.prices.call(request).await?;
             if !matches!(status, StatusCode::UNAUTHORIZED | StatusCode::FORBIDDEN) {
                 ensure!(status.is_success(), "Yahoo answered {status}");
@@ -144,7 +148,7 @@ impl Yahoo {
 
     /// A call a symbol and no extended-hours price, but no crumb either.
     async fn quotes_from_charts(&self, symbols: Vec<String>) -> Poll {
-        let deadline = tokio::time::Instant::now() + QUOTE_TIMEOUT;
+        let deadline = tokio::time::Instant::now() + self.browser.quote_timeout;
         let calls = stream::iter(symbols).map(async |symbol| {
             let time_left = deadline.saturating_duration_since(tokio::time::Instant::now());
             if time_left.is_zero() {
@@ -184,5 +188,7 @@ fn chart_query(range: ChartRange) -> [(&'static str, &'static str); 2] {
     [("range", range), ("interval", interval)]
 }
 
+#[cfg(test)]
+mod recorded_tests;
 #[cfg(test)]
 mod tests;

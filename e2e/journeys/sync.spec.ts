@@ -1,6 +1,7 @@
 import { answerOf } from '@seohak/contract';
 import { purchases } from '@seohak/sync/testing';
 import { fillEntry, recordPurchase } from '../acceptance/steps/portfolio';
+import { enterEmailAndCode } from '../acceptance/steps/sign-in';
 import { addToWatchlist, seeWatchlist } from '../acceptance/steps/watchlist';
 import { expect, test } from '../support/browser-test';
 import { openApp } from '../support/open-app';
@@ -106,4 +107,29 @@ test('the loser of a conflict is shown, and can be brought back', async ({
   await device.tap('set-aside-restore');
   await device.seeNo('set-aside-notice');
   await expect.poll(async () => (await lots()).map((lot) => lot.quantity)).toEqual(['11']);
+});
+
+test("an account that a restore lost is rebuilt from its owner's device", async ({
+  context,
+  page,
+  server,
+}) => {
+  const user = await signIn(server, { nickname: 'seohak' });
+  const { email } = user;
+  await openSignedIn(context, user);
+  const device = await openApp(page);
+  await recordPurchase(device, 'AAPL', '10', '100');
+  await device.see('holding-AAPL');
+  await device.seeNo('pending-icon');
+
+  await server.sql('DELETE FROM profiles');
+  await page.reload();
+  await device.seeText('No purchases recorded');
+  const { api } = await signIn(server, { email, nickname: 'again' });
+  await device.tap('open-settings');
+  await device.tap('settings-sign-in');
+  await enterEmailAndCode(device, server, email);
+  await device.tap('merge-accept');
+  const lots = async () => (await answerOf(api.GET('/lots'))).items;
+  await expect.poll(lots).toMatchObject([{ symbol: 'AAPL', quantity: '10' }]);
 });

@@ -1,4 +1,4 @@
-import type { Change, Schemas } from '@seohak/contract';
+import type { Change } from '@seohak/contract';
 import type { Edits } from '@seohak/sync';
 import { purchase } from '@seohak/sync/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -8,14 +8,16 @@ import { credentialsAtom, startSessionAtom } from '../../state/session';
 import { entriesAtom, pendingAtom, syncNow } from '../../state/user-data';
 import { userDataActions } from '../../state/user-data/actions';
 import { renderScreen, serve } from '../../testing';
+import { sessionOf } from '../../testing/session';
 import { SyncNotices } from './SyncNotices';
 
 const atoms = getDefaultStore();
 const save = (edits: Edits) => userDataActions.save(edits);
 
 async function signInAs(id: string) {
-  const profile = { id, default_currency: 'USD' } as Schemas['Profile'];
-  await act(async () => atoms.set(startSessionAtom, { token: `token-${id}`, profile }));
+  await act(async () =>
+    atoms.set(startSessionAtom, { ...sessionOf({ id }), token: id, identity: id }),
+  );
 }
 
 function answerPushes(outcome: (change: Change) => object) {

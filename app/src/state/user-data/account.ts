@@ -15,6 +15,7 @@ import { getDefaultStore } from 'jotai';
 import { fetchAndReport, serverUrl } from '../api';
 import { credentialsAtom, sessionExpiredAtom } from '../session';
 import { openStoreAtom, syncBlockedByStoreAtom } from './atoms';
+import { noteStoreOwner, rescueEarlierAccount } from './earlier-account';
 import { device, GUEST, replicaOf } from './replicas';
 
 const atoms = getDefaultStore();
@@ -47,6 +48,7 @@ async function currentLink(): Promise<Link> {
   }
   const { token } = credentials;
   if (!link) {
+    noteStoreOwner(credentials);
     const api = createClient({ baseUrl: serverUrl, token: () => token, fetch: fetchAndReport });
     const client = new SyncClient(replica, httpTransport(api), device, (progress) => {
       store.showProgress(progress);
@@ -76,6 +78,8 @@ export async function syncNow(): Promise<void> {
 }
 
 async function guestHasData(): Promise<boolean> {
+  const credentials = atoms.get(credentialsAtom);
+  if (credentials) await rescueEarlierAccount(credentials);
   const [guest, { replica }] = await Promise.all([replicaOf(GUEST), currentLink()]);
   return hasUnmergedData(guest.state, replica.state);
 }

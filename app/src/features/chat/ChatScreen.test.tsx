@@ -3,6 +3,7 @@ import { getDefaultStore } from 'jotai';
 
 import { startSessionAtom } from '../../state/session';
 import { renderScreen, serve } from '../../testing';
+import { sessionOf } from '../../testing/session';
 import { ChatScreen } from './ChatScreen';
 
 const message = {
@@ -28,7 +29,7 @@ async function enterRoom() {
 }
 
 function signIn(standing = {}) {
-  getDefaultStore().set(startSessionAtom, { token: 'token', profile: { id: 'user' } } as never);
+  getDefaultStore().set(startSessionAtom, sessionOf());
   serve('GET /chat/me', {
     author_id: 'me',
     is_moderator: false,

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
 import { formatKoreaTime, useMessages } from '../../../i18n';
@@ -22,6 +22,7 @@ export const MessageBubble = memo(function MessageBubble({
   const t = useMessages('chat');
   const styles = useStyles();
   const select = (): void => onSelect?.(message);
+  const isHeld = useRef(false);
   const body = (
     <Text tone={isOwn ? 'onInk' : 'ink'} testID="chat-body">
       {limitLines(message.body)}
@@ -46,7 +47,15 @@ export const MessageBubble = memo(function MessageBubble({
             accessibilityHint={t.openMenu}
             style={styles.text}
             onPress={select}
-            onLongPress={select}
+            onLongPress={() => {
+              isHeld.current = true;
+              select();
+            }}
+            onTouchEnd={(event) => {
+              // A browser would turn the lifted finger into a click on the menu that just opened.
+              if (isHeld.current) event.preventDefault();
+              isHeld.current = false;
+            }}
           >
             {body}
           </Touchable>
@@ -70,5 +79,5 @@ const useStyles = makeStyles(({ colors }) => ({
   otherBubble: { borderTopLeftRadius: 4, backgroundColor: colors.card },
   ownBubble: { borderTopRightRadius: 4, backgroundColor: colors.ink },
   text: { paddingHorizontal: 14, paddingVertical: 11 },
-  chip: { alignSelf: 'flex-start', paddingHorizontal: 14, marginTop: -space.md, marginBottom: 2 },
+  chip: { alignSelf: 'flex-start', paddingHorizontal: 14, marginTop: -space.sm, marginBottom: 6 },
 }));

@@ -11,7 +11,7 @@ export function inputProps(send: () => void): TextInputProps {
     style: { fieldSizing: 'content', outlineStyle: 'none' } as unknown as TextStyle,
     onKeyPress(event) {
       const key = event.nativeEvent as unknown as KeyboardEvent;
-      // eslint-disable-next-line @typescript-eslint/no-deprecated -- Safari ends the composition before its keydown
+      // Safari ends the composition before this key arrives, and leaves only the key code.
       const isComposing = key.isComposing || key.keyCode === INPUT_METHOD_KEY;
       if (key.key !== 'Enter' || key.shiftKey || isComposing) return;
       event.preventDefault();

@@ -122,9 +122,8 @@ export class Room {
   private apply(event: ChatEvent): void {
     if (event.event === 'hide_message') this.hiddenIds.add(event.payload.id);
     this.eventsDuringFetch?.push(event);
-    const { history, connection } = this.state;
-    // Until the catch-up lands, a new message would stand after a gap.
-    if (!history || (connection !== 'live' && event.event === 'new_message')) return;
+    const { history } = this.state;
+    if (!history) return;
     const next = applyEvent(history, event);
     if (next === history) return;
     this.update({ history: this.isFollowing ? keepNewest(next, KEPT_WHILE_FOLLOWING) : next });

@@ -1,4 +1,4 @@
-import symbols from './generated/symbols.json';
+import symbols from './generated/symbols.json' with { type: 'json' };
 
 /** A split that really took place, on its ex-date. */
 export interface BundledSplit {

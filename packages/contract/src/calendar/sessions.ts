@@ -1,4 +1,4 @@
-import calendar from '../generated/calendar.json';
+import calendar from '../generated/calendar.json' with { type: 'json' };
 import { dateOf, isListed, startOf, type DatesByYear } from './dates';
 import { isTradingDay, nextTradingDay, previousTradingDay } from './trading-days';
 

@@ -1,4 +1,4 @@
-import calendar from '../generated/calendar.json';
+import calendar from '../generated/calendar.json' with { type: 'json' };
 import { isListed, isWeekday, nearest } from './dates';
 import { isTradingDay } from './trading-days';
 

@@ -1,4 +1,4 @@
-import calendar from '../generated/calendar.json';
+import calendar from '../generated/calendar.json' with { type: 'json' };
 import { isListed, isWeekday, nearest } from './dates';
 
 /** Outside the calendar's years, 2000 to 2035, every weekday counts as open. */

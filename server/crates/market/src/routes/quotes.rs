@@ -79,7 +79,7 @@ pub async fn list_quotes(request: HttpRequest, market: Data<Market>) -> ApiResul
 /// Nothing, unless all symbols are already polled under these very spellings.
 fn polled_slots<'a>(board: &'a Board, list: &'a str) -> Option<Vec<(&'a str, Option<&'a Slot>)>> {
     let mut slots = Vec::with_capacity(USUAL_SYMBOLS);
-    for symbol in list.split(|letter| letter == ',').take(MAX_QUOTE_SYMBOLS + 1) {
+    for symbol in list.split([',']).take(MAX_QUOTE_SYMBOLS + 1) {
         slots.push((symbol, Some(board.ask(symbol)?)));
     }
     (slots.len() <= MAX_QUOTE_SYMBOLS).then_some(slots)

@@ -3,7 +3,7 @@ import { getDefaultStore } from 'jotai';
 
 import { currencyAtom } from '../../state/preferences';
 import { credentialsAtom, startSessionAtom } from '../../state/session';
-import { userDataActions } from '../../state/user-data';
+import { useUserDataActions as userDataActions } from '../../state/user-data';
 import { renderScreen } from '../../testing';
 import { sessionOf } from '../../testing/session';
 import { AttributionScreen } from './AttributionScreen';
@@ -34,7 +34,7 @@ test('a deletion that does not reach the server says so, and the user stays sign
 
 test('unsent edits are dropped only when the user says so', async () => {
   store.set(startSessionAtom, sessionOf());
-  await userDataActions.addSymbol('AAPL');
+  await userDataActions().addSymbol('AAPL');
   await renderScreen(<SettingsScreen />, { language: 'en' });
   await press('Sign out');
   await agree();

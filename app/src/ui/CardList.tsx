@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { type RefreshControlProps, View } from 'react-native';
+import { Platform, type RefreshControlProps, View } from 'react-native';
 
 import { Divider, Stack } from './layout';
 import { makeStyles, radius, space } from './theme';
@@ -28,13 +28,16 @@ export function CardList<Item>({
   heading,
   before,
   after,
-  ...list
+  refreshControl,
+  testID,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
   const hasRows = items.length > 0;
   return (
     <LegendList
-      {...list}
+      // In a browser the list is a plain element, which knows neither `testID` nor `paddingHorizontal`.
+      {...Platform.select<object>({ web: { 'data-testid': testID }, default: { testID } })}
+      refreshControl={refreshControl}
       data={items}
       keyExtractor={keyOf}
       estimatedItemSize={70}
@@ -67,7 +70,7 @@ export function CardList<Item>({
 
 const useStyles = makeStyles(({ colors }) => ({
   list: { flex: 1 },
-  content: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  content: { paddingLeft: space.lg, paddingRight: space.lg, paddingBottom: space.xl },
   inset: { paddingHorizontal: CARD_INSET },
   row: { backgroundColor: colors.card },
   top: {

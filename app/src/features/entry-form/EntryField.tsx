@@ -90,9 +90,7 @@ export function EntryField({
       );
     }
     case 'note':
-      return (
-        <TextField {...frame} multiline ref={inputRef} value={value} onChangeText={onChange} />
-      );
+      return <TextField {...frame} ref={inputRef} value={value} onChangeText={onChange} />;
     default:
       return (
         <Stack gap={0}>

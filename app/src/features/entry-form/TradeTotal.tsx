@@ -2,7 +2,7 @@ import { entryAmount, parseDecimal, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
 
 import { formatQuantity, formatUsd, useMessages } from '../../i18n';
-import { FigureRow } from '../../ui';
+import { Divider, FigureRow } from '../../ui';
 import { isByAmount, isTrade } from './model/values';
 import type { EntryFormState } from './useEntryForm';
 
@@ -15,10 +15,13 @@ export function TradeTotal({ form }: { form: EntryFormState }): ReactElement | n
   const figure = byAmount ? parseDecimal(draft.quantity ?? '') : entryAmount(draft);
   if (figure === null || figure <= ZERO) return null;
   return (
-    <FigureRow
-      label={byAmount ? t.fields.quantity : t.total}
-      value={byAmount ? formatQuantity(figure) : formatUsd(figure)}
-      testID="entry-total"
-    />
+    <>
+      <Divider />
+      <FigureRow
+        label={byAmount ? t.fields.quantity : t.total}
+        value={byAmount ? formatQuantity(figure) : formatUsd(figure)}
+        testID="entry-total"
+      />
+    </>
   );
 }

@@ -57,7 +57,7 @@ export const portfolio = {
   export: '내보내기',
 
   emptyTitle: '기록한 매수가 없어요',
-  emptyMessage: '증권사가 달라도 한곳에서 수익률과 세금을 볼 수 있어요.',
+  emptyMessage: '여러 증권사의 수익과 세금을 모아 봐요.',
   recordPurchase: '매수 기록',
   recordSale: '매도 기록',
   quickStart: '보유 종목 빠르게 입력',

@@ -1,47 +1,17 @@
 import type { Valuation } from '@seohak/ledger';
 import type { ReactElement } from 'react';
 
-import { formatPercent, useMessages } from '../../../i18n';
+import { useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
-import { Divider, Figure, Row, Stack, Text, toneOf } from '../../../ui';
+import { Divider, Stack } from '../../../ui';
 import { FigureLine } from './FigureLine';
 import { SIGNED, withPercent } from './text';
+import { WonFigures } from './WonFigures';
 
 interface FiguresProps {
   valuation: Valuation;
   /** The start of the figures' test ids. */
   scope: string;
-}
-
-function WonFigures({ valuation, scope }: FiguresProps): ReactElement {
-  const t = useMessages('portfolio');
-  const money = useMoney();
-  const currencyGain = money.krw(valuation.currencyGainKrw, SIGNED);
-  const totalReturn = formatPercent(valuation.totalGainPercent);
-  return (
-    <>
-      <Row wrap align="flex-start" justify="space-between">
-        <Figure label={t.paid} value={money.krw(valuation.paidKrw)} testID={`${scope}-paid`} />
-        <Figure
-          label={t.currencyGain}
-          value={currencyGain}
-          tone={toneOf(currencyGain)}
-          testID={`${scope}-currency-gain`}
-        />
-        <Figure
-          label={t.returnWithCurrency}
-          value={totalReturn}
-          tone={toneOf(totalReturn)}
-          testID={`${scope}-return-with-currency`}
-        />
-      </Row>
-      {valuation.rateDoubt && (
-        <Text variant="caption" tone="muted">
-          {t.rateDoubts[valuation.rateDoubt]}
-        </Text>
-      )}
-    </>
-  );
 }
 
 /** What stands under the headline, for the portfolio and for one holding alike. */

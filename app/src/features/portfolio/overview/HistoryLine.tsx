@@ -1,5 +1,5 @@
 import { addDays } from '@seohak/contract';
-import { historyRange, toFloat } from '@seohak/ledger';
+import { historyRange, toFloat, ZERO } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 
@@ -24,17 +24,24 @@ const hasPastAtom = atom((get) =>
 function Line({ width }: { width: number }): ReactElement {
   const { history, status } = useHistory(useAtomValue(currencyAtom));
   const tradingDay = useAtomValue(tradingDayAtom);
-  const values = useMemo(
-    () =>
-      historyRange(history, addDays(tradingDay, -DAYS_SHOWN)).points.flatMap(({ value }) =>
-        value === null ? [] : toFloat(value),
-      ),
-    [history, tradingDay],
-  );
+  const { values, tone } = useMemo(() => {
+    const { points, gain } = historyRange(history, addDays(tradingDay, -DAYS_SHOWN));
+    return {
+      values: points.flatMap(({ value }) => (value === null ? [] : toFloat(value))),
+      // Coloured by what was earned: a line also rises when money is put in.
+      tone: !gain ? 'muted' : gain > ZERO ? 'up' : 'down',
+    } as const;
+  }, [history, tradingDay]);
   return status === 'loading' ? (
     <Skeleton width="100%" height={HEIGHT} />
   ) : (
-    <AreaSparkline values={values} width={width} height={HEIGHT} testID="history-line" />
+    <AreaSparkline
+      values={values}
+      tone={tone}
+      width={width}
+      height={HEIGHT}
+      testID="history-line"
+    />
   );
 }
 

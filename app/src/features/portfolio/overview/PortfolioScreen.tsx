@@ -6,6 +6,7 @@ import { useMessages } from '../../../i18n';
 import { Sections, useAppNavigation } from '../../../navigation';
 import { holdingsAtom, pricedSymbolsAtom, shownLedgerAtom } from '../../../state/ledger';
 import { refreshMarket, useLiveQuotes } from '../../../state/market';
+import { syncNow } from '../../../state/user-data';
 import { Card, EmptyState, IconButton, Screen, useRefresh } from '../../../ui';
 import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
 import { AccountFilter } from '../../../widgets/AccountFilter';
@@ -21,6 +22,9 @@ import { HoldingsHeading } from './HoldingsHeading';
 import { PortfolioLinks } from './PortfolioLinks';
 import { PortfolioNotices } from './PortfolioNotices';
 import { SummaryCard } from './SummaryCard';
+
+/** Below a longer list than this, the links to tax and the rest would be out of reach. */
+const SHORT_LIST = 12;
 
 const isEmptyAtom = atom((get) => get(shownLedgerAtom).securities.size === 0);
 
@@ -59,7 +63,8 @@ const More = memo(function More(): ReactElement {
 function Holdings(): ReactElement {
   useLiveQuotes(useAtomValue(pricedSymbolsAtom));
   const symbols = useAtomValue(orderedSymbolsAtom);
-  const refresh = useRefresh(refreshMarket);
+  const refresh = useRefresh(() => Promise.all([refreshMarket(), syncNow()]));
+  const isShort = symbols.length <= SHORT_LIST;
   return (
     <CardList
       testID="holdings-list"
@@ -67,8 +72,13 @@ function Holdings(): ReactElement {
       keyOf={(symbol) => symbol}
       renderRow={(symbol) => <HoldingRow symbol={symbol} />}
       heading={<HoldingsHeading count={symbols.length} />}
-      before={<Overview />}
-      after={<More />}
+      before={
+        <>
+          <Overview />
+          {!isShort && <More />}
+        </>
+      }
+      after={isShort && <More />}
       refreshControl={refresh.control}
     />
   );

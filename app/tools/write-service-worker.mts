@@ -10,11 +10,18 @@ const firstScripts = [...page.matchAll(/<script src="\/app\/([^"]+)"/g)].flatMap
   ([, path]) => path ?? [],
 );
 
-// The first screen's files are saved at once. Charts and importers are saved when first used.
+// Charts and importers are saved when first used, and all the rest at once.
 const { warnings } = await generateSW({
   swDest: `${dist}service-worker.js`,
   globDirectory: dist,
-  globPatterns: ['index.html', 'manifest.json', 'fonts/*.woff2', 'icons/*', ...firstScripts],
+  globPatterns: [
+    'index.html',
+    'manifest.json',
+    'fonts/*.woff2',
+    'icons/*',
+    '**/EditableList-*.js',
+    ...firstScripts,
+  ],
   dontCacheBustURLsMatching: /^_expo\//,
   maximumFileSizeToCacheInBytes: 10_000_000,
   directoryIndex: null,

@@ -118,7 +118,7 @@ test('the watchlist is reordered and trimmed without a gesture', async () => {
     screen.getAllByTestId(/^watch-row-[A-Z]+$/).map(({ props }) => props.testID.slice(10));
   fireEvent.press(await screen.findByText('Edit'));
 
-  fireEvent.press(screen.getByTestId('watch-move-TSLA'));
+  fireEvent.press(await screen.findByTestId('watch-move-TSLA'));
   fireEvent.press(screen.getByText('Move to top'));
   await waitFor(() => expect(order()).toEqual(['TSLA', 'AAPL']));
 
@@ -175,6 +175,8 @@ test('Quote Detail shows the day, the extended price and its two actions', async
   serve('GET /candles', { symbol: 'AAPL', interval: '5m', candles: [candle], stale: false });
   const { navigated } = await renderScreen(<QuoteScreen symbol="aapl" />);
 
+  const layout = { width: 358, height: 280 };
+  fireEvent(await screen.findByTestId('candle-chart'), 'layout', { nativeEvent: { layout } });
   await screen.findByLabelText(/AAPL 1일 캔들 차트/);
   expect(screen.getByTestId('quote-change')).toHaveTextContent('+$2.00 (+2.04%)');
   expect(screen.getByTestId('quote-extended')).toHaveTextContent('프리마켓21:20$101.00+1.00%');

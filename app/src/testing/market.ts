@@ -50,7 +50,13 @@ export function seedMarket(quotes: Quote[], fields: Partial<MarketOverview> = {}
     ...fields,
   };
   serve('GET /market', overview);
-  serve('GET /quotes', { quotes, unpriced: [], stale: overview.stale, provider: 'sample', revision: 1 });
+  serve('GET /quotes', {
+    quotes,
+    unpriced: [],
+    stale: overview.stale,
+    provider: 'sample',
+    revision: 1,
+  });
   serve('GET /sparklines', { items: [], pending: [] });
   serve('GET /symbols/lookup', { items: [] });
   getDefaultStore().set(overviewAtom, overview);

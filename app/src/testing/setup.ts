@@ -41,5 +41,7 @@ jest.mock('../platform/store', () => {
 });
 
 globalThis.fetch = answerRequest;
+// A socket that never opens.
+Object.assign(globalThis, { WebSocket: jest.fn(() => ({ close: jest.fn() })) });
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });

@@ -22,7 +22,11 @@ export function Stack({
   return (
     <View
       {...props}
-      style={[{ gap, alignItems: align, justifyContent: justify }, grow && { flex: 1 }, style]}
+      style={[
+        { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify },
+        grow && { flex: 1 },
+        style,
+      ]}
     />
   );
 }

@@ -80,7 +80,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.fill,
   },
-  aboveList: { gap: 0, paddingBottom: 0 },
+  aboveList: { rowGap: 0, paddingBottom: 0 },
   actions: { marginLeft: 'auto', marginRight: -10 },
   cause: { flexGrow: 1 },
   sample: { paddingHorizontal: space.xs },

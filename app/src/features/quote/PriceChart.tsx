@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ApiError } from '@seohak/contract';
-import { decimal, toFloat } from '@seohak/ledger';
+import { toFloat } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useMemo, useState } from 'react';
@@ -13,7 +13,7 @@ import { EmptyState, ErrorState, Segmented, Skeleton, Text } from '../../ui';
 import { CandleChart } from '../../ui/charts';
 import { type CandleSeries, type Range, RANGES, timeFormats, useCandles } from './candles';
 import { useOwnPosition } from './useOwnPosition';
-import { usePriceFormat } from './usePriceFormat';
+import { useChartUnit } from './usePriceFormat';
 
 const HEIGHT = 280;
 
@@ -23,34 +23,39 @@ interface PlotProps {
   previousClose: string | null | undefined;
 }
 
-// Plotted in dollars whatever the currency: only the labels are converted.
 const Plot = memo(function Plot({ series, range, previousClose }: PlotProps): ReactElement {
   const t = useMessages('quote');
   const language = useLanguage();
-  const format = usePriceFormat(series.symbol);
+  const { factor, format } = useChartUnit(series.symbol);
   const { averageCost, trades } = useOwnPosition(series.symbol);
   const candles = useMemo(
     () =>
       series.candles.map((candle) => ({
         time: Date.parse(candle.t),
-        open: Number(candle.o),
-        high: Number(candle.h),
-        low: Number(candle.l),
-        close: Number(candle.c),
+        open: Number(candle.o) * factor,
+        high: Number(candle.h) * factor,
+        low: Number(candle.l) * factor,
+        close: Number(candle.c) * factor,
         volume: candle.v,
       })),
-    [series],
+    [series, factor],
   );
   return (
     <CandleChart
       candles={candles}
-      previousClose={range === '1d' && previousClose ? Number(previousClose) : null}
+      previousClose={range === '1d' && previousClose ? Number(previousClose) * factor : null}
       averageCost={
-        averageCost === null ? null : { price: toFloat(averageCost), label: t.myAverageCost }
+        averageCost === null
+          ? null
+          : { price: toFloat(averageCost) * factor, label: t.myAverageCost }
       }
       // A trade has a date but no time of day, so it has no place within one day.
-      trades={range === '1d' ? undefined : trades}
-      formatPrice={(price) => format(decimal(price))}
+      trades={
+        range === '1d'
+          ? undefined
+          : trades.map((trade) => ({ ...trade, price: trade.price * factor }))
+      }
+      formatPrice={format}
       {...timeFormats(series.interval, range, language)}
       label={t.chart(series.symbol, t.ranges[range])}
       height={HEIGHT}

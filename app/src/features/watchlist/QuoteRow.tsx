@@ -41,7 +41,7 @@ function DayCandles({ symbol, width }: Props & { width: number }): ReactElement 
       {...sparkline}
       baseline={previousClose === null ? null : toFloat(previousClose)}
       width={width}
-      height={34}
+      height={42}
       testID={`watch-sparkline-${symbol}`}
     />
   );

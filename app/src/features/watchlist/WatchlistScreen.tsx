@@ -27,9 +27,8 @@ import {
   useRefresh,
 } from '../../ui';
 import { CurrencyToggle, MarketStatusBar } from '../../widgets';
-import { EditableList } from './EditableList';
 import { PopularStocks } from './PopularStocks';
-import { QuoteRow } from './QuoteRow';
+import { Rows } from './Rows';
 import { useStarting } from './useStarting';
 
 export function WatchlistScreen(): ReactElement {
@@ -80,11 +79,7 @@ export function WatchlistScreen(): ReactElement {
       banner={<MarketStatusBar actions={listActions} />}
     >
       <Animated.ScrollView ref={scroller} testID="watchlist" refreshControl={refresh.control}>
-        {isEditing ? (
-          <EditableList symbols={symbols} scroller={scroller} />
-        ) : (
-          symbols.map((symbol) => <QuoteRow key={symbol} symbol={symbol} />)
-        )}
+        <Rows symbols={symbols} scroller={scroller} isEditing={isEditing} />
         <Stack style={styles.below}>
           {status === 'loading' && <SkeletonRows count={6} />}
           {status === 'failed' && (

@@ -18,7 +18,7 @@ const message = {
 
 async function enterRoom() {
   const socket = { onopen() {}, onclose() {}, close() {} };
-  jest.spyOn(globalThis, 'WebSocket').mockImplementation(() => socket as never);
+  globalThis.WebSocket = jest.fn(() => socket) as never;
   serve('GET /chat/messages', { items: [message], has_older: false });
   const rendered = await renderScreen(<ChatScreen />);
   await act(async () => socket.onopen());

@@ -1,9 +1,11 @@
 import { answerOf, ApiError, CHAT_MESSAGE_CHARS } from '@seohak/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useSetAtom } from 'jotai';
 import { useRef, useState } from 'react';
 
 import { api } from '../../../state/api';
+import { refreshProfileAtom } from '../../../state/session';
 import { STANDING_KEY } from '../standing';
 import type { ChatMessage } from '../wire';
 
@@ -21,6 +23,7 @@ interface Draft {
 /** The text being written. It stays until the server has taken it. */
 export function useDraft(onSent: (message: ChatMessage) => void): Draft {
   const queryClient = useQueryClient();
+  const refreshProfile = useSetAtom(refreshProfileAtom);
   const [text, setText] = useState('');
   // A send whose answer was lost may have been stored, so the same text keeps the same id.
   const unconfirmed = useRef<{ id: string; body: string }>(null);
@@ -37,6 +40,8 @@ export function useDraft(onSent: (message: ChatMessage) => void): Draft {
       onSent(message);
     },
     async onError(error) {
+      // That ends a session that the server no longer knows, and the composer offers a sign-in.
+      if (error instanceof ApiError && error.status === 401) await refreshProfile();
       if (isMuted(error)) await queryClient.invalidateQueries({ queryKey: STANDING_KEY });
     },
   });

@@ -36,7 +36,7 @@ export { taxBook, taxYears, type LineAmounts, type TaxBook, type TaxLine } from 
 export { RIA_OUTSIDE_AMOUNTS } from './tax/ria';
 export * from './tax/rules';
 export * from './tax/settings';
-export { taxYear, type AccountTax, type TaxYear } from './tax/year';
+export { taxYear, totalOfLines, type AccountTax, type TaxYear } from './tax/year';
 export * from './tax/what-if';
 export * from './dividends/income';
 export * from './dividends/proposals';

@@ -1,3 +1,8 @@
 import type { Feature } from '../../navigation';
+import { DividendsLink } from './DividendsLink';
+import { DividendsScreen } from './DividendsScreen';
 
-export const dividends: Feature = {};
+export const dividends: Feature = {
+  screens: { Dividends: { path: 'dividends', component: DividendsScreen } },
+  sections: { portfolio: DividendsLink },
+};

@@ -1,10 +1,11 @@
 import { methodOf } from '../accounts/accounts';
 import type { CostMethod } from '../accounts/brokers';
 import { toShares } from '../entries/splits';
+import { groupBy } from '../group-by';
 import { addKnown, inWon, subtractKnown } from '../holdings/position';
 import { receivingAccountOf } from '../holdings/replay';
 import type { Ledger, Movement, Security } from '../holdings/types';
-import { yearOf } from '../market/days';
+import { dayOf, yearOf } from '../market/days';
 import { memoize } from '../memoize';
 import { prorate, round, truncate, type Decimal } from '../numbers/decimal';
 import { doubtsOf, mergeDoubts, taxRate, type TaxDoubt } from './doubts';
@@ -154,24 +155,21 @@ export function taxBook(ledger: Ledger, forcedMethod?: CostMethod): TaxBook {
     memoize((year: number) => forcedMethod ?? methodOf(ledger.accounts.get(accountId), year)),
   );
   const methodIn: TaxBook['methodIn'] = (accountId, year) => methodsOf(accountId)(year);
-  const linesByYear = new Map<number, TaxLine[]>();
-  const record = (line: TaxLine): void => {
-    const year = yearOf(line.settledOn);
-    const lines = linesByYear.get(year);
-    if (lines) lines.push(line);
-    else linesByYear.set(year, [line]);
-  };
+  const lines: TaxLine[] = [];
   const openLots = new Map<string, Map<string, LotQueue>>();
   for (const security of ledger.securities.values()) {
-    openLots.set(security.symbol, matchLots(security, methodIn, record));
+    openLots.set(
+      security.symbol,
+      matchLots(security, methodIn, (line) => lines.push(line)),
+    );
   }
-  for (const lines of linesByYear.values()) {
-    lines.sort((a, b) => (a.settledOn === b.settledOn ? 0 : a.settledOn < b.settledOn ? -1 : 1));
-  }
+  const byDate = [...groupBy(lines, ({ settledOn }) => dayOf(settledOn))].sort(([a], [b]) => a - b);
+  const inOrder = byDate.flatMap(([, ofDay]) => ofDay);
+  const linesByYear = groupBy(inOrder, ({ settledOn }) => yearOf(settledOn));
   return { ledger, linesByYear, openLots, methodIn };
 }
 
 /** The years in which a sale settled, oldest first. */
 export function taxYears(book: TaxBook): number[] {
-  return [...book.linesByYear.keys()].sort((a, b) => a - b);
+  return [...book.linesByYear.keys()];
 }

@@ -1,6 +1,6 @@
-import * as v from 'valibot';
 import { decimalText, readDocuments, type Documents } from '../documents';
-import { ZERO, type Decimal } from '../numbers/decimal';
+import { abs, decimal, decimalPlaces, ZERO, type Decimal } from '../numbers/decimal';
+import { parseTypedNumber } from '../numbers/typed-number';
 
 const KEY_PREFIX = 'tax/year/';
 
@@ -29,4 +29,21 @@ export function typedAmountKey(year: number, name: TypedAmount): string {
 export function readTypedAmounts(documents: Documents): TypedAmounts {
   const amounts = readDocuments(documents, KEY_PREFIX, decimalText);
   return (year, name) => amounts.get(`${year}/${name}`) ?? ZERO;
+}
+
+const LARGEST_AMOUNT = decimal('10000000000000');
+
+export function canBeNegative(name: TypedAmount): boolean {
+  return name !== 'hedgeDeduction' && name !== 'otherIncome';
+}
+
+/** What the user typed for an amount, or what is wrong with it. An empty field is zero. */
+export function readTypedAmount(
+  name: TypedAmount,
+  text: string,
+): Decimal | 'notWholeWon' | 'negative' | 'tooLarge' {
+  const amount = text.trim() === '' ? ZERO : parseTypedNumber(text);
+  if (amount === null || decimalPlaces(amount) > 0) return 'notWholeWon';
+  if (amount < ZERO && !canBeNegative(name)) return 'negative';
+  return abs(amount) > LARGEST_AMOUNT ? 'tooLarge' : amount;
 }

@@ -5,6 +5,7 @@ import { yearOf } from '../market/days';
 import { defaultSettlementDate } from '../market/settlement';
 import { multiply, ONE, prorate, subtract, ZERO, type Decimal } from '../numbers/decimal';
 import type { Assessment } from './assessment';
+import { mergeDoubts, type TaxDoubt } from './doubts';
 import { lineAmounts, type TaxBook } from './lines';
 import { partOf, type Lot } from './lots';
 import { withRiaSales } from './ria';
@@ -33,6 +34,8 @@ export interface SalePreview extends SaleTarget {
   gainKrw: Decimal | null;
   taxChange: Decimal | null;
   after: Assessment | null;
+  /** About the cost of the shares sold. */
+  doubts: readonly TaxDoubt[];
 }
 
 /** What selling any part of one account's holding would do. */
@@ -51,9 +54,10 @@ interface Step {
   units: bigint;
   proceedsKrw: Decimal | null;
   gainKrw: Decimal | null;
+  doubts: readonly TaxDoubt[];
 }
 
-const NOTHING_SOLD: Step = { units: 0n, proceedsKrw: ZERO, gainKrw: ZERO };
+const NOTHING_SOLD: Step = { units: 0n, proceedsKrw: ZERO, gainKrw: ZERO, doubts: [] };
 
 /** The first whole number in `low..high` that passes, given that later ones do too; else `high + 1`. */
 function firstPassing(low: bigint, high: bigint, passes: (count: bigint) => boolean): bigint {
@@ -82,6 +86,7 @@ export function planSale(context: SaleContext, target: SaleTarget): SalePlan {
       units: before.units + lot.units,
       proceedsKrw: addKnown(before.proceedsKrw, line.proceedsKrw),
       gainKrw: addKnown(before.gainKrw, line.gainKrw),
+      doubts: mergeDoubts(before.doubts, lot.doubts),
     };
   };
   let all = NOTHING_SOLD;
@@ -92,7 +97,9 @@ export function planSale(context: SaleContext, target: SaleTarget): SalePlan {
     const isPast = (index: bigint): boolean => (steps[Number(index)] ?? all).units > units;
     const index = Number(firstPassing(0n, BigInt(lots.length), isPast)) - 1;
     const [before = all, lot] = [steps[index], lots[index]];
-    return lot ? stepAfter(before, partOf(lot, units - before.units)) : before;
+    return lot && units > before.units
+      ? stepAfter(before, partOf(lot, units - before.units))
+      : before;
   };
 
   const previewOf = (step: Step): SalePreview => {
@@ -105,8 +112,8 @@ export function planSale(context: SaleContext, target: SaleTarget): SalePlan {
     });
     const taxChange = subtractKnown(after?.total ?? null, year.assessment?.total ?? null);
     const quantity = toShares(step.units, factor);
-    const { gainKrw } = step;
-    return { ...target, quantity, settledOn, year: year.year, gainKrw, taxChange, after };
+    const { gainKrw, doubts } = step;
+    return { ...target, quantity, settledOn, year: year.year, gainKrw, taxChange, after, doubts };
   };
 
   const withinAllowance = (): Decimal | null => {

@@ -1,4 +1,5 @@
 import type { CostMethod } from '../accounts/brokers';
+import { groupBy } from '../group-by';
 import { addKnown } from '../holdings/position';
 import { ZERO, type Decimal } from '../numbers/decimal';
 import { assess, type Assessment } from './assessment';
@@ -33,24 +34,22 @@ export interface TaxYear {
   doubts: readonly TaxDoubt[];
 }
 
-function accountTotals(lines: readonly TaxLine[]): AccountTax[] {
-  const totals = new Map<string, AccountTax>();
-  for (const line of lines) {
-    const { accountId, method } = line;
-    const before = totals.get(accountId);
-    const plus = (name: keyof LineAmounts): Decimal | null =>
-      before ? addKnown(before[name], line[name]) : line[name];
-    totals.set(accountId, {
-      accountId,
-      method,
-      isMethodAssumed: line.doubts.includes('assumedMethod'),
-      proceedsKrw: plus('proceedsKrw'),
-      costKrw: plus('costKrw'),
-      expensesKrw: plus('expensesKrw'),
-      gainKrw: plus('gainKrw'),
-    });
-  }
-  return [...totals.values()];
+export function totalOfLines(lines: readonly LineAmounts[]): LineAmounts {
+  const total = (name: keyof LineAmounts): Decimal | null =>
+    lines.map((line) => line[name]).reduce(addKnown, ZERO);
+  return {
+    proceedsKrw: total('proceedsKrw'),
+    costKrw: total('costKrw'),
+    expensesKrw: total('expensesKrw'),
+    gainKrw: total('gainKrw'),
+  };
+}
+
+function accountTotals(book: TaxBook, year: number, lines: readonly TaxLine[]): AccountTax[] {
+  return [...groupBy(lines, ({ accountId }) => accountId)].map(([accountId, own]) => {
+    const method = book.methodIn(accountId, year);
+    return { accountId, method: method ?? 'fifo', isMethodAssumed: !method, ...totalOfLines(own) };
+  });
 }
 
 export function assessYear(
@@ -65,7 +64,7 @@ export function taxYear(book: TaxBook, year: number, typed: TypedAmounts = () =>
   const { ledger } = book;
   const rules = taxRules(year);
   const lines = book.linesByYear.get(year) ?? [];
-  const accounts = accountTotals(lines);
+  const accounts = accountTotals(book, year, lines);
   const otherGain = typed(year, 'otherGain');
   const hasRia = [...ledger.accounts.values()].some(({ isRia }) => isRia);
   const totals = {

@@ -1,0 +1,55 @@
+import { BLANK_ENTRY } from '@seohak/contract';
+import { type DividendProposal, toPlain, toStoredAccountId } from '@seohak/ledger';
+import type { Edits } from '@seohak/sync';
+import { useRef } from 'react';
+
+import { useMessages } from '../../i18n';
+import { useUserDataActions } from '../../state/user-data';
+import { toast } from '../../ui';
+import { useSave } from '../../widgets/useSave';
+
+export interface ProposalActions {
+  record: (proposals: readonly DividendProposal[]) => void;
+  dismiss: (proposal: DividendProposal) => void;
+}
+
+export function useProposalActions(): ProposalActions {
+  const t = useMessages('dividends');
+  const actions = useUserDataActions();
+  const save = useSave();
+  // A second tap before the first is on disk would record the dividend twice.
+  const isSaving = useRef(false);
+
+  const apply = async (edits: Edits, undo: Edits, message: string): Promise<void> => {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const isSaved = await save(edits);
+    isSaving.current = false;
+    if (isSaved) toast(message, { action: { label: t.undo, onClick: () => void save(undo) } });
+  };
+
+  return {
+    record(proposals) {
+      const firstSequence = actions.nextSequence();
+      const entries = proposals.map((proposal, index) => ({
+        ...BLANK_ENTRY,
+        id: actions.newId(),
+        kind: 'dividend',
+        symbol: proposal.symbol,
+        purchased_on: proposal.exDate,
+        sequence: firstSequence + index,
+        account_id: toStoredAccountId(proposal.accountId),
+        amount_usd: toPlain(proposal.gross),
+        tax_usd: toPlain(proposal.withheld),
+      }));
+      void apply({ entries }, { deleteEntries: entries.map(({ id }) => id) }, t.recorded);
+    },
+    dismiss({ key }) {
+      void apply(
+        { documents: [{ key, value: 'dismissed' }] },
+        { deleteDocuments: [key] },
+        t.dismissed,
+      );
+    },
+  };
+}

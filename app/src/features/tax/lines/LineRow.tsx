@@ -1,0 +1,71 @@
+import type { Decimal, TaxLine } from '@seohak/ledger';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatQuantity, formatRate, useMessages } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
+import { useSymbolName } from '../../../state/market';
+import { useMoney } from '../../../state/money';
+import { Badge, ChangeText, Row, space, Text, Touchable } from '../../../ui';
+import { CARD_INSET } from '../../../ui/CardList';
+
+export function LineRow({ line }: { line: TaxLine }): ReactElement {
+  const t = useMessages('tax');
+  const money = useMoney();
+  const navigation = useAppNavigation();
+  const name = useSymbolName(line.symbol);
+  const amounts: [string, Decimal | null][] = [
+    [t.proceeds, line.proceedsKrw],
+    [t.cost, line.costKrw],
+    [t.expenses, line.expensesKrw],
+  ];
+  const acquired =
+    line.method === 'average' || !line.acquiredOn
+      ? t.methods.average
+      : t.acquiredOn(line.acquiredOn);
+  const doubts = line.doubts.filter((doubt) => doubt !== 'assumedMethod');
+
+  // Where the cost is unknown, the fault lies with a purchase.
+  const open = (): void => {
+    if (line.costKrw === null) navigation.navigate('HoldingDetail', { symbol: line.symbol });
+    else navigation.navigate('EntryForm', { entryId: line.entryId });
+  };
+
+  return (
+    <Touchable style={styles.row} testID="tax-line" onPress={open}>
+      <Row wrap justify="space-between" style={styles.tight}>
+        <Text variant="row" style={styles.name}>
+          {name} {t.shares(formatQuantity(line.quantity))}
+        </Text>
+        <ChangeText variant="row" text={money.krw(line.gainKrw, { signed: true })} />
+      </Row>
+      <Text variant="caption" tone="muted">
+        {t.soldOn(line.settledOn, formatRate(line.saleRate))}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {line.doubts.includes('oversold') ? line.symbol : `${acquired} · ${line.symbol}`}
+      </Text>
+      {amounts.map(([label, amount]) => (
+        <Row key={label} justify="space-between">
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+          <Text variant="caption">{money.krw(amount)}</Text>
+        </Row>
+      ))}
+      {doubts.length > 0 && (
+        <Row wrap gap={space.xs}>
+          {doubts.map((doubt) => (
+            <Badge key={doubt} label={t.doubts[doubt].badge} tone="warning" />
+          ))}
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 3, paddingHorizontal: CARD_INSET, paddingVertical: space.md },
+  tight: { rowGap: 0 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,81 @@
+import { dueDates, taxYears } from '@seohak/ledger';
+import { atom, useAtomValue } from 'jotai';
+import { type ReactElement, useState } from 'react';
+
+import { useMessages } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
+import { currentYearAtom, koreaDateAtom, taxBookAtom, taxYearAtom } from '../../../state/ledger';
+import { Button, Screen, Text } from '../../../ui';
+import { LinkCard } from '../../../ui/LinkCard';
+import { MarketStatusBar } from '../../../widgets';
+import { LedgerGate } from '../../../widgets/LedgerGate';
+import { YearPicker } from '../../../widgets/YearPicker';
+import { TypedAmountsCard, RiaCard } from '../typed/cards';
+import { WhatIfCard } from '../what-if/WhatIfCard';
+import { AccountsCard, BrokerQuestion } from './accounts';
+import { ProvisionalCard, UnknownTaxNotices } from './doubts';
+import { SummaryCard } from './SummaryCard';
+
+/** The year to be filed next if it has sales, else the latest that has. */
+const likelyYearAtom = atom((get) => {
+  const current = get(currentYearAtom);
+  const toFile = get(koreaDateAtom) <= dueDates(current - 1).national ? current - 1 : current;
+  const withSales = taxYears(get(taxBookAtom));
+  return withSales.includes(toFile) ? toFile : (withSales[withSales.length - 1] ?? toFile);
+});
+
+function TaxOfYear(): ReactElement {
+  const t = useMessages('tax');
+  const navigation = useAppNavigation();
+  const current = useAtomValue(currentYearAtom);
+  const likely = useAtomValue(likelyYearAtom);
+  const [chosen, choose] = useState<number>();
+  const year = chosen ?? likely;
+  const tax = useAtomValue(taxYearAtom(year));
+  const years = [current, current - 1, ...taxYears(useAtomValue(taxBookAtom))];
+  const params = { year: String(year) };
+  const showLines = (): void => navigation.navigate('TaxLines', params);
+
+  return (
+    <Screen
+      title={t.title}
+      testID="tax"
+      banner={<MarketStatusBar />}
+      actions={<YearPicker years={years} value={year} onChange={choose} />}
+      footer={
+        tax.saleCount > 0 && (
+          <Button
+            label={t.exportForFiling}
+            testID="tax-export"
+            onPress={() => navigation.navigate('Export', params)}
+          />
+        )
+      }
+    >
+      <SummaryCard tax={tax} />
+      <UnknownTaxNotices tax={tax} onShowLines={showLines} />
+      <BrokerQuestion tax={tax} />
+      <WhatIfCard />
+      <LinkCard
+        title={t.lineCount(String(tax.saleCount))}
+        testID="open-tax-lines"
+        onPress={showLines}
+      />
+      <AccountsCard tax={tax} />
+      <TypedAmountsCard tax={tax} />
+      <RiaCard tax={tax} />
+      <ProvisionalCard doubts={tax.doubts} />
+      <Text variant="caption" tone="muted" align="center">
+        {t.disclaimer}
+      </Text>
+    </Screen>
+  );
+}
+
+export function TaxScreen(): ReactElement {
+  return (
+    <LedgerGate title={useMessages('tax').title}>
+      <TaxOfYear />
+    </LedgerGate>
+  );
+}

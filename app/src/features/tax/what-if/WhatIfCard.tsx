@@ -1,0 +1,71 @@
+import { abs, lastTradeDate, type SalePreview, toPlain, ZERO } from '@seohak/ledger';
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { formatMonthDay, formatQuantity, useLanguage, useMessages } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
+import { accountsAtom, useAccountName } from '../../../state/ledger';
+import { useLiveQuotes, useSymbolName } from '../../../state/market';
+import { useMoney } from '../../../state/money';
+import { Card, Divider, ListRow, Text } from '../../../ui';
+import { lossesAtom, ownHoldingsAtom, saleContextAtom, saleYearAtom } from './atoms';
+
+const MOST_SUGGESTIONS = 5;
+
+function LossRow({ loss }: { loss: SalePreview }): ReactElement {
+  const t = useMessages('tax');
+  const money = useMoney();
+  const navigation = useAppNavigation();
+  const name = useSymbolName(loss.symbol);
+  const nameOf = useAccountName();
+  const hasAccounts = useAtomValue(accountsAtom).length > 1;
+  const realizes = t.realizesLoss(money.krw(abs(loss.gainKrw ?? ZERO)));
+  const params = {
+    symbol: loss.symbol,
+    account: loss.accountId,
+    quantity: toPlain(loss.quantity, 6),
+  };
+  return (
+    <ListRow
+      title={`${name} ${t.shares(formatQuantity(loss.quantity))}`}
+      subtitle={hasAccounts ? `${realizes} · ${nameOf(loss.accountId)}` : realizes}
+      trailing={<Text variant="row">{t.taxChangeOf(money.krw(loss.taxChange))}</Text>}
+      testID={`loss-${loss.symbol}`}
+      onPress={() => navigation.navigate('WhatIf', params)}
+    />
+  );
+}
+
+export function WhatIfCard(): ReactElement | null {
+  const t = useMessages('tax');
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const holdings = useAtomValue(ownHoldingsAtom);
+  const year = useAtomValue(saleYearAtom);
+  const losses = useAtomValue(lossesAtom);
+  const context = useAtomValue(saleContextAtom);
+  useLiveQuotes(holdings.map(({ symbol }) => symbol));
+  if (holdings.length === 0) return null;
+  const isKnown = context?.taxYearOf(year).assessment != null;
+  return (
+    <Card title={t.whatIf} testID="what-if-card">
+      <Text variant="caption" tone="muted">
+        {t.lastTradeDate(formatMonthDay(lastTradeDate(year), language), year)}
+      </Text>
+      {losses.slice(0, MOST_SUGGESTIONS).map((loss) => (
+        <LossRow key={loss.symbol + loss.accountId} loss={loss} />
+      ))}
+      {isKnown && losses.length !== 1 && (
+        <Text variant="caption" tone="muted">
+          {losses.length === 0 ? t.noLosses : t.eachAlone}
+        </Text>
+      )}
+      <Divider />
+      <ListRow
+        title={t.tryQuantity}
+        testID="open-what-if"
+        onPress={() => navigation.navigate('WhatIf')}
+      />
+    </Card>
+  );
+}

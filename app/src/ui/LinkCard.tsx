@@ -1,0 +1,14 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Card } from './Card';
+import { ListRow } from './ListRow';
+import { space } from './theme';
+
+/** A card of one row that leads to another screen. */
+export function LinkCard(row: ComponentProps<typeof ListRow>): ReactElement {
+  return (
+    <Card style={{ paddingVertical: space.sm }}>
+      <ListRow {...row} />
+    </Card>
+  );
+}

@@ -9,7 +9,7 @@ import { currentYearAtom } from '../../state/ledger';
 import { Card, EmptyState, IconButton, Screen, Text } from '../../ui';
 import { CardList } from '../../ui/CardList';
 import { MarketStatusBar } from '../../widgets';
-import { LedgerGate } from '../../widgets/LedgerGate';
+import { UserDataGate } from '../../widgets/UserDataGate';
 import { YearPicker } from '../../widgets/YearPicker';
 import { dividendYearAtom, yearsWithDividendsAtom } from './atoms';
 import { ProposalsCard, ProposalsNotice } from './ProposalsCard';
@@ -76,8 +76,8 @@ function Dividends(): ReactElement {
 
 export function DividendsScreen(): ReactElement {
   return (
-    <LedgerGate title={useMessages('dividends').title}>
+    <UserDataGate title={useMessages('dividends').title}>
       <Dividends />
-    </LedgerGate>
+    </UserDataGate>
   );
 }

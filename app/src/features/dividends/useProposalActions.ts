@@ -6,7 +6,7 @@ import { useRef } from 'react';
 import { useMessages } from '../../i18n';
 import { useUserDataActions } from '../../state/user-data';
 import { toast } from '../../ui';
-import { useSave } from '../../widgets/useSave';
+import { useSaveEdits } from '../../widgets/useSaveEdits';
 
 export interface ProposalActions {
   record: (proposals: readonly DividendProposal[]) => void;
@@ -16,7 +16,7 @@ export interface ProposalActions {
 export function useProposalActions(): ProposalActions {
   const t = useMessages('dividends');
   const actions = useUserDataActions();
-  const save = useSave();
+  const save = useSaveEdits();
   // A second tap before the first is on disk would record the dividend twice.
   const isSaving = useRef(false);
 

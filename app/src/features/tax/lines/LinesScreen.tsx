@@ -9,7 +9,7 @@ import { taxYearAtom, useAccountName } from '../../../state/ledger';
 import { useMoney } from '../../../state/money';
 import { Card, Chip, EmptyState, FigureRow, Row, Screen, Text } from '../../../ui';
 import { CardList } from '../../../ui/CardList';
-import { LedgerGate } from '../../../widgets/LedgerGate';
+import { UserDataGate } from '../../../widgets/UserDataGate';
 import { useYearParam } from '../year-param';
 import { LineRow } from './LineRow';
 
@@ -92,8 +92,8 @@ function Lines({ year }: { year: number }): ReactElement {
 export function LinesScreen(params: { year: string }): ReactElement {
   const year = useYearParam(params.year);
   return (
-    <LedgerGate title={useMessages('tax').linesOf(year)}>
+    <UserDataGate title={useMessages('tax').linesOf(year)}>
       <Lines year={year} />
-    </LedgerGate>
+    </UserDataGate>
   );
 }

@@ -8,7 +8,7 @@ import { currentYearAtom, koreaDateAtom, taxBookAtom, taxYearAtom } from '../../
 import { Button, Screen, Text } from '../../../ui';
 import { LinkCard } from '../../../ui/LinkCard';
 import { MarketStatusBar } from '../../../widgets';
-import { LedgerGate } from '../../../widgets/LedgerGate';
+import { UserDataGate } from '../../../widgets/UserDataGate';
 import { YearPicker } from '../../../widgets/YearPicker';
 import { TypedAmountsCard, RiaCard } from '../typed/cards';
 import { WhatIfCard } from '../what-if/WhatIfCard';
@@ -74,8 +74,8 @@ function TaxOfYear(): ReactElement {
 
 export function TaxScreen(): ReactElement {
   return (
-    <LedgerGate title={useMessages('tax').title}>
+    <UserDataGate title={useMessages('tax').title}>
       <TaxOfYear />
-    </LedgerGate>
+    </UserDataGate>
   );
 }

@@ -14,7 +14,7 @@ import { useLanguage, useMessages } from '../../../i18n';
 import { accountsAtom, useAccountName } from '../../../state/ledger';
 import { useMoney } from '../../../state/money';
 import { Card, ListRow, Notice, Sheet, Text, useTheme } from '../../../ui';
-import { useSave } from '../../../widgets/useSave';
+import { useSaveEdits } from '../../../widgets/useSaveEdits';
 
 interface MethodSheetProps {
   account: Account;
@@ -27,7 +27,7 @@ function MethodSheet({ account, year, onClose }: MethodSheetProps): ReactElement
   const t = useMessages('tax');
   const language = useLanguage();
   const { colors } = useTheme();
-  const save = useSave();
+  const save = useSaveEdits();
   const { id, ...settings } = account;
   const current = methodOf(account, year);
 

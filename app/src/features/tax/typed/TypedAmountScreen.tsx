@@ -14,14 +14,14 @@ import type { ReactElement } from 'react';
 import { formatNumber, useMessages } from '../../../i18n';
 import { typedAmountsAtom } from '../../../state/ledger';
 import { Button, Screen, Segmented, Text, TextField, useDiscardGuard } from '../../../ui';
-import { LedgerGate } from '../../../widgets/LedgerGate';
-import { useSave } from '../../../widgets/useSave';
+import { UserDataGate } from '../../../widgets/UserDataGate';
+import { useSaveEdits } from '../../../widgets/useSaveEdits';
 import { useYearParam } from '../year-param';
 
 function AmountForm({ year, name }: { year: number; name: TypedAmount }): ReactElement {
   const t = useMessages('tax');
   const common = useMessages('common');
-  const save = useSave();
+  const save = useSaveEdits();
   const saved = useAtomValue(typedAmountsAtom)(year, name);
   const key = typedAmountKey(year, name);
   const { signs } = t;
@@ -101,8 +101,8 @@ export function TypedAmountScreen(params: { year: string; name: string }): React
   const year = useYearParam(params.year);
   const name = TYPED_AMOUNTS.find((known) => known === params.name) ?? 'otherGain';
   return (
-    <LedgerGate title={t.typed[name].title}>
+    <UserDataGate title={t.typed[name].title}>
       <AmountForm year={year} name={name} />
-    </LedgerGate>
+    </UserDataGate>
   );
 }

@@ -7,7 +7,7 @@ import { type Routes, useAppNavigation } from '../../../navigation';
 import { useAccountName } from '../../../state/ledger';
 import { Chip, EmptyState, Row, Screen } from '../../../ui';
 import { MarketStatusBar } from '../../../widgets';
-import { LedgerGate } from '../../../widgets/LedgerGate';
+import { UserDataGate } from '../../../widgets/UserDataGate';
 import { ownHoldingsAtom } from './atoms';
 import { HoldingPicker } from './HoldingPicker';
 import { SaleForm } from './SaleForm';
@@ -65,8 +65,8 @@ function WhatIf(initial: Choice): ReactElement {
 
 export function WhatIfScreen(params: Choice): ReactElement {
   return (
-    <LedgerGate title={useMessages('tax').whatIf}>
+    <UserDataGate title={useMessages('tax').whatIf}>
       <WhatIf {...params} />
-    </LedgerGate>
+    </UserDataGate>
   );
 }

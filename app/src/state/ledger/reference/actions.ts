@@ -1,8 +1,8 @@
-import { answerOf, type Schemas } from '@seohak/contract';
+import { answerOf, MAX_HISTORY_SYMBOLS, type Schemas } from '@seohak/contract';
 import { atom } from 'jotai';
 
 import { api } from '../../api';
-import { inBatches } from './batches';
+import { inBatches } from '../../market/demand';
 import { deviceCache } from './device-cache';
 
 type ActionsBySymbol = Record<string, Schemas['CorporateActions']>;
@@ -24,7 +24,7 @@ export async function loadActions(provider: string): Promise<ActionsBySymbol> {
 /** Resolves to the symbols that the server is still fetching. */
 export async function refreshActions(provider: string, symbols: string[]): Promise<string[]> {
   const answers = await Promise.all(
-    inBatches(symbols).map((batch) =>
+    inBatches(symbols, MAX_HISTORY_SYMBOLS).map((batch) =>
       answerOf(api.GET('/history/actions', { params: { query: { symbols: batch.join(',') } } })),
     ),
   );

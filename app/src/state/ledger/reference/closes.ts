@@ -1,9 +1,9 @@
-import { addDays, answerOf, type Schemas } from '@seohak/contract';
+import { addDays, answerOf, MAX_HISTORY_SYMBOLS, type Schemas } from '@seohak/contract';
 import { calendarSeries, extendCalendar } from '@seohak/ledger';
 import type { CalendarValues, DailySeries } from '@seohak/ledger';
 
 import { api } from '../../api';
-import { inBatches } from './batches';
+import { inBatches } from '../../market/demand';
 import { deviceCache, isSameJson } from './device-cache';
 
 export interface SavedCloses extends CalendarValues {
@@ -31,7 +31,7 @@ async function fetchCloses(
   const fromOf = (symbol: string): string => wanted.get(symbol) ?? '';
   const byDate = [...wanted.keys()].sort((a, b) => (fromOf(a) < fromOf(b) ? -1 : 1));
   const answers = await Promise.all(
-    inBatches(byDate).map(async (batch) => {
+    inBatches(byDate, MAX_HISTORY_SYMBOLS).map(async (batch) => {
       const query = { symbols: batch.join(','), from: fromOf(batch[0] ?? '') };
       const answer = await answerOf(api.GET('/history/closes', { params: { query } }));
       const items = answer.provider === provider ? answer.items : [];

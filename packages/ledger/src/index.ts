@@ -1,6 +1,6 @@
 export * from './accounts/accounts';
 export * from './accounts/brokers';
-export { entryAmount, parseEntries, QUANTITY_PLACES, quantityForAmount } from './entries/parse';
+export { entryAmount, parseEntries, quantityForAmount } from './entries/parse';
 export type { ParsedEntry } from './entries/parse';
 export type { AppliedSplit, KnownSplit } from './entries/splits';
 export type { HistoryCurrency } from './history/flows';
@@ -41,4 +41,5 @@ export * from './tax/what-if';
 export * from './dividends/income';
 export * from './dividends/proposals';
 export { readDocuments, type Documents } from './documents';
-export { BOOKING_DELAY_DAYS, isSameSplit, toShares } from './entries/splits';
+export { BOOKING_DELAY_DAYS, isSameSplit } from './entries/splits';
+export { QUANTITY_PLACES, toShares, toUnits } from './entries/share-scale';

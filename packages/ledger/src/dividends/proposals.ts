@@ -1,4 +1,4 @@
-import { toShares } from '../entries/splits';
+import { toShares } from '../entries/share-scale';
 import { receivingAccountOf } from '../holdings/replay';
 import type { Ledger, Movement, Security } from '../holdings/types';
 import { dayOf } from '../market/days';

@@ -12,20 +12,21 @@ import {
   ZERO,
   type Decimal,
 } from '../numbers/decimal';
-
-/** Decimals that a stored quantity may have. */
-export const QUANTITY_PLACES = 6;
+import { QUANTITY_PLACES, toUnits, UNSPLIT_SHARE } from './share-scale';
 
 /** An entry with its numbers read. */
 export interface ParsedEntry {
   entry: Entry;
   /** `unreadable`: a kind from a newer version, or one that lacks what it needs. */
   kind: 'buy' | 'sell' | 'opening' | 'transfer' | 'dividend' | 'split' | 'rename' | 'unreadable';
+  symbol: string;
   accountId: string;
   day: number;
+  statedSettlement: string | null;
   /** Splits after this day apply to the quantity. */
   sharesDay: number;
   quantity: Decimal;
+  millionths: bigint;
   /** Dollars before fees and tax. */
   amount: Decimal;
   /** Commission, and on a trade the levies charged with it. */
@@ -68,14 +69,14 @@ function isRatioTerm(term: number | null): boolean {
   return term !== null && Number.isSafeInteger(term) && term > 0;
 }
 
-function kindOf(entry: Entry, quantity: Decimal, amount: Decimal | null): ParsedEntry['kind'] {
+function kindOf(entry: Entry, millionths: bigint, amount: Decimal | null): ParsedEntry['kind'] {
   switch (entry.kind) {
     case 'buy':
     case 'sell':
     case 'opening':
-      return quantity > ZERO && amount !== null ? entry.kind : 'unreadable';
+      return millionths > 0n && amount !== null ? entry.kind : 'unreadable';
     case 'transfer':
-      return quantity > ZERO ? 'transfer' : 'unreadable';
+      return millionths > 0n ? 'transfer' : 'unreadable';
     case 'dividend':
       return amount === null ? 'unreadable' : 'dividend';
     case 'split':
@@ -90,19 +91,23 @@ function kindOf(entry: Entry, quantity: Decimal, amount: Decimal | null): Parsed
 function parseEntry(entry: Entry): ParsedEntry {
   const quantity = read(entry.quantity);
   const amount = amountOf(entry, quantity);
+  const millionths = quantity === null ? 0n : toUnits(quantity, UNSPLIT_SHARE);
   const day = dayOf(entry.purchased_on);
-  const kind = Number.isNaN(day) ? 'unreadable' : kindOf(entry, quantity ?? ZERO, amount);
+  const kind = Number.isNaN(day) ? 'unreadable' : kindOf(entry, millionths, amount);
   const fee = read(entry.fee_usd) ?? ZERO;
   const tax = read(entry.tax_usd) ?? ZERO;
   return {
     entry,
     kind,
+    symbol: entry.symbol,
     accountId: entry.account_id ?? DEFAULT_ACCOUNT_ID,
     day,
+    statedSettlement: entry.settled_on,
     sharesDay: entry.shares_as_of === null ? day : dayOf(entry.shares_as_of),
     quantity: quantity ?? ZERO,
+    millionths,
     amount: amount ?? ZERO,
-    fee: kind === 'dividend' ? fee : add(fee, tax),
+    fee: kind === 'dividend' || tax === ZERO ? fee : add(fee, tax),
     withheld: kind === 'dividend' ? tax : ZERO,
     paidRate: readRate(entry.rate),
     baseRate: readRate(entry.base_rate),

@@ -1,5 +1,4 @@
-import { countThrough, dayOf } from '../market/days';
-import { prorate, type Decimal } from '../numbers/decimal';
+import { dayOf } from '../market/days';
 import type { ParsedEntry } from './parse';
 
 export interface KnownSplit {
@@ -47,36 +46,4 @@ export function mergeSplits(
     report({ date: entry.purchased_on, ...ratio }, entry.id);
   }
   return splits.sort((a, b) => dayOf(a.date) - dayOf(b.date));
-}
-
-/**
- * Counts a security in units so small that a share is a whole number of them before and after
- * every split. Splits then change no stored count, and a third of a share stays exact.
- */
-export class ShareScale {
-  private readonly days: number[];
-  private readonly factors: bigint[];
-  /** Units in 10^-18 of today's share. */
-  readonly current: bigint;
-
-  constructor(splits: readonly KnownSplit[]) {
-    let factor = splits.reduce((product, split) => product * BigInt(split.ratio_new), 1n);
-    this.days = splits.map((split) => dayOf(split.date));
-    this.factors = [factor];
-    for (const split of splits) {
-      factor = (factor / BigInt(split.ratio_new)) * BigInt(split.ratio_old);
-      this.factors.push(factor);
-    }
-    this.current = factor;
-  }
-
-  /** Units in 10^-18 of a share as it stood on that day. */
-  on(day: number): bigint {
-    if (this.days.length === 0) return this.current;
-    return this.factors[countThrough(this.days, day)] ?? this.current;
-  }
-}
-
-export function toShares(units: bigint, factor: bigint): Decimal {
-  return prorate(units as Decimal, 1n, factor);
 }

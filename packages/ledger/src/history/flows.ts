@@ -1,10 +1,11 @@
 import { isInFilter } from '../holdings/holdings';
-import { addKnown, cashRate, covered, inWon } from '../holdings/position';
-import { factorOfCloses } from '../holdings/restatement';
+import { addKnown, cashRate, covered, inWon, toWon } from '../holdings/position';
+import { shareOfCloses } from '../holdings/restatement';
 import type { Ledger, Movement, Security } from '../holdings/types';
 import { valueOn } from '../market/series';
-import { add, negate, ONE, prorate, subtract, ZERO, type Decimal } from '../numbers/decimal';
-import { directionOf, type Closes } from './values';
+import { add, negate, prorate, subtract, ZERO, type Decimal } from '../numbers/decimal';
+import { directionOf } from './cursor';
+import type { Closes } from './values';
 
 export type HistoryCurrency = 'USD' | 'KRW';
 
@@ -30,7 +31,7 @@ function marketValue(security: Security, movement: Movement, closes: Closes): De
   const series = closes.get(security.symbol);
   const close = series && valueOn(series, movement.parsed.day);
   if (!close) return movement.cost;
-  return prorate(close.value, movement.units, ONE * factorOfCloses(security, series));
+  return prorate(close, movement.units, shareOfCloses(security, series));
 }
 
 export function flowsByDay(
@@ -66,7 +67,7 @@ export function flowsByDay(
       const signed = (amount: Decimal | null): Decimal | null =>
         amount !== null && direction < 0 ? negate(amount) : amount;
       const worth = convert(marketValue(security, movement, closes), ledger.rates(day)?.value);
-      record(day, signed(currency === 'USD' ? movement.cost : movement.paidKrw), signed(worth));
+      record(day, signed(currency === 'USD' ? movement.cost : toWon(movement.paid)), signed(worth));
     }
   }
   return flows;

@@ -68,7 +68,7 @@ export function portfolioHistory(input: HistoryInput): History {
     const flows = flowsOn.get(day) ?? NO_FLOWS;
     putIn = addKnown(putIn, flows.putIn);
     rateDoubt = worseDoubt(rateDoubt, doubtOf(rate));
-    const benchmarkLevel = benchmark && convert(valueOn(benchmark, day)?.value);
+    const benchmarkLevel = benchmark && convert(valueOn(benchmark, day) ?? undefined);
     return { day, value: convert(daily.values[index]), putIn, flows, benchmarkLevel };
   });
   return { days, estimated: daily.estimated, rateDoubt };

@@ -1,8 +1,9 @@
 import { ALL_ACCOUNTS } from '../accounts/accounts';
-import { toShares, type AppliedSplit } from '../entries/splits';
-import { add, ONE, prorate, ratio, sum, ZERO, type Decimal } from '../numbers/decimal';
-import { addKnown, emptyPosition, worseDoubt } from './position';
-import type { Ledger, Oversale, Position, RateDoubt, Security } from './types';
+import { toShares } from '../entries/share-scale';
+import type { AppliedSplit } from '../entries/splits';
+import { prorate, ratio, sum, ZERO, type Decimal } from '../numbers/decimal';
+import { addKnown, toWon, worseDoubt } from './position';
+import type { Ledger, Oversale, RateDoubt, Security } from './types';
 
 /** Money that has already come in or gone out, in dollars but for `realizedKrw`. */
 export interface Settled {
@@ -45,17 +46,13 @@ export function isInFilter(accountId: string, filter: string): boolean {
   return filter === ALL_ACCOUNTS || accountId === filter;
 }
 
-function combine(a: Position, b: Position): Position {
+function totalOf(parts: readonly Settled[]): Settled {
   return {
-    units: a.units + b.units,
-    cost: add(a.cost, b.cost),
-    paidKrw: addKnown(a.paidKrw, b.paidKrw),
-    rateDoubt: worseDoubt(a.rateDoubt, b.rateDoubt),
-    realized: add(a.realized, b.realized),
-    realizedKrw: addKnown(a.realizedKrw, b.realizedKrw),
-    fees: add(a.fees, b.fees),
-    dividends: add(a.dividends, b.dividends),
-    withheld: add(a.withheld, b.withheld),
+    realized: sum(parts.map((part) => part.realized)),
+    realizedKrw: parts.map((part) => part.realizedKrw).reduce(addKnown, ZERO),
+    fees: sum(parts.map((part) => part.fees)),
+    dividends: sum(parts.map((part) => part.dividends)),
+    withheld: sum(parts.map((part) => part.withheld)),
   };
 }
 
@@ -63,19 +60,25 @@ function combine(a: Position, b: Position): Position {
 export function holdingOf(security: Security, filter: string = ALL_ACCOUNTS): Holding | null {
   const positions = [...security.positions].filter(([accountId]) => isInFilter(accountId, filter));
   if (positions.length === 0) return null;
-  const { units, ...totals } = positions.map(([, held]) => held).reduce(combine, emptyPosition());
-  const factor = security.scale.current;
+  const parts = positions.map(([, held]) => ({ ...held, realizedKrw: toWon(held.realizedWon) }));
+  const units = parts.reduce((total, part) => total + part.units, 0n);
+  const cost = sum(parts.map((part) => part.cost));
+  const paidKrw = parts.map((part) => toWon(part.paid)).reduce(addKnown);
+  const share = security.scale.current;
   return {
-    ...totals,
+    ...totalOf(parts),
     symbol: security.symbol,
-    quantity: toShares(units, factor),
-    averageCost: units === 0n ? null : prorate(totals.cost, ONE * factor, units),
-    averageRate: ratio(totals.paidKrw, totals.cost),
+    quantity: toShares(units, share),
+    cost,
+    averageCost: units === 0n ? null : prorate(cost, share, units),
+    paidKrw,
+    averageRate: ratio(paidKrw, cost),
+    rateDoubt: parts.map((part) => part.rateDoubt).reduce(worseDoubt),
     accounts: positions
       .filter(([, held]) => held.units > 0n)
       .map(([accountId, held]) => ({
         accountId,
-        quantity: toShares(held.units, factor),
+        quantity: toShares(held.units, share),
         cost: held.cost,
       })),
     splits: security.splits,
@@ -92,10 +95,6 @@ export function holdingsOf(ledger: Ledger, filter: string = ALL_ACCOUNTS): Holdi
   return {
     open: all.filter((holding) => holding.quantity > ZERO),
     closed: all.filter((holding) => holding.quantity === ZERO),
-    realized: sum(all.map((holding) => holding.realized)),
-    realizedKrw: all.map((holding) => holding.realizedKrw).reduce(addKnown, ZERO),
-    fees: sum(all.map((holding) => holding.fees)),
-    dividends: sum(all.map((holding) => holding.dividends)),
-    withheld: sum(all.map((holding) => holding.withheld)),
+    ...totalOf(all),
   };
 }

@@ -1,6 +1,14 @@
 import type { Rate } from '../market/base-rates';
-import { add, multiply, prorate, subtract, ZERO, type Decimal } from '../numbers/decimal';
-import type { Movement, Position, RateDoubt } from './types';
+import {
+  add,
+  fromProduct,
+  multiply,
+  prorate,
+  subtract,
+  ZERO,
+  type Decimal,
+} from '../numbers/decimal';
+import type { Movement, Position, RateDoubt, WonProduct } from './types';
 
 const DOUBTS: readonly (RateDoubt | null)[] = [null, 'provisional', 'estimated', 'sample'];
 
@@ -27,6 +35,10 @@ export function inWon(usd: Decimal | null, rate: Decimal | null | undefined): De
   return usd === null || rate === null || rate === undefined ? null : multiply(usd, rate);
 }
 
+export function toWon(product: WonProduct | null): Decimal | null {
+  return product === null ? null : fromProduct(product);
+}
+
 /** The rate at which the user's own money moved. */
 export function cashRate({ parsed, baseRate }: Movement): Rate | null {
   return parsed.paidRate ?? baseRate;
@@ -36,10 +48,10 @@ export function emptyPosition(): Position {
   return {
     units: 0n,
     cost: ZERO,
-    paidKrw: ZERO,
+    paid: 0n,
     rateDoubt: null,
     realized: ZERO,
-    realizedKrw: ZERO,
+    realizedWon: 0n,
     fees: ZERO,
     dividends: ZERO,
     withheld: ZERO,
@@ -47,23 +59,38 @@ export function emptyPosition(): Position {
 }
 
 export function putIn(position: Position, movement: Movement, doubt: RateDoubt | null): void {
+  const { paid } = position;
   position.units += movement.units;
   position.cost = add(position.cost, movement.cost);
-  position.paidKrw = addKnown(position.paidKrw, movement.paidKrw);
-  position.rateDoubt = worseDoubt(position.rateDoubt, doubt);
+  position.paid = paid === null || movement.paid === null ? null : paid + movement.paid;
+  if (doubt !== null) position.rateDoubt = worseDoubt(position.rateDoubt, doubt);
 }
 
-/** Removes the movement's units, and notes on it the cost that leaves with them pro rata. */
+/**
+ * Removes the movement's units, and notes on it the cost that leaves with them pro rata.
+ * What the division drops stays with the shares that are left, so no cost is lost.
+ */
 export function takeOut(position: Position, movement: Movement): void {
-  const { units, paidKrw } = position;
-  movement.cost = prorate(position.cost, movement.units, units);
-  movement.paidKrw = paidKrw === null ? null : prorate(paidKrw, movement.units, units);
-  position.units -= movement.units;
-  position.cost = subtract(position.cost, movement.cost);
-  position.paidKrw = subtractKnown(paidKrw, movement.paidKrw);
+  const { units, cost, paid } = position;
+  movement.cost = ((cost * movement.units) / units) as Decimal;
+  movement.paid = paid === null ? null : (paid * movement.units) / units;
+  position.units = units - movement.units;
+  position.cost = subtract(cost, movement.cost);
+  position.paid = paid === null || movement.paid === null ? null : paid - movement.paid;
   if (position.units > 0n) return;
-  position.paidKrw = ZERO;
+  position.paid = 0n;
   position.rateDoubt = null;
+}
+
+export function realize(position: Position, sale: Movement): void {
+  const proceeds = covered(sale.parsed.amount, sale);
+  const rate = cashRate(sale);
+  const before = position.realizedWon;
+  position.realized = add(position.realized, subtract(proceeds, sale.cost));
+  position.realizedWon =
+    before === null || rate === null || sale.paid === null
+      ? null
+      : before + proceeds * rate.value - sale.paid;
 }
 
 /** A sale's share of `amount` for the shares that were really held. */

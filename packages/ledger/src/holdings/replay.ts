@@ -2,23 +2,14 @@ import type { Entry } from '@seohak/contract';
 import { DEFAULT_ACCOUNT_ID, isForeignAccount, type Account } from '../accounts/accounts';
 import { groupBySecurity } from '../entries/group';
 import { parseEntries, type ParsedEntry } from '../entries/parse';
-import { mergeSplits, ShareScale, toShares, type KnownSplit } from '../entries/splits';
+import { ShareScale, toShares } from '../entries/share-scale';
+import { mergeSplits, type KnownSplit } from '../entries/splits';
 import { baseRates, type BaseRates } from '../market/base-rates';
 import { dayOf } from '../market/days';
-import { defaultSettlementDate } from '../market/settlement';
 import { memoize } from '../memoize';
-import { add, decimal, subtract, ZERO } from '../numbers/decimal';
-import {
-  addKnown,
-  cashRate,
-  covered,
-  doubtOf,
-  emptyPosition,
-  inWon,
-  putIn,
-  subtractKnown,
-  takeOut,
-} from './position';
+import { add, ZERO } from '../numbers/decimal';
+import { cashRate, doubtOf, emptyPosition, putIn, realize, takeOut } from './position';
+import { settling, type Settle } from './settling';
 import type { Ledger, Movement, Oversale, Position, Security } from './types';
 
 export interface ReplayOptions {
@@ -28,63 +19,55 @@ export interface ReplayOptions {
   splits?: ReadonlyMap<string, readonly KnownSplit[]>;
 }
 
-type Context = Pick<Ledger, 'accounts' | 'rates'>;
-
-const SMALLEST_QUANTITY = decimal('0.000001');
-
 export function receivingAccountOf({ parsed }: Movement): string {
   return parsed.entry.to_account_id ?? DEFAULT_ACCOUNT_ID;
 }
 
-function startMovement(parsed: ParsedEntry, units: bigint, context: Context): Movement {
-  const { entry, kind, accountId } = parsed;
-  const isForeign = isForeignAccount(context.accounts.get(accountId));
-  const settledOn = entry.settled_on ?? defaultSettlementDate(kind, entry.purchased_on, isForeign);
-  const baseRate = parsed.baseRate ?? context.rates(dayOf(settledOn));
-  return { parsed, settledOn, baseRate, units, missingUnits: 0n, cost: ZERO, paidKrw: ZERO };
+function startMovement(parsed: ParsedEntry, scale: ShareScale, settle: Settle): Movement {
+  const { date, rate } = settle(parsed);
+  return {
+    parsed,
+    settledOn: date,
+    baseRate: parsed.baseRate ?? rate,
+    units: parsed.kind === 'dividend' ? 0n : scale.unitsOf(parsed.millionths, parsed.sharesDay),
+    missingUnits: 0n,
+    cost: ZERO,
+    paid: 0n,
+  };
 }
 
 /** A reverse split can leave a count that six decimals cannot name: the nearest takes it all. */
-function limitToHeld(movement: Movement, held: bigint, factor: bigint): void {
-  const smallest = factor === 1n ? SMALLEST_QUANTITY : SMALLEST_QUANTITY * factor;
+function limitToHeld(movement: Movement, held: bigint, scale: ShareScale): void {
+  const smallest = scale.unitsOf(1n, movement.parsed.sharesDay);
   const left = held - movement.units;
   if (left >= smallest) return;
   if (-left >= smallest) movement.missingUnits = -left;
   movement.units = held;
 }
 
-function realize(position: Position, movement: Movement): void {
-  const proceeds = covered(movement.parsed.amount, movement);
-  const gainKrw = subtractKnown(inWon(proceeds, cashRate(movement)?.value), movement.paidKrw);
-  position.realized = add(position.realized, subtract(proceeds, movement.cost));
-  position.realizedKrw = addKnown(position.realizedKrw, gainKrw);
-}
-
 function replaySecurity(
   symbol: string,
   entries: readonly ParsedEntry[],
   known: readonly KnownSplit[],
-  context: Context,
+  settlingOf: (accountId: string) => Settle,
 ): Security {
   const allSplits = mergeSplits(known, entries);
   const scale = new ShareScale(allSplits);
   const movements: Movement[] = [];
   const oversales: Oversale[] = [];
   const positions = new Map<string, Position>();
-  const positionOf = memoize((accountId: string) => {
+  const accountOf = memoize((accountId: string) => {
     const position = emptyPosition();
     positions.set(accountId, position);
-    return position;
+    return { position, settle: settlingOf(accountId) };
   });
   let firstSharesDay = Infinity;
 
   for (const parsed of entries) {
     const { kind, accountId } = parsed;
     if (kind === 'split' || kind === 'rename' || kind === 'unreadable') continue;
-    const position = positionOf(accountId);
-    const factor = scale.on(parsed.sharesDay);
-    const units = kind === 'dividend' ? 0n : parsed.quantity * factor;
-    const movement = startMovement(parsed, units, context);
+    const { position, settle } = accountOf(accountId);
+    const movement = startMovement(parsed, scale, settle);
     movements.push(movement);
     position.fees = add(position.fees, parsed.fee);
 
@@ -94,20 +77,20 @@ function replaySecurity(
     } else if (kind === 'buy' || kind === 'opening') {
       const rate = cashRate(movement);
       movement.cost = parsed.amount;
-      movement.paidKrw = inWon(parsed.amount, rate?.value);
+      movement.paid = rate && parsed.amount * rate.value;
       putIn(position, movement, doubtOf(rate));
       if (parsed.sharesDay < firstSharesDay) firstSharesDay = parsed.sharesDay;
     } else {
-      limitToHeld(movement, position.units, factor);
+      limitToHeld(movement, position.units, scale);
       if (movement.missingUnits > 0n) {
-        const available = toShares(position.units, factor);
+        const available = toShares(position.units, scale.on(parsed.sharesDay));
         oversales.push({ entry: parsed.entry, accountId, available });
       }
       if (movement.units === 0n) continue;
       const doubt = position.rateDoubt;
       takeOut(position, movement);
       if (kind === 'sell') realize(position, movement);
-      else putIn(positionOf(receivingAccountOf(movement)), movement, doubt);
+      else putIn(accountOf(receivingAccountOf(movement)).position, movement, doubt);
     }
   }
 
@@ -119,17 +102,18 @@ function replaySecurity(
 
 /** `replay` for entries that `parseEntries` has already read. */
 export function replayParsed(entries: readonly ParsedEntry[], options: ReplayOptions): Ledger {
-  const context: Context = {
-    accounts: new Map(options.accounts?.map((account) => [account.id, account])),
-    rates: options.rates ?? baseRates([]),
-  };
+  const accounts = new Map(options.accounts?.map((account) => [account.id, account]));
+  const rates = options.rates ?? baseRates([]);
+  const [inKorea, abroad] = [settling(rates, false), settling(rates, true)];
+  const settlingOf = (id: string): Settle =>
+    isForeignAccount(accounts.get(id)) ? abroad : inKorea;
   const securities = new Map<string, Security>();
   for (const [symbol, group] of groupBySecurity(entries)) {
     const known = options.splits?.get(symbol) ?? [];
-    securities.set(symbol, replaySecurity(symbol, group, known, context));
+    securities.set(symbol, replaySecurity(symbol, group, known, settlingOf));
   }
   const unreadable = entries.filter(({ kind }) => kind === 'unreadable').map(({ entry }) => entry);
-  return { ...context, securities, unreadable };
+  return { accounts, rates, securities, unreadable };
 }
 
 /** Entries come in any order; deleted ones are ignored. */

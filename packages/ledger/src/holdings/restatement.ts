@@ -21,8 +21,8 @@ const ORDINARY_DISTANCE = decimal('1.2');
 /** Beyond this factor a split does not explain it either. */
 const FARTHEST_DISTANCE = decimal('1.6');
 
-/** Closes are adjusted for every split up to their last day. */
-export function factorOfCloses(security: Security, closes: DailySeries): bigint {
+/** Units in the share that closes price: they are adjusted for every split up to their last day. */
+export function shareOfCloses(security: Security, closes: DailySeries): bigint {
   return security.scale.on(closes.days[closes.days.length - 1] ?? Infinity);
 }
 
@@ -36,14 +36,14 @@ export function restatementQuestions(
 ): RestatementQuestion[] {
   const { splits, scale } = security;
   if (splits.length === 0) return [];
-  const closesFactor = factorOfCloses(security, closes);
+  const closesShare = shareOfCloses(security, closes);
   return security.movements.flatMap(({ parsed }) => {
     const { entry, kind, day } = parsed;
     if ((kind !== 'buy' && kind !== 'sell') || entry.shares_as_of !== null) return [];
     const later = splits.filter((split) => dayOf(split.date) > day);
-    const close = later.length > 0 && valueOn(closes, day)?.value;
+    const close = later.length > 0 && valueOn(closes, day);
     if (!close) return [];
-    const closeAsOf = (asOf: number): Decimal => prorate(close, scale.on(asOf), closesFactor);
+    const closeAsOf = (asOf: number): Decimal => prorate(close, scale.on(asOf), closesShare);
     const price = divide(parsed.amount, parsed.quantity);
     const own = distance(price, closeAsOf(day));
     if (own === null || own <= ORDINARY_DISTANCE) return [];

@@ -1,4 +1,4 @@
-import { toShares } from '../entries/splits';
+import { toShares } from '../entries/share-scale';
 import { ratio, type Decimal } from '../numbers/decimal';
 import { isInFilter, type Holding } from './holdings';
 

@@ -1,9 +1,13 @@
 import type { Entry } from '@seohak/contract';
 import type { Account } from '../accounts/accounts';
 import type { ParsedEntry } from '../entries/parse';
-import type { AppliedSplit, ShareScale } from '../entries/splits';
+import type { ShareScale } from '../entries/share-scale';
+import type { AppliedSplit } from '../entries/splits';
 import type { BaseRates, Rate } from '../market/base-rates';
 import type { Decimal } from '../numbers/decimal';
+
+/** Dollars × rate before `fromProduct` rounds it, which spares a division an entry. */
+export type WonProduct = bigint;
 
 /** What one purchase, sale, transfer, opening position or dividend did. */
 export interface Movement {
@@ -19,18 +23,18 @@ export interface Movement {
   /** Dollar cost that entered or left the account. */
   cost: Decimal;
   /** Won paid for that cost. */
-  paidKrw: Decimal | null;
+  paid: WonProduct | null;
 }
 
 /** One account's running totals in one security. */
 export interface Position {
   units: bigint;
   cost: Decimal;
-  paidKrw: Decimal | null;
-  /** The least reliable source among the rates behind `paidKrw`. */
+  paid: WonProduct | null;
+  /** The least reliable source among the rates behind `paid`. */
   rateDoubt: RateDoubt | null;
   realized: Decimal;
-  realizedKrw: Decimal | null;
+  realizedWon: WonProduct | null;
   fees: Decimal;
   dividends: Decimal;
   withheld: Decimal;

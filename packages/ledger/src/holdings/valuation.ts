@@ -1,4 +1,4 @@
-import { toShares } from '../entries/splits';
+import { toShares } from '../entries/share-scale';
 import { dayOf } from '../market/days';
 import { add, multiply, ratio, subtract, sum, ZERO, type Decimal } from '../numbers/decimal';
 import { isInFilter, type Holding, type Holdings } from './holdings';

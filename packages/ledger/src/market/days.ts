@@ -1,13 +1,10 @@
+import { dateOf, DAY_MS, startOf } from '@seohak/contract';
 import { memoize } from '../memoize';
 
-const DAY_MS = 86_400_000;
-
 /** Days since 1970-01-01 of a `YYYY-MM-DD` date. */
-export const dayOf = memoize((date: string): number => Date.parse(`${date}T00:00:00Z`) / DAY_MS);
+export const dayOf = memoize((date: string): number => Math.round(startOf(date) / DAY_MS));
 
-export const dateOfDay = memoize((day: number): string =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10),
-);
+export const dateOfDay = memoize((day: number): string => dateOf(day * DAY_MS));
 
 export function yearOf(date: string): number {
   return Number(date.slice(0, 4));

@@ -1,10 +1,14 @@
-import { parseDecimal, ZERO, type Decimal } from '../numbers/decimal';
+import { parseDecimal, stepOf, ZERO, type Decimal } from '../numbers/decimal';
 import { countThrough, dayOf } from './days';
 
-/** A value a day, in date order. */
+/**
+ * A value a day, in date order, each a count of `step`. Counts are small enough for an engine to
+ * multiply them as machine integers.
+ */
 export interface DailySeries {
   days: readonly number[];
-  values: readonly Decimal[];
+  counts: readonly bigint[];
+  step: Decimal;
 }
 
 export type DatedValue = readonly [date: string, value: string];
@@ -18,22 +22,42 @@ export interface CalendarValues {
 /** A value this old still stands in for a day without one; Chuseok can close the banks for 10. */
 export const LONGEST_GAP_DAYS = 10;
 
+/** Decimals of a quoted or typed price. */
+const PRICE_PLACES = 4;
+const UNSIGNED = /^(\d{1,30})(?:\.(\d{1,18})\d*)?$/;
+
 export function parsePositive(text: string | null | undefined): Decimal | null {
   const value = text ? parseDecimal(text) : null;
   return value !== null && value > ZERO ? value : null;
 }
 
-export function calendarSeries(calendar: CalendarValues): DailySeries {
-  const firstDay = calendar.start === null ? 0 : dayOf(calendar.start);
+/** Only positive values count. */
+export function calendarSeries({ start, values }: CalendarValues): DailySeries {
+  const firstDay = start === null ? 0 : dayOf(start);
+  const numbers = values.map((text) => (text === null ? null : UNSIGNED.exec(text)));
+  const places = numbers.reduce(
+    (most, parts) => Math.max(most, parts?.[2]?.length ?? 0),
+    PRICE_PLACES,
+  );
   const days: number[] = [];
-  const values: Decimal[] = [];
-  calendar.values.forEach((text, offset) => {
-    const value = parsePositive(text);
-    if (value === null) return;
+  const counts: bigint[] = [];
+  numbers.forEach((parts, offset) => {
+    const count = parts ? BigInt((parts[1] ?? '') + (parts[2] ?? '').padEnd(places, '0')) : 0n;
+    if (count === 0n) return;
     days.push(firstDay + offset);
-    values.push(value);
+    counts.push(count);
   });
-  return { days, values };
+  return { days, counts, step: stepOf(places) };
+}
+
+/** Rows come in any order, and the last row of a date wins. */
+export function dailySeries(rows: readonly DatedValue[]): DailySeries {
+  const dates = rows.map(([date]) => date).sort();
+  const [start = null, end = start] = [dates[0], dates[dates.length - 1]];
+  if (start === null || end === null) return calendarSeries({ start, values: [] });
+  const values = new Array<string | null>(dayOf(end) - dayOf(start) + 1).fill(null);
+  for (const [date, text] of rows) values[dayOf(date) - dayOf(start)] = text;
+  return calendarSeries({ start, values });
 }
 
 /** `saved` up to where `fresh` starts, then `fresh`. */
@@ -45,23 +69,10 @@ export function extendCalendar(saved: CalendarValues, fresh: CalendarValues): Ca
   return { start: saved.start, values: [...kept, ...fresh.values] };
 }
 
-/** Rows come in any order. The last row of a date wins, and only positive values count. */
-export function dailySeries(rows: readonly DatedValue[]): DailySeries {
-  const byDay = new Map<number, Decimal>();
-  for (const [date, text] of rows) {
-    const value = parsePositive(text);
-    const day = dayOf(date);
-    if (value !== null && !Number.isNaN(day)) byDay.set(day, value);
-  }
-  const sorted = [...byDay].sort(([a], [b]) => a - b);
-  return { days: sorted.map(([day]) => day), values: sorted.map(([, value]) => value) };
-}
-
 /** That day's value, or the latest earlier one within ten days. Never a later one. */
-export function valueOn(series: DailySeries, day: number): { day: number; value: Decimal } | null {
-  const index = countThrough(series.days, day) - 1;
-  const found = series.days[index];
-  const value = series.values[index];
-  if (found === undefined || value === undefined || day - found > LONGEST_GAP_DAYS) return null;
-  return { day: found, value };
+export function valueOn({ days, counts, step }: DailySeries, day: number): Decimal | null {
+  const index = countThrough(days, day) - 1;
+  const count = counts[index];
+  if (count === undefined || day - (days[index] ?? day) > LONGEST_GAP_DAYS) return null;
+  return (count * step) as Decimal;
 }

@@ -6,14 +6,15 @@ export type Decimal = bigint & { readonly [brand]: true };
 const PLACES = 18;
 const POWERS = Array.from({ length: PLACES + 1 }, (_, exponent) => 10n ** BigInt(exponent));
 const UNIT = 10n ** BigInt(PLACES);
+const HALF_UNIT = UNIT / 2n;
 const PLAIN = /^-?\d{1,30}(?:\.\d{1,40})?$/;
 
 export const ZERO = 0n as Decimal;
 export const ONE = UNIT as Decimal;
 
-/** Units in one step of the given decimal place. */
-function stepOf(places: number): bigint {
-  return POWERS[PLACES - places] ?? 1n;
+/** One step of a decimal place: 0.01 for 2. */
+export function stepOf(places: number): Decimal {
+  return (POWERS[PLACES - places] ?? 1n) as Decimal;
 }
 
 /** Integer division that rounds half away from zero. */
@@ -50,8 +51,13 @@ export function subtract(a: Decimal, b: Decimal): Decimal {
   return (a - b) as Decimal;
 }
 
+/** Rounds the raw product of two decimals, or a sum of such, to a decimal. */
+export function fromProduct(product: bigint): Decimal {
+  return ((product < 0n ? product - HALF_UNIT : product + HALF_UNIT) / UNIT) as Decimal;
+}
+
 export function multiply(a: Decimal, b: Decimal): Decimal {
-  return quotient(a * b, UNIT) as Decimal;
+  return fromProduct(a * b);
 }
 
 /** Throws on a zero divisor; see `ratio`. */

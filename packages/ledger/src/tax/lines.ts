@@ -1,6 +1,6 @@
 import { methodOf } from '../accounts/accounts';
 import type { CostMethod } from '../accounts/brokers';
-import { toShares } from '../entries/splits';
+import { toShares } from '../entries/share-scale';
 import { groupBy } from '../group-by';
 import { addKnown, inWon, subtractKnown } from '../holdings/position';
 import { receivingAccountOf } from '../holdings/replay';

@@ -1,5 +1,5 @@
 import { isForeignAccount } from '../accounts/accounts';
-import { toShares } from '../entries/splits';
+import { toShares, toUnits, UNSPLIT_SHARE } from '../entries/share-scale';
 import { addKnown, subtractKnown } from '../holdings/position';
 import { yearOf } from '../market/days';
 import { defaultSettlementDate } from '../market/settlement';
@@ -76,8 +76,7 @@ export function planSale(context: SaleContext, target: SaleTarget): SalePlan {
   const year = context.taxYearOf(yearOf(settledOn));
   const method = methodIn(accountId, year.year) ?? 'fifo';
   const lots = openLots.get(symbol)?.get(accountId)?.open(method) ?? [];
-  const factor = ledger.securities.get(symbol)?.scale.current ?? 1n;
-  const share = ONE * factor;
+  const share = ledger.securities.get(symbol)?.scale.current ?? UNSPLIT_SHARE;
   const priceKrw = multiply(target.price, context.rate);
 
   const stepAfter = (before: Step, lot: Lot): Step => {
@@ -91,7 +90,7 @@ export function planSale(context: SaleContext, target: SaleTarget): SalePlan {
   };
   let all = NOTHING_SOLD;
   const steps = [all, ...lots.map((lot) => (all = stepAfter(all, lot)))];
-  const held = toShares(all.units, factor);
+  const held = toShares(all.units, share);
 
   const stepAt = (units: bigint): Step => {
     const isPast = (index: bigint): boolean => (steps[Number(index)] ?? all).units > units;
@@ -111,7 +110,7 @@ export function planSale(context: SaleContext, target: SaleTarget): SalePlan {
       ria: ria && rules.ria && withRiaSales(ria, [sale], ledger, rules.ria),
     });
     const taxChange = subtractKnown(after?.total ?? null, year.assessment?.total ?? null);
-    const quantity = toShares(step.units, factor);
+    const quantity = toShares(step.units, share);
     const { gainKrw, doubts } = step;
     return { ...target, quantity, settledOn, year: year.year, gainKrw, taxChange, after, doubts };
   };
@@ -126,7 +125,7 @@ export function planSale(context: SaleContext, target: SaleTarget): SalePlan {
     if (!from) return ZERO;
     const tooMany = (count: bigint): boolean => !fits(stepAt(count * share));
     const count = firstPassing(from.units / share + 1n, all.units / share, tooMany) - 1n;
-    return toShares(tooMany(count) ? from.units : count * share, factor);
+    return toShares(tooMany(count) ? from.units : count * share, share);
   };
 
   const bestLoss = (): SalePreview | null => {
@@ -140,7 +139,7 @@ export function planSale(context: SaleContext, target: SaleTarget): SalePlan {
   };
 
   const preview = (quantity: Decimal): SalePreview =>
-    previewOf(quantity >= held ? all : stepAt(quantity * factor));
+    previewOf(quantity >= held ? all : stepAt(toUnits(quantity, share)));
   return { held, preview, withinAllowance, bestLoss };
 }
 

@@ -12,7 +12,7 @@ import { DividendsScreen } from './DividendsScreen';
 const atoms = getDefaultStore();
 const HELD = { purchased_on: '2024-06-10', quantity: '300', unit_price_usd: '120' };
 
-function serveDividends(provider) {
+function serveDividends(provider: string) {
   atoms.set(providerAtom, provider);
   const dividends = ['2024-06-11', '2024-09-12'].map((date) => ({ date, amount: '0.01' }));
   serve('GET /history/actions', {
@@ -57,8 +57,8 @@ describe('the device’s reference data', () => {
   beforeEach(() => atoms.set(providerAtom, 'alpaca'));
 
   /** Serves the answers in turn, and lists the `from` of each request. */
-  function serveInTurn(path, answers) {
-    const asked = [];
+  function serveInTurn(path: string, answers: object[]) {
+    const asked: (string | null)[] = [];
     serve(
       `GET ${path}`,
       (request) => answers[asked.push(new URL(request.url).searchParams.get('from')) - 1],
@@ -91,7 +91,7 @@ describe('the device’s reference data', () => {
 
   test('closes are fetched whole again after a split, and another provider’s are ignored', async () => {
     const splits = [{ date: '2024-06-10', ratio_new: 10, ratio_old: 1 }];
-    const answer = (start, values, known, provider = 'alpaca') => ({
+    const answer = (start: string, values: unknown[], known: object[], provider = 'alpaca') => ({
       provider,
       pending: [],
       items: [{ symbol: 'NVDA', start, values, splits: known }],
@@ -105,7 +105,7 @@ describe('the device’s reference data', () => {
     for (let round = 0; round < 3; round += 1)
       await refreshCloses('alpaca', ['NVDA'], '2024-06-01');
     expect(asked).toEqual(['2024-06-01', '2024-06-07', '2024-06-01', '2024-06-10']);
-    expect(atoms.get(savedClosesAtom).get('NVDA').values).toEqual([
+    expect(atoms.get(savedClosesAtom).get('NVDA')?.values).toEqual([
       '121',
       '120.8',
       null,

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 
 import { taxBookAtom } from '../../state/ledger';
@@ -13,14 +13,10 @@ import { WhatIfScreen } from './what-if/WhatIfScreen';
 
 const atoms = getDefaultStore();
 
-const trade = (kind, purchased_on, quantity, unit_price_usd, base_rate, fee_usd = null) => ({
-  kind,
-  purchased_on,
-  quantity,
-  unit_price_usd,
-  base_rate,
-  fee_usd,
-});
+const trade = (kind: string, purchased_on: string, ...numbers: string[]) => {
+  const [quantity = null, unit_price_usd = null, base_rate = null, fee_usd = null] = numbers;
+  return { kind, purchased_on, quantity, unit_price_usd, base_rate, fee_usd };
+};
 
 const NVDA_STORY = [
   trade('buy', '2024-03-04', '20', '850', '1335.70', '42.50'),
@@ -29,9 +25,9 @@ const NVDA_STORY = [
   trade('sell', '2024-12-03', '250', '140', '1413.00', '88.48'),
 ];
 
-const see = (testID, text) =>
+const see = (testID: string, text: string) =>
   waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text, { exact: false }));
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
+const press = async (testID: string) => fireEventAsync.press(await screen.findByTestId(testID));
 
 beforeEach(() => {
   atoms.set(marketMinuteAtom, Date.parse('2024-12-10T15:00:00Z'));
@@ -69,7 +65,7 @@ test('a loss worth realising follows the price, and a tick matches no lots again
 
 test('a missing rate leaves the tax unknown, with its cause', async () => {
   await seedLedger([
-    trade('buy', '2024-03-04', '1', '100', null),
+    trade('buy', '2024-03-04', '1', '100'),
     trade('sell', '2024-04-01', '1', '200', '1300'),
   ]);
   await renderScreen(<TaxScreen />, { language: 'en' });
@@ -93,17 +89,17 @@ test('what if: the shares that fit in the allowance, and more than are held', as
   await press('what-if-allowance');
   await see('what-if-gain', '+₩2,497,500');
   await see('what-if-change', '₩0');
-  fireEvent.changeText(screen.getByTestId('what-if-quantity'), '101');
+  await fireEventAsync.changeText(screen.getByTestId('what-if-quantity'), '101');
   await see('what-if-quantity-error', 'more than you hold');
 });
 
 test('a typed amount is checked, and saved with its sign', async () => {
   await seedLedger([]);
   await renderScreen(<TypedAmountScreen year="2024" name="otherGain" />, { language: 'en' });
-  fireEvent.changeText(await screen.findByTestId('amount'), '1,5');
+  await fireEventAsync.changeText(await screen.findByTestId('amount'), '1,5');
   await press('save-amount');
   await see('amount-error', 'whole number');
-  fireEvent.changeText(screen.getByTestId('amount'), '１,200,000원');
+  await fireEventAsync.changeText(screen.getByTestId('amount'), '１,200,000원');
   await press('amount-minus');
   await press('save-amount');
   await waitFor(() =>

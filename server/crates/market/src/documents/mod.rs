@@ -1,5 +1,6 @@
 //! Candles, history, base rates and listings, each fetched when its last copy is too old.
 
+mod renewal;
 mod shelf;
 
 use std::{sync::Arc, time::Duration};

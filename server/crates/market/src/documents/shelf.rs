@@ -18,6 +18,7 @@ use tokio::{
     time::timeout,
 };
 
+use super::renewal::Renewal;
 use crate::shared_cache::SharedCache;
 
 const RETRY_AFTER: Duration = Duration::from_secs(10);
@@ -55,7 +56,7 @@ pub struct Shelf<T> {
     clock: MarketClock,
 }
 
-impl<T: Serialize + DeserializeOwned + 'static> Shelf<T> {
+impl<T: Renewal + Serialize + DeserializeOwned + 'static> Shelf<T> {
     pub fn new(capacity: usize, shared: Option<SharedCache>, clock: MarketClock) -> Self {
         let capacity = NonZeroUsize::new(capacity).unwrap_or(NonZeroUsize::MIN);
         Self { places: Mutex::new(LruCache::new(capacity)), shared, clock }
@@ -108,24 +109,30 @@ struct Refresh {
 }
 
 impl Refresh {
-    async fn run<T: Serialize + DeserializeOwned>(
+    async fn run<T: Renewal + Serialize + DeserializeOwned>(
         self,
         place: Place<T>,
         fetch: impl Future<Output = anyhow::Result<T>>,
     ) {
         let finish = |document: Option<Arc<Document<T>>>, failed: bool| {
-            place.send_modify(|state| {
-                let newest = [state.document.take(), document].into_iter().flatten();
-                state.document = newest.max_by_key(|document| document.fetched_at);
-                (state.refreshing, state.failed_at) = (false, failed.then(Instant::now));
+            place.send_replace(State {
+                document,
+                refreshing: false,
+                failed_at: failed.then(Instant::now),
             });
         };
         let shared = timeout(DATABASE_PATIENCE, self.read_shared::<T>()).await.ok().flatten();
-        if shared.as_ref().is_some_and(|document| document.fetched_at >= self.not_before) {
-            return finish(shared, false);
+        let copies = [place.borrow().document.clone(), shared].into_iter().flatten();
+        let latest = copies.max_by_key(|document| document.fetched_at);
+        if latest.as_ref().is_some_and(|document| document.fetched_at >= self.not_before) {
+            return finish(latest, false);
         }
         let fetched_at = self.clock.now();
-        match fetch.await {
+        let renewed = fetch.await.and_then(|value| match &latest {
+            Some(earlier) => value.following(&earlier.value),
+            None => Ok(value),
+        });
+        match renewed {
             Ok(value) => {
                 let document = Arc::new(Document { value, fetched_at });
                 finish(Some(document.clone()), false);
@@ -133,7 +140,7 @@ impl Refresh {
             }
             Err(error) => {
                 tracing::warn!(key = self.key, error = format!("{error:#}"), "a fetch failed");
-                finish(shared, true);
+                finish(latest, true);
             }
         }
     }

@@ -100,12 +100,20 @@ export async function chromium(): Promise<string> {
     process.env.CHROMIUM ??
     ensure({
       title: 'Chromium',
-      names: ['chromium', 'chromium-browser', 'google-chrome', 'Google Chrome', 'Chromium'],
+      // The headless shell draws no browser window of its own, so tests run lighter.
+      names: [
+        'chromium-headless-shell',
+        'chromium',
+        'chromium-browser',
+        'google-chrome',
+        'Google Chrome',
+        'Chromium',
+      ],
       folders: [
         '/Applications/Google Chrome.app/Contents/MacOS',
         '/Applications/Chromium.app/Contents/MacOS',
       ],
-      debian: 'chromium',
+      debian: 'chromium-headless-shell',
       brew: '--cask google-chrome',
     })
   );

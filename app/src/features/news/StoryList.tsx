@@ -65,6 +65,7 @@ export function StoryList({ feed, refreshControl }: StoryListProps): ReactElemen
   return (
     <LegendList
       testID="news-list"
+      style={styles.list}
       data={feed.stories}
       keyExtractor={(story) => story.id}
       renderItem={renderStory}
@@ -79,6 +80,7 @@ export function StoryList({ feed, refreshControl }: StoryListProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   row: { paddingHorizontal: space.lg, paddingBottom: space.gap },
   end: { padding: space.lg },
 });

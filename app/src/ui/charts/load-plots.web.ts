@@ -10,7 +10,7 @@ function requireWebGl(): void {
 /** Skia's modules read CanvasKit as they load, so it has to be running before they are imported. */
 export async function loadPlots(): Promise<typeof Plots> {
   requireWebGl();
-  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: (file: string) => `/app/${file}` });
   return import('./plots');
 }

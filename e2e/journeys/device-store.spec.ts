@@ -25,12 +25,21 @@ test('a full store keeps the form open and says so, and loses nothing', async ({
   server,
 }) => {
   const browser = await context.newCDPSession(page);
+  const setQuota = (quotaSize?: number) =>
+    browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
+  await setQuota(2_000_000);
   const device = await openApp(page);
   await recordPurchase(device, 'AAPL', '10', '100');
-  // Chromium reads the quota when a database opens.
-  await page.goto('../health');
-  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
-  await page.goto('./portfolio');
+  await setQuota(1);
+  // Chromium looks at the quota again only when a write exceeds the room that it last saw.
+  await page.evaluate(async () => {
+    const request = indexedDB.open('user-data-guest');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const write = request.result.transaction('pages', 'readwrite');
+    const noise = Array.from({ length: 1_000_000 }, Math.random);
+    write.objectStore('pages').add({ position: 0, noise });
+    await new Promise((resolve) => (write.onabort = resolve));
+  });
 
   await device.tap('add-entry');
   await fillEntry(device, { symbol: 'MSFT', quantity: '3', unit_price_usd: '400' });
@@ -38,7 +47,7 @@ test('a full store keeps the form open and says so, and loses nothing', async ({
   await device.seeText('Could not save on this device. Check its free space and try again.');
   await expect(page.getByTestId('entry-quantity')).toHaveValue('3');
 
-  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+  await setQuota();
   await saveEntry(device);
   await page.reload();
   await device.see('holding-AAPL');

@@ -178,13 +178,19 @@ test('only the server signs a user out, and the currency follows the account', a
   await phone.see('settings-nickname', '환율지기');
   expect(await currency()).toBe('USD');
   await page.unroute('**/me');
+  await page.reload();
   await expect.poll(currency).toBe('KRW');
 
   await answerOf(account.api.PATCH('/me', { body: { default_currency: 'USD' } }));
+  await phone.tapText('닉네임 변경');
+  await phone.type('nickname-input', '달러지기');
+  await phone.tap('nickname-save');
+  await phone.see('settings-nickname', '달러지기');
   await expect(page.getByRole('radio', { name: '달러' })).toBeChecked();
 
   await answerOf(account.api.POST('/auth/sign-out'));
   await page.reload();
-  await phone.seeText('로그인이 풀렸어요. 다시 로그인해 주세요.');
   await phone.see('settings-sign-in');
+  await phone.tap('back');
+  await phone.see('signed-out-notice', '로그인이 풀렸어요');
 });

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useAccountData } from '../../state/user-data';
-import { Card, ListRow, Stack, Text } from '../../ui';
+import { Card, Divider, ListRow, Stack, Text } from '../../ui';
 
 export function AccountCard({ profile }: { profile: Schemas['Profile'] }): ReactElement {
   const t = useMessages('settings');
@@ -23,18 +23,16 @@ export function AccountCard({ profile }: { profile: Schemas['Profile'] }): React
   };
 
   return (
-    <Card title={t.account}>
+    <Card>
+      <Stack gap={2}>
+        <Text variant="heading" role="heading" aria-level={2} testID="settings-nickname">
+          {profile.nickname}
+        </Text>
+        <Text tone="muted">{profile.email ?? t.methods[profile.sign_in_method]}</Text>
+      </Stack>
+      <Divider />
       <Stack gap={0}>
-        <ListRow
-          title={t.nickname}
-          detail={profile.nickname}
-          testID="settings-nickname"
-          onPress={to('Nickname')}
-        />
-        <ListRow
-          title={t.signedInWith}
-          detail={profile.email ?? t.methods[profile.sign_in_method]}
-        />
+        <ListRow title={t.changeNickname} onPress={to('Nickname')} />
         {guestHasData && (
           <ListRow
             title={t.mergeGuestData}
@@ -43,9 +41,6 @@ export function AccountCard({ profile }: { profile: Schemas['Profile'] }): React
           />
         )}
       </Stack>
-      <Text selectable variant="micro" tone="muted">
-        {t.userId} {profile.id}
-      </Text>
     </Card>
   );
 }

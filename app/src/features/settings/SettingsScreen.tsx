@@ -84,6 +84,11 @@ export function SettingsScreen(): ReactElement {
           <DeleteAccountRow />
         </Card>
       )}
+      {profile && (
+        <Text selectable variant="caption" tone="muted" align="center">
+          {`${t.userId}\n${profile.id}`}
+        </Text>
+      )}
     </Screen>
   );
 }

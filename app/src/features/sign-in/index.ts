@@ -2,6 +2,7 @@ import type { Feature } from '../../navigation';
 import { MergeScreen } from './MergeScreen';
 import { NicknameScreen } from './NicknameScreen';
 import { SessionKeeper } from './SessionKeeper';
+import { SignedOutNotice } from './SignedOutNotice';
 import { SignInScreen } from './SignInScreen';
 
 export const signIn: Feature = {
@@ -11,4 +12,5 @@ export const signIn: Feature = {
     MergeGuestData: { path: 'settings/merge', component: MergeScreen },
   },
   Background: SessionKeeper,
+  sections: { tabNotice: SignedOutNotice },
 };

@@ -4,10 +4,12 @@ export const settings: typeof ko = {
   guestTitle: 'Sign in to keep your records safe',
   guestPitch: 'Your watchlist and trades are only on this device.',
   signIn: 'Sign in',
-  account: 'Account',
-  nickname: 'Nickname',
-  signedInWith: 'Signed in with',
-  methods: { email: 'Email', apple: 'Apple', google: 'Google' },
+  changeNickname: 'Nickname',
+  methods: {
+    email: 'Signed in by email',
+    apple: 'Signed in with Apple',
+    google: 'Signed in with Google',
+  },
   userId: 'User ID',
   mergeGuestData: 'Merge records from before sign-in',
 

@@ -47,7 +47,7 @@ export const signIn: typeof ko = {
 
   signInFirst: 'Sign in first',
   signedIn: 'Signed in',
-  expired: 'You were signed out. Sign in again.',
+  expired: 'You were signed out. Sign in again to see your account’s records.',
   unreachable: 'Could not reach the server',
   failed: 'Something went wrong. Try again.',
   refusals: {

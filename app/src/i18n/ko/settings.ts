@@ -2,10 +2,8 @@ export const settings = {
   guestTitle: '로그인하고 기록을 지키세요',
   guestPitch: '지금은 관심종목과 거래 기록이 이 기기에만 있어요.',
   signIn: '로그인',
-  account: '계정',
-  nickname: '닉네임',
-  signedInWith: '로그인 방법',
-  methods: { email: '이메일', apple: 'Apple', google: 'Google' },
+  changeNickname: '닉네임 변경',
+  methods: { email: '이메일로 로그인', apple: 'Apple로 로그인', google: 'Google로 로그인' },
   userId: '회원 번호',
   mergeGuestData: '로그인 전 기록 합치기',
 

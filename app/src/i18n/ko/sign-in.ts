@@ -62,7 +62,7 @@ export const signIn = {
 
   signInFirst: '로그인이 필요해요',
   signedIn: '로그인했어요',
-  expired: '로그인이 풀렸어요. 다시 로그인해 주세요.',
+  expired: '로그인이 풀렸어요. 다시 로그인하면 계정의 기록을 볼 수 있어요.',
   unreachable: '서버에 연결하지 못했어요',
   failed: '문제가 생겼어요. 다시 시도해 주세요.',
   refusals,

@@ -22,8 +22,8 @@ export const credentialsAtom = selectAtom(
 /** As last heard from the server, so it is there offline too. Null for a guest. */
 export const profileAtom = atom((get) => get(storedSessionAtom)?.profile ?? null);
 
-/** True once the server has ended the session, until the user signs in again. */
-export const signedOutByServerAtom = atom(false);
+/** True once the server has ended the session, until the user has acted on it. */
+export const signedOutByServerAtom = storedAtom('signedOutByServer', false);
 
 export const deletingAccountAtom = atom(false);
 

@@ -64,7 +64,7 @@ test('the installed app opens offline with its last prices', async ({ page, serv
   const app = await openApp(page);
   await addToWatchlist(app, ['AAPL']);
   await app.see('watch-price-AAPL', '$100.00');
-  await page.waitForFunction('navigator.serviceWorker.controller');
+  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
   const session = await page.context().newCDPSession(page);
   expect((await session.send('Page.getAppManifest')).errors).toEqual([]);
 
@@ -103,6 +103,7 @@ test('a link opens a symbol, and the back buttons stay in the app', async ({ pag
   await page.goto('quote/brk-b');
   await expect(page.getByTestId('quote-name')).toContainText('버크셔');
   await expect(page.getByTestId('quote-chart').locator('canvas')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/quote\/brk-b$/);
   await page.getByTestId('back').tap();
   await expect(page).toHaveURL(/\/app\/$/);
 

@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -6,7 +6,7 @@ import type { Feature, RouteParams } from '../navigation';
 import { stackScreens } from './Navigator';
 
 /** The server serves the web app under this path. */
-const BASE_PATH = Platform.OS === 'web' ? '/app' : '';
+const BASE_PATH = Platform.OS === 'web' ? 'app' : undefined;
 
 /** Gives every screen an address: `/app/quote/NVDA` in a browser, `seohak://quote/NVDA` on a phone. */
 export function createLinking(features: readonly Feature[]): LinkingOptions<RouteParams> {
@@ -17,12 +17,13 @@ export function createLinking(features: readonly Feature[]): LinkingOptions<Rout
     // Google's sign-in returns through a link that is not a screen.
     filter: (url) => !url.includes('oauthredirect'),
     config: {
+      path: BASE_PATH,
       // A link opens above the tabs, so that going back stays in the app.
       initialRouteName: 'Tabs',
       screens: { Tabs: { screens: Object.fromEntries(tabs) }, ...Object.fromEntries(screens) },
     },
-    getStateFromPath: (path, config) =>
-      getStateFromPath(path.startsWith(BASE_PATH) ? path.slice(BASE_PATH.length) : path, config),
-    getPathFromState: (state, config) => BASE_PATH + getPathFromState(state, config),
+    // The offline copy covers `/app/` but not `/app`.
+    getPathFromState: (state, config) =>
+      getPathFromState(state, config).replace(/^\/app$/, '/app/'),
   };
 }

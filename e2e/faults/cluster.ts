@@ -41,7 +41,7 @@ export async function startCluster() {
   const postgres = await startScratchPostgres({ fsync: 'on' });
   onTestFinished(postgres.remove);
   const yahoo = await startScriptedMarket();
-  const start = async (PORT?: string) =>
+  const start = async (PORT = '0') =>
     (await yahoo.startInstance({ databaseUrl: postgres.url, env: { PORT } })).server;
   // The first to start takes the poller's lease.
   const instances = [await start(), await start()];

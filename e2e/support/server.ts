@@ -1,6 +1,5 @@
 import { createClient } from '@seohak/contract';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 import { createDatabase, query } from './database';
 
@@ -14,18 +13,17 @@ export interface ServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
+const LISTENING = /listening.*port\D+(\d+)\D/;
 const TEST_KEY = '6f1c9a3e57b2d48091e7c3a5f8d2b6409a7e1c35d8f0b24667e9a1c3f5d7b092';
 
 /** Starts the real server on a free port of loopback, and waits until it serves. */
 export async function startServer(options: ServerOptions = {}) {
   const binary = options.binary ?? process.env.SERVER_BINARY!;
   const databaseUrl = options.databaseUrl ?? (await createDatabase());
-  const port = Number(options.env?.PORT ?? (await getPort({ host: '127.0.0.1' })));
-  const url = `http://127.0.0.1:${port}`;
   const env = {
     MODE: 'development',
     MARKET_PROVIDER: 'sample',
-    PORT: String(port),
+    PORT: '0',
     WORKERS: '2',
     DATABASE_URL: databaseUrl,
     SECRET_KEY: TEST_KEY,
@@ -38,12 +36,14 @@ export async function startServer(options: ServerOptions = {}) {
 
   await pWaitFor(
     async () => {
-      if (child.exitCode === null) return log.includes('listening');
+      if (child.exitCode === null) return LISTENING.test(log);
       await child;
       throw new Error(`The server did not start:\n${log}`);
     },
     { interval: 20, timeout: 60_000 },
   );
+  const port = Number(LISTENING.exec(log)![1]);
+  const url = `http://127.0.0.1:${port}`;
 
   return {
     url,

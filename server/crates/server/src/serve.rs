@@ -1,6 +1,6 @@
 //! An instance's life: start, serve, and stop without dropping a request.
 
-use std::time::Duration;
+use std::{net::SocketAddr, time::Duration};
 
 use actix_web::{
     App, HttpServer,
@@ -73,7 +73,7 @@ pub async fn run(settings: Settings) -> anyhow::Result<()> {
         .with_context(|| format!("PORT {} cannot be listened on", settings.port))?;
 
     stop_on_signal(&services)?;
-    tracing::info!(port = settings.port, "listening");
+    tracing::info!(port = server.addrs().first().map(SocketAddr::port), "listening");
     server.run().await?;
     services.farewells.close();
     services.farewells.wait().await;

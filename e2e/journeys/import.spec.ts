@@ -4,8 +4,13 @@ import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from '../support/browser-test';
 
-const fixture = (path: string) => fileURLToPath(new URL(`../../packages/importers/fixtures/${path}`, import.meta.url));
-const csv = (text: string) => ({ name: 'file.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+const fixture = (path: string) =>
+  fileURLToPath(new URL(`../../packages/importers/fixtures/${path}`, import.meta.url));
+const csv = (text: string) => ({
+  name: 'file.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(text),
+});
 const RATES = csv('date,rate\n2024-03-07,1335.70\n2024-05-31,1376.50\n2024-12-05,1413.00\n');
 /** Screens further down the stack stay in the page. */
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
@@ -33,14 +38,16 @@ async function download(page: Page, button: string) {
   return (await started).path();
 }
 
-test('a CP949 file goes from the picker to the Tax screen, is never uploaded, and is undone', async ({ page }) => {
+test('a CP949 file goes from the picker to the Tax screen, is never uploaded, and is undone', async ({
+  page,
+}) => {
   const writes: string[] = [];
   page.on('request', (request) => request.postData() !== null && writes.push(request.url()));
   await page.goto('./portfolio');
   await page.getByTestId('open-import').first().click();
   await pick(page, fixture('brokers/kiwoom-history-cp949.csv'));
   await expect(page.getByText('키움증권 거래내역')).toBeVisible();
-  await expect(page.getByTestId('import-account')).toContainText('키움증권 (새 계좌)');
+  await expect(page.getByTestId('import-account')).toContainText('키움증권 · 새 계좌');
   await expect(page.getByTestId('preview-NVDA')).toHaveText('50주');
   await expect(page.getByText('파일 잔고와 일치')).toBeVisible();
   await confirm(page);
@@ -77,7 +84,9 @@ test('a CP949 file goes from the picker to the Tax screen, is never uploaded, an
   await expect(page.getByTestId('holding-NVDA-position')).toContainText('50주');
 });
 
-test('a dropped PDF and a picked workbook are read in the browser, and a locked one is refused', async ({ page }) => {
+test('a dropped PDF and a picked workbook are read in the browser, and a locked one is refused', async ({
+  page,
+}) => {
   await page.goto('./import');
   await pick(page, fixture('locked/history.xlsx'));
   await expect(page.getByTestId('import-fault')).toContainText('암호가 걸린 파일이에요');
@@ -121,7 +130,13 @@ test('pasted rows are mapped and asked about once', async ({ page }) => {
 
 test("Yahoo's restated lots are asked about before the known split applies", async ({ page }) => {
   await page.goto('./import');
-  await expect.poll(() => page.evaluate(() => performance.getEntriesByType('resource').some(({ name }) => name.endsWith('/market')))).toBe(true);
+  await expect
+    .poll(() =>
+      page.evaluate(() =>
+        performance.getEntriesByType('resource').some(({ name }) => name.endsWith('/market')),
+      ),
+    )
+    .toBe(true);
   await pick(page, fixture('brokers/yahoo-portfolio.csv'));
   await page.getByTestId('answer-restated').click();
   await expect(page.getByTestId('preview-NVDA')).toHaveText('50주');
@@ -130,7 +145,11 @@ test("Yahoo's restated lots are asked about before the known split applies", asy
   await expect(page.getByTestId('holding-NVDA-position')).toContainText('50주');
 });
 
-test("a guest's backup and ledger file each restore the ledger on another device", async ({ page, browser, baseURL }) => {
+test("a guest's backup and ledger file each restore the ledger on another device", async ({
+  page,
+  browser,
+  baseURL,
+}) => {
   await page.goto('./import');
   await pick(page, fixture('release-1/backup.json'));
   await confirm(page);

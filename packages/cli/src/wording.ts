@@ -18,6 +18,7 @@ export const FILE_FAULTS: Record<FileFault, string> = {
   'no-rows': 'the file has a header but no rows of data.',
   'cut-off': 'the file is cut off or damaged. Download it again.',
   encrypted: 'the file is encrypted. Open it with its password and save a copy without one.',
+  'old-office': 'this is a binary Excel 97–2003 or other old Office file. Save it as xlsx or CSV.',
   unrelated: 'the format is not recognised: the file holds no table of trades.',
   'too-large': `the file is too large: the limit is ${megabytes(FILE_LIMITS.bytes)}.`,
   'too-large-unpacked': `the workbook is too large once unpacked: the limit is ${megabytes(FILE_LIMITS.unpackedBytes)}.`,

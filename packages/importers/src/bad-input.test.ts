@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { zipSync } from 'fflate';
+import { read, write } from '@e965/xlsx';
+import { unzipSync, zipSync } from 'fflate';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FILE_LIMITS, FileError, openFile } from './index';
@@ -8,6 +9,7 @@ import { Device, fixture, imported } from './testing/device';
 const bytes = (text: string) => new TextEncoder().encode(text);
 const half = (name: string) =>
   fixture(`brokers/${name}`).subarray(0, fixture(`brokers/${name}`).length / 2);
+const SHEET = 'xl/worksheets/sheet1.xml';
 const HEADER = 'date,type,symbol,quantity,price,amount';
 
 /** A small archive whose directory says that its one entry unpacks to more than the limit. */
@@ -33,6 +35,14 @@ it.each<[string, string, () => Uint8Array]>([
   ['half of JSON', 'cut-off', () => bytes('{"activities":[{"type":"BUY"')],
   ['a locked workbook', 'encrypted', () => fixture('locked/history.xlsx')],
   ['a locked PDF', 'encrypted', () => fixture('locked/statement.pdf')],
+  [
+    'a binary workbook',
+    'old-office',
+    () =>
+      new Uint8Array(
+        write(read(fixture('brokers/samsung-history.xlsx')), { type: 'array', bookType: 'xls' }),
+      ),
+  ],
   ['a letter', 'unrelated', () => bytes('Dear all,\nthe meeting moves to 3 pm.\n')],
   [
     'a picture',
@@ -132,8 +142,13 @@ it.each([
   'yahoo-portfolio.csv',
   'ibkr-activity-statement.csv',
   '../release-1/ledger.csv',
+  SHEET,
 ])('never crashes on a mutation of %s', async (name) => {
-  const original = [...fixture(`brokers/${name}`)];
+  // A change to compressed bytes seldom gets past the archive, so the sheet inside is mutated too.
+  const parts = unzipSync(fixture('brokers/samsung-history.xlsx'));
+  const original = [...(parts[name] ?? fixture(`brokers/${name}`))];
+  const packed = (content: Uint8Array) =>
+    name === SHEET ? zipSync({ ...parts, [SHEET]: content }) : content;
   const insertion = fc.oneof(
     fc
       .constantFrom(
@@ -162,7 +177,7 @@ it.each([
       const mutated = [...original];
       for (const [at, removed, inserted] of changes) mutated.splice(at, removed, ...inserted);
       const outcome: unknown = await new Device()
-        .plan(new Uint8Array(mutated), { answers: () => ({}) })
+        .plan(packed(new Uint8Array(mutated)), { answers: () => ({}) })
         .catch((error: unknown) => error);
       if (outcome instanceof Error) expect(outcome).toBeInstanceOf(FileError);
     }),

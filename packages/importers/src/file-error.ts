@@ -4,6 +4,7 @@ export type FileFault =
   | 'no-rows'
   | 'cut-off'
   | 'encrypted'
+  | 'old-office'
   | 'unrelated'
   | 'too-large'
   | 'too-large-unpacked'

@@ -6,8 +6,11 @@ const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
 const SAMPLE_BYTES = 64 * 1024;
 
 export function decodeText(bytes: Uint8Array): string {
-  const best = analyse(bytes.subarray(0, SAMPLE_BYTES)).find(({ name }) =>
-    ENCODINGS.includes(name),
+  // chardet is slow on a whole file, and learns nothing from the ASCII that it may start with.
+  const start = Math.max(
+    bytes.findIndex((byte) => byte > 0x7f),
+    0,
   );
-  return legacyHookDecode(bytes, best?.name);
+  const guesses = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
+  return legacyHookDecode(bytes, guesses.find(({ name }) => ENCODINGS.includes(name))?.name);
 }

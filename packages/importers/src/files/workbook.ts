@@ -28,9 +28,9 @@ function withinLimit(archive: Uint8Array): Uint8Array {
   return zipSync(parts, { level: 0 });
 }
 
-function parse(bytes: Uint8Array, isZip: boolean): WorkBook {
+function parse(bytes: Uint8Array): WorkBook {
   try {
-    return read(isZip ? withinLimit(bytes) : bytes, {
+    return read(withinLimit(bytes), {
       dense: true,
       cellNF: true,
       cellText: false,
@@ -40,9 +40,7 @@ function parse(bytes: Uint8Array, isZip: boolean): WorkBook {
     });
   } catch (cause) {
     if (cause instanceof FileError) throw cause;
-    // SheetJS has no error codes.
-    const isLocked = cause instanceof Error && /password|encrypt/i.test(cause.message);
-    throw new FileError(isLocked ? 'encrypted' : 'cut-off', { cause });
+    throw new FileError('cut-off', { cause });
   }
 }
 
@@ -56,8 +54,8 @@ function cellText(cell: CellObject | undefined, date1904: boolean): string {
   return String(Number.isInteger(cell.v) ? cell.v : Number(cell.v.toPrecision(15)));
 }
 
-export function readWorkbook(bytes: Uint8Array, isZip: boolean): Grid[] {
-  const book = parse(bytes, isZip);
+export function readWorkbook(bytes: Uint8Array): Grid[] {
+  const book = parse(bytes);
   const date1904 = book.Workbook?.WBProps?.date1904 ?? false;
   return Object.values(book.Sheets).map((sheet) => {
     const rows: (CellObject[] | undefined)[] = sheet['!data'] ?? [];

@@ -104,7 +104,8 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
     problems: [...statement.problems],
     skipped: { ...statement.skipped },
   };
-  const asking = (): OpenQuestions => ({ questions: interview.open, problems: work.problems });
+  const problems = (): Problem[] => work.problems.sort((a, b) => a.row - b.row);
+  const asking = (): OpenQuestions => ({ questions: interview.open, problems: problems() });
   const accountId = work.accounts.idOf(options.account);
   const named = new Set(activities.map(({ security }) => security));
   const securities = new SecurityResolver(named, rememberedSecurities(documents), interview);
@@ -154,7 +155,7 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
       documents: entries.length > 0 ? [...created, batchDocument(batch)] : [],
       duplicates: ledger.duplicates,
       skipped: work.skipped,
-      problems: work.problems.sort((a, b) => a.row - b.row),
+      problems: problems(),
       addedSplits,
       holdings: [...open, ...closed].filter(({ symbol }) => current.has(symbol)),
       balances: checkBalances(ledger.whole, work.balances),

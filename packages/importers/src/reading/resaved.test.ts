@@ -23,7 +23,7 @@ const numbers = (grid: Grid, spell: (value: number) => string) =>
       : cell,
   );
 
-function workbook(grid: Grid, bookType: 'xlsx' | 'xls') {
+function workbook(grid: Grid) {
   const typed = grid.map((cells) =>
     cells.map((cell) => {
       if (DATE.test(cell)) return new Date(cell.replace(DATE, '$1-$2-$3T00:00:00Z'));
@@ -32,7 +32,7 @@ function workbook(grid: Grid, bookType: 'xlsx' | 'xls') {
   );
   const book = utils.book_new(utils.aoa_to_sheet([['메모']]), 'notes');
   utils.book_append_sheet(book, utils.aoa_to_sheet(typed, { UTC: true }), 'data');
-  return new Uint8Array(write(book, { type: 'array', bookType }));
+  return new Uint8Array(write(book, { type: 'array' }));
 }
 
 const WAYS: Record<string, (grid: Grid) => Uint8Array | string> = {
@@ -75,8 +75,7 @@ const WAYS: Record<string, (grid: Grid) => Uint8Array | string> = {
   'reversed rows': ([header = [], ...rows]) => csv([header, ...rows.reverse()]),
   'reversed columns and one more': (grid) =>
     csv(grid.map((cells, row) => [row === 0 ? '확인' : 'x', ...cells].reverse())),
-  'a workbook': (grid) => workbook(grid, 'xlsx'),
-  'a binary workbook': (grid) => workbook(grid, 'xls'),
+  'a workbook': workbook,
 };
 
 const parse = (name: string) => Papa.parse<string[]>(fixtureText(`brokers/${name}`).trim()).data;
@@ -93,7 +92,7 @@ describe.each<[string, Grid]>([
   ['Kiwoom', parse('kiwoom-history-cp949.csv').slice(1)],
   ['Mirae Asset', parse('mirae-history-cp949.csv')],
   ['Yahoo', parse('yahoo-portfolio.csv')],
-  ['Samsung', readWorkbook(fixture('brokers/samsung-history.xlsx'), true)[0]!.slice(1)],
+  ['Samsung', readWorkbook(fixture('brokers/samsung-history.xlsx'))[0]!.slice(1)],
 ])('%s, saved again', (_, grid) => {
   it.each(Object.keys(WAYS))('as %s, gives the same result', async (way) => {
     const original = await imported(csv(grid));
@@ -111,4 +110,10 @@ it('reads a ratio that Excel turned into a time of day', async () => {
   for (const ratio of ['10:01', '10:01:00 AM']) {
     expect((await imported(LEDGER.replace('10:1', ratio))).device.shares).toEqual({ NVDA: '57' });
   }
+});
+
+it.each(['euc-kr', 'utf-8'])('reads %s whose only Korean word comes late', async (encoding) => {
+  const text = `date,type,symbol,quantity,price,note\n${'2025-01-02,buy,ZZZ,1,5,\n'.repeat(3000)}2025-01-03,buy,ZZZ,1,5,똠\n`;
+  const bytes = encoding === 'utf-8' ? utf8(text) : createMultibyteEncoder(encoding)(text);
+  expect((await imported(bytes)).plan.entries.at(-1)?.note).toBe('똠');
 });

@@ -16,6 +16,7 @@ import { QuestionsStep } from './QuestionsStep';
 import { RatesStep } from './RatesStep';
 import { SpellingStep } from './SpellingStep';
 import { StartStep } from './StartStep';
+import { holdsInput } from './steps';
 import { useImportFlow } from './useImportFlow';
 
 function Steps(): ReactElement {
@@ -25,10 +26,7 @@ function Steps(): ReactElement {
   const [pasted, setPasted] = useState('');
   const isIdle = !progress && (step.name === 'start' || step.name === 'done');
   const drop = useFileDrop(useIsFocused() && isIdle ? open : null);
-  const hasInput =
-    'job' in step &&
-    (step.name === 'mapping' || step.name === 'questions' || step.job.answers.size > 0);
-  useDiscardGuard(hasInput || (step.name === 'start' && pasted !== ''));
+  useDiscardGuard(holdsInput(step) || (step.name === 'start' && pasted !== ''));
 
   const [handed, setHanded] = useAtom(handedFileAtom);
   useEffect(() => {

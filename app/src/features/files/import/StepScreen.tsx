@@ -2,7 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useMessages } from '../../../i18n';
-import { IconButton, Screen, space, Stack, Text } from '../../../ui';
+import { IconButton, Screen, space, Stack, Text, useConfirm } from '../../../ui';
+import { holdsInput } from './steps';
 import type { ImportFlow } from './useImportFlow';
 
 interface StepScreenProps {
@@ -25,12 +26,25 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactElement {
   const t = useMessages('importing');
+  const common = useMessages('common');
+  const confirm = useConfirm();
+
+  async function leave(): Promise<void> {
+    const question = {
+      title: common.discardTitle,
+      message: common.discardMessage,
+      confirmLabel: t.startOver,
+      destructive: true,
+    };
+    if (!holdsInput(flow.step) || (await confirm(question))) flow.show({ name: 'start' });
+  }
+
   const startOver = (
     <IconButton
       icon={X}
       label={t.startOver}
       testID="import-start-over"
-      onPress={() => flow.show({ name: 'start' })}
+      onPress={() => void leave()}
     />
   );
   return (

@@ -60,6 +60,15 @@ export type Step =
   | { name: 'backup'; restoration: Restoration }
   | { name: 'done'; batch: Batch };
 
+/** Whether leaving this step would lose what the user has typed or chosen. */
+export function holdsInput(step: Step): boolean {
+  return (
+    step.name === 'mapping' ||
+    step.name === 'questions' ||
+    ('job' in step && step.job.answers.size > 0)
+  );
+}
+
 export type Stage = 'opening' | 'reading' | 'checking' | 'saving';
 
 export interface Tools {

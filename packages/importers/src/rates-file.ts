@@ -3,7 +3,7 @@ import { readDate } from './cells/dates';
 import { readNumber } from './cells/numbers';
 import { keyOf } from './cells/text';
 import { FileError } from './file-error';
-import type { Source } from './files/source';
+import type { Grid, Source } from './files/source';
 import type { Problem } from './reading/activity';
 import { findSpelling, type SpellingAnswers, type SpellingQuestion } from './reading/conventions';
 import { HEADER_SEARCH_ROWS, tableAt, type Table } from './reading/table';
@@ -13,9 +13,16 @@ const RATE_HEADER = /^(rate|baserate|usdkrw|환율|기준환율|매매기준율)
 /** Won for a dollar. Anything outside is another currency or a misread. */
 const [LOWEST, HIGHEST] = [decimal(100), decimal(10_000)];
 
+/** Two columns that start with a date and a number can be nothing else, header or not. */
+function withHeader(grid: Grid): { rows: Grid; added: number } {
+  const [date = '', rate = '', ...rest] = grid[0] ?? [];
+  const isBare = rest.length === 0 && readDate(date, 'ymd') && readNumber(rate, 'point');
+  return isBare ? { rows: [['date', 'rate'], ...grid], added: 1 } : { rows: grid, added: 0 };
+}
+
 /** A table of dates and base rates, reduced to those two columns. */
 export function findRateTable(source: Source): Table | null {
-  for (const grid of source.grids) {
+  for (const { rows: grid, added } of source.grids.map(withHeader)) {
     for (const [start, cells] of grid.slice(0, HEADER_SEARCH_ROWS).entries()) {
       const keys = cells.map(keyOf);
       const columns = [DATE_HEADER, RATE_HEADER].map((header) =>
@@ -28,7 +35,11 @@ export function findRateTable(source: Source): Table | null {
       const pick = (row: string[]): string[] => columns.map((index) => row[index]?.trim() ?? '');
       return {
         header: pick(header),
-        records: records.map((record) => ({ ...record, cells: pick(record.cells) })),
+        records: records.map((record) => ({
+          ...record,
+          row: record.row - added,
+          cells: pick(record.cells),
+        })),
         separator,
       };
     }

@@ -20,7 +20,6 @@ export const exporting: typeof ko = {
     about:
       "In the column order of Hometax's 주식 양도소득 명세. Paste the rows into the official template, and check the codes and amounts against your broker's statement.",
     noSales: "Once you have a sale, this makes the rows to paste into Hometax's template.",
-    year: (year) => String(year),
     button: (lines) => `Export xlsx (${lines} ${lines === '1' ? 'row' : 'rows'})`,
     loadRates: 'Load a base rate file',
     ratesHint:

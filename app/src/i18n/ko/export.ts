@@ -20,7 +20,6 @@ export const exporting = {
     about:
       '홈택스 ‘주식 양도소득 명세’와 열 순서가 같아요. 홈택스의 공식 서식에 행을 붙여넣고, 코드와 금액을 증권사 계산내역과 맞춰 보세요.',
     noSales: '매도 내역이 생기면 홈택스 서식에 붙여넣을 행을 만들어 드려요.',
-    year: (year: number): string => `${year}년`,
     button: (lines: string): string => `엑셀로 내보내기 (${lines}행)`,
     loadRates: '기준환율 파일 불러오기',
     ratesHint:

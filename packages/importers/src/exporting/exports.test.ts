@@ -167,7 +167,7 @@ it('a backup restores every entry, document and watched symbol, once', async () 
       expect((await restore(bytes, target, ['AAPL'])).watchlist).toEqual(['TSLA']);
       expect(target.entries.map((entry) => ({ ...entry, import_id: null }))).toEqual(entries);
       expect([...target.documents]).toEqual(expect.arrayContaining([...documents]));
-      expect(await restore(bytes, target)).toMatchObject({
+      expect(await restore(bytes, target, ['AAPL', 'TSLA'])).toMatchObject({
         entries: [],
         documents: [],
         alreadyThere: entries.length,

@@ -6,6 +6,7 @@ import {
   round,
   subtract,
   toShares,
+  toUnits,
   ZERO,
   type Decimal,
   type Ledger,
@@ -16,7 +17,7 @@ import { positionKey, type Draft, type Placed, type StatedBalance } from './draf
 import { securityFinder, unitsAfter, unitsMoved } from './positions';
 
 /** Some brokers count shares to eight decimals, and the ledger to six. */
-const DUST = decimal('0.00001');
+export const DUST = decimal('0.00001');
 
 /** A position as the file's last balance states it, and as the ledger counts it on that day. */
 export interface BalanceCheck {
@@ -58,7 +59,7 @@ function compare(security: Security, day: StatedBalance[]): Comparison | undefin
     stated,
     counted,
     agrees: match !== undefined,
-    missingUnits: match ? 0n : stated * factor - units,
+    missingUnits: match ? 0n : toUnits(stated, factor) - units,
   };
 }
 

@@ -199,6 +199,18 @@ it('settles a ticker, a name, a cut name and an ISIN on one security', async () 
   ).toEqual({ VTI: '5' });
 });
 
+it.each([
+  ['0.12345644', '0.37036932'],
+  ['0.12345656', '0.37036968'],
+])('sells out exactly after three purchases of %s', async (bought, sold) => {
+  const purchase = `2025/01/06,ZZZ,매수,,USD,${bought},10,0,`;
+  const { device, plan } = await imported(
+    kiwoom(purchase, purchase, purchase, `2025/02/03,ZZZ,매도,,USD,${sold},10,0,0`),
+  );
+  expect(device.shares).toEqual({});
+  expect(plan.holdings[0]?.oversales).toEqual([]);
+});
+
 it('accepts a delisted symbol', async () => {
   const { device } = await imported(
     ledgerFile('2021-01-04,buy,GONE,5,100,', '2021-06-01,sell,GONE,5,140,'),

@@ -10,6 +10,7 @@ import { addedSplit, cashInLieu } from './corporate-actions';
 import { rememberedSecurities, securityDocument, type StoredDocument } from './documents';
 import type { Placed, Workspace } from './draft';
 import { Duplicates } from './duplicates';
+import { sellOutExactly } from './dust';
 import { GrowingLedger } from './growing-ledger';
 import { markRestated, missingSplits, splitLookUp, type SplitsBySymbol } from './known-splits';
 import { buyBeforeSelling, openingDrafts, overlappedOpenings } from './openings';
@@ -129,6 +130,8 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
   const beforeSplits = ledger.added.length;
   await ledger.admit(missingSplits(ledger.whole, ledger.added, layout.broker !== undefined, work));
   const addedSplits = ledger.added.slice(beforeSplits).map(({ entry }) => entry);
+  const isRounded = activities.some((activity) => activity.isRounded);
+  if (isRounded && sellOutExactly(ledger.whole, ledger.added)) ledger.changed();
   if (!layout.standsAlone) {
     await ledger.admit(openingDrafts(ledger.whole, ledger.added, work));
     if (interview.open.length > 0) return asking();

@@ -25,6 +25,8 @@ export interface Activity extends Record<
   date: string;
   /** The file gave no date, so `date` is the day of the import. */
   isUndated: boolean;
+  /** The file's quantity has more decimals than the ledger keeps. */
+  isRounded: boolean;
   settled: string | null;
   sharesAsOf: string | null;
   security: SecurityName;

@@ -22,7 +22,7 @@ export class RowFault extends Error {
   }
 }
 
-export type Figures = Pick<Activity, Exclude<NumberField, 'levy' | 'netAmount'>>;
+export type Figures = Pick<Activity, Exclude<NumberField, 'levy' | 'netAmount'> | 'isRounded'>;
 /** A field's number, or null for an empty cell. Throws where the cell is no number. */
 export type NumberOf = (field: NumberField) => Decimal | null;
 
@@ -37,6 +37,7 @@ export const NO_FIGURES: Figures = {
   balance: null,
   averagePrice: null,
   averageRate: null,
+  isRounded: false,
 };
 const TOLERANCE = decimal('0.02');
 
@@ -90,6 +91,7 @@ function trade(action: Action, number: NumberOf, trustsAmount: boolean): Figures
   const isExact = total === multiply(kept.quantity, kept.price);
   return {
     quantity: kept.quantity,
+    isRounded: kept.quantity !== quantity,
     price: kept.price,
     amount: isExact ? null : round(total, 6),
     fee,

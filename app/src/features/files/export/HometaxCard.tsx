@@ -7,7 +7,8 @@ import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { pickFile } from '../../../platform/files';
 import { taxBookAtom } from '../../../state/ledger';
-import { Button, Card, Chip, Notice, Row, Text, toast } from '../../../ui';
+import { Button, Card, Notice, Row, Text, toast } from '../../../ui';
+import { YearPicker } from '../../../widgets/YearPicker';
 import { counted } from '../counted';
 import { handedFileAtom } from '../handed-file';
 import { ExportButton } from './ExportButton';
@@ -36,15 +37,8 @@ export function HometaxCard({ offered }: { offered: number }): ReactElement {
       <Text tone="muted">{year === undefined ? t.noSales : t.about}</Text>
       {year !== undefined && (
         <>
-          <Row wrap gap={6}>
-            {years.map((each) => (
-              <Chip
-                key={each}
-                label={t.year(each)}
-                selected={each === year}
-                onPress={() => setChosen(each)}
-              />
-            ))}
+          <Row>
+            <YearPicker years={years} value={year} onChange={setChosen} />
           </Row>
           {blockers.map((blocker) => (
             <Notice

@@ -1,8 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 
-// The standard's EUC-KR decoder covers all of CP949.
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
+// The standard's EUC-KR decoder covers all of CP949, whose rarer syllables chardet does not know.
+const KOREAN = 'EUC-KR';
+const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', KOREAN];
 const SAMPLE_BYTES = 64 * 1024;
 
 export function decodeText(bytes: Uint8Array): string {
@@ -12,5 +13,8 @@ export function decodeText(bytes: Uint8Array): string {
     0,
   );
   const guesses = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
-  return legacyHookDecode(bytes, guesses.find(({ name }) => ENCODINGS.includes(name))?.name);
+  return legacyHookDecode(
+    bytes,
+    guesses.find(({ name }) => ENCODINGS.includes(name))?.name ?? KOREAN,
+  );
 }

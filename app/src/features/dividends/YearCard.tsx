@@ -79,5 +79,5 @@ export function YearCard({ year }: { year: DividendYear }): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   chart: { marginVertical: 8 },
   bar: { width: '62%', height: SHORTEST_BAR, borderRadius: 4, backgroundColor: colors.line },
-  paid: { backgroundColor: colors.accent },
+  paid: { backgroundColor: colors.success },
 }));

@@ -32,7 +32,7 @@ export const dividends: typeof ko = {
 
   proposalsHelp:
     'Each is recorded on its ex-date with 15% withheld. You can correct the date and amount later.',
-  proposal: (exDate, quantity, perShare) => `Ex-date ${exDate} · ${quantity} × ${perShare}`,
+  proposal: (exDate, quantity, perShare) => `Ex-date ${exDate}\n${quantity} × ${perShare}`,
   confirm: 'Record',
   dismissOne: (symbol, exDate) => `Skip the ${symbol} dividend of ${exDate}`,
   confirmAll: 'Record all',

@@ -33,7 +33,7 @@ export const dividends = {
 
   proposalsHelp: '15%를 뗀 금액으로 배당락일에 기록해요. 입금일과 금액은 나중에 고칠 수 있어요.',
   proposal: (exDate: string, quantity: string, perShare: string): string =>
-    `배당락 ${exDate} · ${quantity}주 × ${perShare}`,
+    `배당락 ${exDate}\n${quantity}주 × ${perShare}`,
   confirm: '기록',
   dismissOne: (symbol: string, exDate: string): string => `${symbol} ${exDate} 배당 건너뛰기`,
   confirmAll: '모두 기록',

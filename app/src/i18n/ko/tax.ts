@@ -148,7 +148,7 @@ export const tax = {
   whatIf: '지금 판다면?',
   whatIfHolding: '팔았을 때 세금이 얼마나 달라지는지 봐요',
   lastTradeDate: (date: string, year: number): string =>
-    `미국 날짜로 ${date}까지 매도해야 ${year}년 손익에 들어가요`,
+    `${date}(미국)까지 팔아야 ${year}년 손익에 들어가요`,
   checkNotice: '마지막 매도일은 증권사 공지를 확인해 주세요.',
   realizesLoss: (amount: string): string => `손실 ${amount} 실현`,
   taxChangeOf: (amount: string): string => `세금 ${amount}`,
@@ -176,7 +176,7 @@ export const tax = {
   taxAfter: '매도 후 예상 세금',
   settlesOn: '결제일',
   whatIfBasis: (rate: string): string =>
-    `현재 환율 ${rate}원을 결제일 환율로 가정한 추정치예요. 매도 수수료는 빠져 있어요.`,
+    `결제일 환율을 지금과 같은 ${rate}으로 가정한 추정치예요. 매도 수수료는 빠져 있어요.`,
   repurchaseWarning: '이동평균 계좌예요. 판 날 다시 사면 증권사에 따라 손실이 줄어들 수 있어요.',
   nothingHeld: '보유 중인 종목이 없어요',
   recordPurchase: '매수 기록',

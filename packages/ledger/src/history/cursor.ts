@@ -1,3 +1,4 @@
+import { ALL_ACCOUNTS } from '../accounts/accounts';
 import { isInFilter } from '../holdings/holdings';
 import { receivingAccountOf } from '../holdings/replay';
 import { shareOfCloses } from '../holdings/restatement';
@@ -5,10 +6,13 @@ import type { Movement, Security } from '../holdings/types';
 import { LONGEST_GAP_DAYS, type DailySeries } from '../market/series';
 import { prorate } from '../numbers/decimal';
 
+/** A day beyond every other. Unlike Infinity, it keeps the fields that hold days small integers. */
+const NEVER = 100_000_000;
+
 /** 1 when the movement brings shares into the chosen accounts, -1 when it takes them out. */
 export function directionOf(movement: Movement, filter: string): -1 | 0 | 1 {
-  const { kind, accountId } = movement.parsed;
-  const isOwn = isInFilter(accountId, filter);
+  const { kind } = movement;
+  const isOwn = filter === ALL_ACCOUNTS || movement.parsed.accountId === filter;
   if (kind !== 'transfer') return !isOwn || kind === 'dividend' ? 0 : kind === 'sell' ? -1 : 1;
   if (isOwn === isInFilter(receivingAccountOf(movement), filter)) return 0;
   return isOwn ? -1 : 1;
@@ -24,7 +28,7 @@ export class SecurityCursor {
   /** Units in the share that the closes price. */
   readonly share: bigint;
 
-  private closeDay = -Infinity;
+  private closeDay = -NEVER;
   private nextClose = 0;
   private nextMovement = 0;
   private nextMovementDay: number;
@@ -35,7 +39,7 @@ export class SecurityCursor {
     private readonly filter: string,
   ) {
     this.share = shareOfCloses(security, closes);
-    this.nextMovementDay = security.movements[0]?.parsed.day ?? Infinity;
+    this.nextMovementDay = security.movements[0]?.day ?? NEVER;
   }
 
   advanceTo(day: number): void {
@@ -55,7 +59,7 @@ export class SecurityCursor {
     const { movements } = this.security;
     const movement = movements[this.nextMovement] as Movement;
     this.nextMovement += 1;
-    this.nextMovementDay = movements[this.nextMovement]?.parsed.day ?? Infinity;
+    this.nextMovementDay = movements[this.nextMovement]?.day ?? NEVER;
     const direction = directionOf(movement, this.filter);
     if (direction === 0) return;
     this.units = direction > 0 ? this.units + movement.units : this.units - movement.units;

@@ -20,14 +20,14 @@ const NO_CLOSES = calendarSeries({ start: null, values: [] });
 function valuationDays(cursors: SecurityCursor[], filter: string, lastDay: number): number[] {
   const firstDay = cursors.reduce((first, { security }) => {
     const arrival = security.movements.find((movement) => directionOf(movement, filter) > 0);
-    return Math.min(first, arrival?.parsed.day ?? Infinity);
+    return Math.min(first, arrival?.day ?? Infinity);
   }, Infinity);
   if (firstDay > lastDay) return [];
   // A typed array ignores the writes that fall outside it.
   const isUsed = new Uint8Array(lastDay - firstDay + 1);
   for (const { security, closes } of cursors) {
     for (const day of closes.days) isUsed[day - firstDay] = 1;
-    for (const { parsed } of security.movements) isUsed[parsed.day - firstDay] = 1;
+    for (const { day } of security.movements) isUsed[day - firstDay] = 1;
   }
   const days: number[] = [];
   isUsed.forEach((used, offset) => used && days.push(firstDay + offset));

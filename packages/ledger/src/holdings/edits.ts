@@ -13,6 +13,13 @@ function missingByEntry(ledger: Ledger): Map<string, number> {
   return missing;
 }
 
+/** The entries that the edit can bear on: those of its symbols, and of any that was renamed. */
+function related(edited: Entry, entries: readonly Entry[]): Entry[] {
+  const linking = entries.filter(({ id, kind }) => id === edited.id || kind === 'rename');
+  const symbols = new Set([edited, ...linking].flatMap((one) => [one.symbol, one.to_symbol]));
+  return entries.filter(({ symbol }) => symbols.has(symbol));
+}
+
 /**
  * The first sale or transfer that saving `edited` would leave short of shares, or shorter than it
  * is: the entry itself, or a later one. To ask about a deletion, pass the entry as deleted.
@@ -22,10 +29,11 @@ export function oversaleCausedBy(
   entries: readonly Entry[],
   options: ReplayOptions,
 ): Oversale | null {
-  const after = replay([...entries.filter(({ id }) => id !== edited.id), edited], options);
+  const before = related(edited, entries);
+  const after = replay([...before.filter(({ id }) => id !== edited.id), edited], options);
   const oversales = [...after.securities.values()].flatMap((security) => security.oversales);
   if (oversales.length === 0) return null;
-  const was = missingByEntry(replay(entries, options));
+  const was = missingByEntry(replay(before, options));
   const is = missingByEntry(after);
   return oversales.find(({ entry }) => (is.get(entry.id) ?? 0) > (was.get(entry.id) ?? -1)) ?? null;
 }

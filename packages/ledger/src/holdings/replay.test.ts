@@ -151,6 +151,13 @@ describe('selling more than is held', () => {
     expect(caused({ ...bought, deleted: true })).toMatchObject({ entry: sold, available: '0' });
   });
 
+  test('is foreseen across a rename, and for a purchase moved to another symbol', () => {
+    const renamed = entry('rename', '2024-02-01', { to_symbol: 'NEW' });
+    const soldAsNew = { ...sold, symbol: 'NEW' };
+    expect(oversaleCausedBy(soldAsNew, [bought, renamed], {})).toBeNull();
+    expect(oversaleCausedBy({ ...bought, symbol: 'A' }, [bought, sold], {}).entry).toBe(sold);
+  });
+
   test('does not block an edit that leaves it no worse', () => {
     expect(oversaleCausedBy(buy('2024-01-02', 1, 100), [sold], {})).toBeNull();
     expect(oversaleCausedBy({ ...sold, note: 'checked' }, [sold], {})).toBeNull();

@@ -27,6 +27,8 @@ function startMovement(parsed: ParsedEntry, scale: ShareScale, settle: Settle): 
   const { date, rate } = settle(parsed);
   return {
     parsed,
+    kind: parsed.kind,
+    day: parsed.day,
     settledOn: date,
     baseRate: parsed.baseRate ?? rate,
     units: parsed.kind === 'dividend' ? 0n : scale.unitsOf(parsed.millionths, parsed.sharesDay),
@@ -59,17 +61,19 @@ function replaySecurity(
   const accountOf = memoize((accountId: string) => {
     const position = emptyPosition();
     positions.set(accountId, position);
-    return { position, settle: settlingOf(accountId) };
+    return { accountId, position, settle: settlingOf(accountId) };
   });
   let firstSharesDay = Infinity;
+  let account: ReturnType<typeof accountOf> | undefined;
 
   for (const parsed of entries) {
     const { kind, accountId } = parsed;
     if (kind === 'split' || kind === 'rename' || kind === 'unreadable') continue;
-    const { position, settle } = accountOf(accountId);
+    if (account?.accountId !== accountId) account = accountOf(accountId);
+    const { position, settle } = account;
     const movement = startMovement(parsed, scale, settle);
     movements.push(movement);
-    position.fees = add(position.fees, parsed.fee);
+    if (parsed.fee > ZERO) position.fees = add(position.fees, parsed.fee);
 
     if (kind === 'dividend') {
       position.dividends = add(position.dividends, parsed.amount);

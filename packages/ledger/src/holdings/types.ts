@@ -12,6 +12,9 @@ export type WonProduct = bigint;
 /** What one purchase, sale, transfer, opening position or dividend did. */
 export interface Movement {
   parsed: ParsedEntry;
+  /** As in `parsed`. A history reads them here, where one security's lie together in memory. */
+  kind: ParsedEntry['kind'];
+  day: number;
   /** The entry's own settlement date, else the calendar's. */
   settledOn: string;
   /** The entry's own base rate, else the series' on the settlement date. */

@@ -1,5 +1,6 @@
 import { addDays, isKoreanBankDay, koreanSettlementDate, usSettlementDate } from '@seohak/contract';
 import { memoize } from '../memoize';
+import { dateOfDay } from './days';
 
 const inKorea = memoize(koreanSettlementDate);
 const inUs = memoize(usSettlementDate);
@@ -17,7 +18,8 @@ export function defaultSettlementDate(kind: string, date: string, isForeign: boo
 }
 
 /** Brokers differ in how they count a holiday that falls before settlement. */
-export const settlesAcrossHoliday = memoize((tradeDate: string): boolean => {
+export const settlesAcrossHoliday = memoize((tradeDay: number): boolean => {
+  const tradeDate = dateOfDay(tradeDay);
   const usualWeekdays = tradeDate >= '2024-05-28' ? 2 : tradeDate >= '2017-09-05' ? 3 : 4;
   let weekdays = 0;
   for (let date = inKorea(tradeDate); date > tradeDate; date = addDays(date, -1)) {

@@ -36,9 +36,9 @@ export function rateDoubts(rate: Rate | null): readonly TaxDoubt[] {
 }
 
 export function doubtsOf(movement: Movement): readonly TaxDoubt[] {
-  const { kind, entry } = movement.parsed;
+  const { kind, day, statedSettlement } = movement.parsed;
   const doubts = rateDoubts(taxRate(movement));
   if (kind === 'opening') return [...doubts, 'openingPosition'];
-  const isGuessed = entry.settled_on === null && settlesAcrossHoliday(entry.purchased_on);
+  const isGuessed = statedSettlement === null && settlesAcrossHoliday(day);
   return isGuessed ? [...doubts, 'holidaySettlement'] : doubts;
 }

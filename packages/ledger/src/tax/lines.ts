@@ -118,13 +118,13 @@ function matchLots(
   record: (line: TaxLine) => void,
 ): Map<string, LotQueue> {
   const queues = new Map([...security.positions.keys()].map((id) => [id, new LotQueue()]));
-  const dayKey = ({ parsed, settledOn }: Movement): string => parsed.accountId + settledOn;
   // Walking backwards, a sale learns whether a purchase follows it on its settlement day.
-  const boughtOn = new Set<string>();
+  const nextPurchase = new Map<string, string>();
   const repurchased = new Set<Movement>();
   for (const movement of [...security.movements].reverse()) {
-    if (movement.parsed.kind === 'buy') boughtOn.add(dayKey(movement));
-    else if (boughtOn.has(dayKey(movement))) repurchased.add(movement);
+    const { kind, parsed, settledOn } = movement;
+    if (kind === 'buy') nextPurchase.set(parsed.accountId, settledOn);
+    else if (nextPurchase.get(parsed.accountId) === settledOn) repurchased.add(movement);
   }
 
   for (const movement of security.movements) {

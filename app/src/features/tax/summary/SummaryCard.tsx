@@ -50,13 +50,17 @@ function AllowanceLeft({ tax, assessment }: PartProps): ReactElement {
         hint={assessment.gain < ZERO ? t.lossIncluded : undefined}
         testID="tax-allowance-left"
       />
-      <ProgressBar
-        label={t.allowanceUsed}
-        value={toFloat(divide(assessment.allowanceUsed, tax.rules.allowance))}
-      />
-      <Text variant="caption" tone="muted">
-        {t.noTaxDue}
-      </Text>
+      {assessment.allowanceLeft > ZERO && (
+        <ProgressBar
+          label={t.allowanceUsed}
+          value={toFloat(divide(assessment.allowanceUsed, tax.rules.allowance))}
+        />
+      )}
+      {assessment.total === ZERO && (
+        <Text variant="caption" tone="muted">
+          {t.noTaxDue}
+        </Text>
+      )}
     </>
   );
 }
@@ -106,11 +110,8 @@ export function SummaryCard({ tax }: { tax: TaxYear }): ReactElement {
       {assessment && (
         <>
           <Divider />
-          {assessment.total > ZERO ? (
-            <Payments tax={tax} assessment={assessment} />
-          ) : (
-            <AllowanceLeft tax={tax} assessment={assessment} />
-          )}
+          {assessment.total > ZERO && <Payments tax={tax} assessment={assessment} />}
+          <AllowanceLeft tax={tax} assessment={assessment} />
         </>
       )}
     </Card>

@@ -7,7 +7,7 @@ import {
   PUSH_BYTES,
 } from '@seohak/contract';
 import { clearMergedGuest, mergeGuest, viewOf } from '@seohak/sync';
-import { openEditor, purchase, purchases } from '@seohak/sync/testing';
+import { MemoryJournal, openEditor, purchase, purchases } from '@seohak/sync/testing';
 import { afterAll, expect, test } from 'vitest';
 import { startServer } from '../support/server';
 import { signIn } from '../support/sign-in';
@@ -167,7 +167,8 @@ test('a reader that polls during racing writes misses none', async () => {
 
 test("the guest's data is cleared only once the server has it", async () => {
   const { a, b, syncAll } = await pair();
-  const guest = await openEditor();
+  const disk = new MemoryJournal();
+  const guest = await openEditor(disk);
   const clear = () => clearMergedGuest(a.replica, () => Promise.resolve(guest.replica));
   await guest.editor.save({ entries: [purchase(1)] });
   await mergeGuest(guest.replica.state, a.replica, a.device, { skipDuplicates: false });
@@ -178,6 +179,7 @@ test("the guest's data is cleared only once the server has it", async () => {
   await syncAll();
   await clear();
   expect(guest.view()).toMatchObject({ entries: [], watchlist: ['LATE'] });
+  expect(JSON.stringify(disk.pages)).not.toContain('AAPL');
   expect(b.view().entries).toMatchObject([purchase(1)]);
 });
 

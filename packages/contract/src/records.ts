@@ -8,6 +8,3 @@ export type VersionedRecord = Schemas['VersionedRecord'];
 export type Change = Schemas['Change'];
 export type Pulled = Schemas['Pulled'];
 export type Pushed = Schemas['Pushed'];
-
-/** Read by the importers until they take NOTE_CHARACTERS. */
-export const syncLimits = { noteCharacters: 500 };

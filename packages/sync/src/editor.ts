@@ -6,7 +6,7 @@ import {
   type EntryDraft,
 } from '@seohak/contract';
 import { UserDataError } from './errors';
-import { isEntry, jsonBytes } from './record';
+import { emptyEntry, isEntry, jsonBytes } from './record';
 import type { Replica } from './replica';
 import { correctedNow, stage, type Device, type Edit } from './stage';
 import { shownRecord, type State } from './state';
@@ -46,7 +46,7 @@ function entryEdits(state: State, device: Device, drafts: readonly EntryDraft[])
     if (faults.length > 0) throw new UserDataError('invalid', { cause: faults });
     // Fields that only a newer app knows are carried along.
     const stored = shownRecord(state.slots.get(draft.id)) as Entry | undefined;
-    return { created_at, ...stored, ...draft, deleted: false };
+    return Object.assign(emptyEntry(), { created_at }, stored, draft, { deleted: false });
   });
 }
 

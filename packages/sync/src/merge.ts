@@ -121,10 +121,9 @@ export async function clearMergedGuest(
   const merged = new Set(account.state.bookmarks.merged);
   if (merged.size === 0 || account.state.pendingKeys.size > 0) return;
   const guest = await openGuest();
-  await guest.transact((state) => ({
-    slots: [...state.slots].flatMap(([key, { pending }]) =>
-      pending && merged.has(pending.operation_id) ? [[key, null] as const] : [],
-    ),
+  await guest.keepOnly((state) => ({
+    ...state.asPatch(),
+    slots: [...state.slots].filter(([, { pending }]) => !merged.has(pending?.operation_id ?? '')),
   }));
   await account.transact(() => ({ bookmarks: { merged: [] } }));
 }

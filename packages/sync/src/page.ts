@@ -1,5 +1,5 @@
-import { BLANK_ENTRY, type UserRecord } from '@seohak/contract';
-import { isEntry } from './record';
+import { BLANK_ENTRY, type Entry, type UserRecord } from '@seohak/contract';
+import { emptyEntry, isEntry } from './record';
 import type { Patch, Slot } from './state';
 
 const FORMAT = 1;
@@ -15,7 +15,8 @@ export interface Page extends Patch {
 function withoutBlanks(record: UserRecord): object {
   if (!isEntry(record)) return record;
   const filled: Record<string, unknown> = {};
-  for (const [field, value] of Object.entries(record)) {
+  for (const field in record) {
+    const value = record[field as keyof Entry];
     if (value !== null || !(field in BLANK_ENTRY)) filled[field] = value;
   }
   return filled;
@@ -45,7 +46,7 @@ export function decodePage(text: string): Page {
   for (const [, slot] of page.slots ?? []) {
     for (const held of [slot?.confirmed, slot?.pending]) {
       if (held && isEntry(held.record)) {
-        held.record = Object.assign({}, BLANK_ENTRY, held.record);
+        held.record = Object.assign(emptyEntry(), held.record);
       }
     }
   }

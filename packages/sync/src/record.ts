@@ -5,6 +5,37 @@ export const isEntry = (record: UserRecord): record is Entry => 'id' in record;
 /** Entry ids and document keys share one space, since only keys hold a slash. */
 export const keyOf = (record: UserRecord): string => (isEntry(record) ? record.id : record.key);
 
+/**
+ * An entry to assign fields to. Written out, it gives all entries one fixed shape: grown field by
+ * field they become hash tables, which are three times as slow to make and slower to read.
+ */
+export const emptyEntry = (): Entry => ({
+  id: '',
+  kind: '',
+  symbol: '',
+  purchased_on: '',
+  sequence: 0,
+  account_id: null,
+  to_account_id: null,
+  to_symbol: null,
+  quantity: null,
+  unit_price_usd: null,
+  amount_usd: null,
+  fee_usd: null,
+  tax_usd: null,
+  ratio_new: null,
+  ratio_old: null,
+  settled_on: null,
+  rate: null,
+  base_rate: null,
+  shares_as_of: null,
+  import_id: null,
+  note: null,
+  created_at: '',
+  updated_at: '',
+  deleted: false,
+});
+
 /** Equality of JSON values, whatever the order of their keys. */
 export function sameJson(a: unknown, b: unknown): boolean {
   if (a === b) return true;

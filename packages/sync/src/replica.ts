@@ -69,10 +69,16 @@ export class Replica {
 
   /** Erases everything, unsent edits included. */
   wipe(): Promise<void> {
+    return this.keepOnly(() => ({}));
+  }
+
+  /** Replaces the whole store by what `plan` keeps of it, leaving no old page with the rest. */
+  keepOnly(plan: (state: State) => Patch): Promise<void> {
     return this.inTurn(async () => {
-      let isErased = false;
-      while (!isErased) isErased = await this.write({}, 'replace');
+      let kept = plan(this.state);
+      while (!(await this.write(kept, 'replace'))) kept = plan(this.state);
       this.state = new State();
+      this.state.apply(kept);
       this.notify();
     });
   }

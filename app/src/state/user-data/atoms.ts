@@ -19,7 +19,6 @@ export const entriesAtom = part('entries');
 export const documentsAtom = part('documents');
 /** What the server does not have yet. Always empty for a guest. */
 export const pendingAtom = part('pending');
-export const unsentCountAtom = part('unsentCount');
 export const setAsideAtom = part('setAside');
 export const syncProgressAtom = part('progress');
 

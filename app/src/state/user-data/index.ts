@@ -9,7 +9,6 @@ export {
   storeFailuresAtom,
   syncBlockedByStoreAtom,
   syncProgressAtom,
-  unsentCountAtom,
   userDataStatusAtom,
   watchlistAtom,
 } from './atoms';

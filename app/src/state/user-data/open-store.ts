@@ -13,7 +13,6 @@ import { GUEST, replicaOf } from './replicas';
 export interface Snapshot extends UserData {
   status: 'loading' | 'ready' | 'failed';
   pending: Pending;
-  unsentCount: number;
   progress: SyncProgress | null;
 }
 
@@ -21,7 +20,6 @@ const LOADING: Snapshot = {
   ...NO_USER_DATA,
   status: 'loading',
   pending: pendingOf([]),
-  unsentCount: 0,
   progress: null,
 };
 
@@ -60,9 +58,9 @@ export class OpenStore {
   publish(): void {
     if (!this.replica) return;
     const { state } = this.replica;
-    const unsentCount = this.owner === GUEST ? 0 : state.unsentCount;
-    const pending = unsentCount > 0 ? pendingOf(state.pendingKeys) : LOADING.pending;
-    this.update({ ...viewOf(state, this.snapshot), status: 'ready', pending, unsentCount });
+    const hasPending = this.owner !== GUEST && state.pendingKeys.size > 0;
+    const pending = hasPending ? pendingOf(state.pendingKeys) : LOADING.pending;
+    this.update({ ...viewOf(state, this.snapshot), status: 'ready', pending });
   }
 
   showProgress(progress: SyncProgress | null): void {

@@ -1,18 +1,18 @@
 import { answerOf } from '@seohak/contract';
-import { expect, test } from '../support/browser-test';
+import { expect } from '../support/browser-test';
 import { report, say, signInMany, signInModerator } from '../support/chat';
-import { messageWith, openChat, openMenu, press } from '../support/chat-page';
+import { messageWith, openMenu, press, test } from '../support/chat-page';
 import { signIn } from '../support/sign-in';
 
 test('reports hide messages, and a moderator restores one and confirms the other', async ({
-  browser,
+  openChat,
   server,
 }) => {
   const [author, reader, ...others] = await signInMany(server, 4);
   const fair = await say(server, author!, '테슬라는 고평가예요');
   const spam = await say(server, author!, '무조건 오르는 종목');
   await Promise.all(others.map((other) => report(other, fair)));
-  const page = await openChat(browser, server, reader);
+  const page = await openChat(reader);
 
   await openMenu(page, fair.body);
   await expect(page.getByTestId('chat-menu').getByRole('button')).toHaveText([
@@ -26,7 +26,7 @@ test('reports hide messages, and a moderator restores one and confirms the other
   await Promise.all([reader!, ...others].map((user) => report(user, spam)));
   await expect(messageWith(page, spam.body)).toHaveCount(0);
 
-  const desk = await openChat(browser, server, await signInModerator(server));
+  const desk = await openChat(await signInModerator(server));
   await press(desk, '신고로 숨겨진 메시지 2개');
   const card = (text: string) => desk.getByTestId('chat-review').filter({ hasText: text });
   await card(fair.body).getByRole('button', { name: '복원' }).tap();
@@ -49,11 +49,11 @@ test('reports hide messages, and a moderator restores one and confirms the other
   await expect(messageWith(page, spam.body)).toHaveCount(0);
 });
 
-test('a moderator hides and mutes from the menu, and unmutes', async ({ browser, server }) => {
+test('a moderator hides and mutes from the menu, and unmutes', async ({ openChat, server }) => {
   const user = await signIn(server, { nickname: '도배왕' });
   await say(server, user, '사라 사라 사라');
-  const page = await openChat(browser, server, user, { locale: 'en-US' });
-  const desk = await openChat(browser, server, await signInModerator(server));
+  const page = await openChat(user, { locale: 'en-US' });
+  const desk = await openChat(await signInModerator(server));
   await page.getByTestId('chat-input').fill('one more');
 
   await openMenu(desk, '사라');
@@ -77,13 +77,13 @@ test('a moderator hides and mutes from the menu, and unmutes', async ({ browser,
 });
 
 test('a blocked author is gone until unblocked, and a deleted one loses the name', async ({
-  browser,
+  openChat,
   server,
 }) => {
   const [reader, friend] = await signInMany(server, 2);
   const pest = await signIn(server, { nickname: '도배왕' });
   await say(server, pest, '첫 도배');
-  const page = await openChat(browser, server, reader);
+  const page = await openChat(reader);
 
   await openMenu(page, '첫 도배');
   await press(page, '사용자 차단');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../support/browser-test';
+import { expect } from '../support/browser-test';
 import { decide, readHistory, say, seedHistory, signInModerator } from '../support/chat';
-import { messageWith, openChat, press } from '../support/chat-page';
+import { messageWith, press, test } from '../support/chat-page';
 import { signIn } from '../support/sign-in';
 
 const numbered = (page: Page, n: number) => messageWith(page, new RegExp(`message ${n}(?!\\d)`));
@@ -25,12 +25,12 @@ async function restingTop(page: Page, n: number) {
 }
 
 test('older and newer messages arrive without moving the one being read', async ({
-  browser,
+  openChat,
   server,
 }) => {
   const user = await signIn(server);
   await seedHistory(server, user, 120);
-  const page = await openChat(browser, server);
+  const page = await openChat();
   await expect(numbered(page, 120)).toBeInViewport();
   await say(server, user, '따라가는 중');
   await expect(messageWith(page, '따라가는 중')).toBeInViewport();
@@ -54,13 +54,13 @@ test('older and newer messages arrive without moving the one being read', async 
 });
 
 test('after "Reconnecting…" nothing is missing, doubled or wrongly shown', async ({
-  browser,
+  openChat,
   server,
 }) => {
   const moderator = await signInModerator(server);
   await say(server, moderator, '남는 글');
   const doomed = await say(server, moderator, '숨길 글');
-  const page = await openChat(browser, server);
+  const page = await openChat();
   let isCut = false;
   let cut = () => {};
   await page.routeWebSocket('**/chat/ws', (socket) => {
@@ -82,10 +82,10 @@ test('after "Reconnecting…" nothing is missing, doubled or wrongly shown', asy
 });
 
 test('the composer counts code points, explains a refusal, keeps its text, and rests offline', async ({
-  browser,
+  openChat,
   server,
 }) => {
-  const page = await openChat(browser, server, await signIn(server));
+  const page = await openChat(await signIn(server));
   const input = page.getByTestId('chat-input');
 
   await input.fill('🚀'.repeat(301));
@@ -110,8 +110,8 @@ test('the composer counts code points, explains a refusal, keeps its text, and r
   await expect(page).toHaveURL(/BRK\.B/);
 });
 
-test('Enter completes a Hangul syllable before it sends', async ({ browser, server }) => {
-  const page = await openChat(browser, server, await signIn(server));
+test('Enter completes a Hangul syllable before it sends', async ({ openChat, server }) => {
+  const page = await openChat(await signIn(server));
   const input = page.getByTestId('chat-input');
   await input.fill('가즈');
   const keyboard = await page.context().newCDPSession(page);
@@ -132,13 +132,13 @@ test('Enter completes a Hangul syllable before it sends', async ({ browser, serv
   expect(await readHistory(server)).toMatchObject([{ body: '가즈아' }]);
 });
 
-test('times and days are Korea’s, wherever the device is', async ({ browser, server }) => {
+test('times and days are Korea’s, wherever the device is', async ({ openChat, server }) => {
   const user = await signIn(server);
   for (const instant of ['2026-03-01T14:59:00Z', '2026-03-01T15:01:00Z']) {
     const { id } = await say(server, user, `at ${Date.parse(instant)}`);
     await server.sql('UPDATE chat_messages SET created_at = $1 WHERE id = $2', [instant, id]);
   }
-  const page = await openChat(browser, server, undefined, { timezoneId: 'America/New_York' });
+  const page = await openChat(undefined, { timezoneId: 'America/New_York' });
   await expect(page.getByTestId('chat-day')).toHaveText(['2026년 3월 1일', '2026년 3월 2일']);
   await expect(page.getByTestId('chat-message')).toHaveText([/23:59/, /00:01/]);
 });

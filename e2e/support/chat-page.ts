@@ -1,23 +1,32 @@
-import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
-import type { TestServer } from './server';
+import {
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { test as base } from './browser-test';
 import type { TestUser } from './sign-in';
 import { openSignedIn } from './sign-in-page';
 import { centreOf, touch } from './touch';
 
-/** Opens Chat on a device of its own, as a guest unless a user is given. */
-export async function openChat(
-  browser: Browser,
-  server: TestServer,
-  user?: TestUser,
-  options?: BrowserContextOptions,
-) {
-  const context = await browser.newContext(options);
-  if (user) await openSignedIn(context, user);
-  const page = await context.newPage();
-  await page.goto(`${server.url}/app/chat`);
-  await expect(page.getByTestId(user ? 'chat-input' : 'chat-sign-in')).toBeVisible();
-  return page;
-}
+type OpenChat = (user?: TestUser, options?: BrowserContextOptions) => Promise<Page>;
+
+/** `openChat` opens Chat on a device of its own, as a guest unless a user is given. */
+export const test = base.extend<{ openChat: OpenChat }>({
+  openChat: async ({ browser, server }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (user, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      if (user) await openSignedIn(context, user);
+      const page = await context.newPage();
+      await page.goto(`${server.url}/app/chat`);
+      await expect(page.getByTestId(user ? 'chat-input' : 'chat-sign-in')).toBeVisible();
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
 
 export const messageWith = (page: Page, text: string | RegExp) =>
   page.getByTestId('chat-message').filter({ hasText: text });

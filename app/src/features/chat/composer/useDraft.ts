@@ -41,7 +41,7 @@ export function useDraft(onSent: (message: ChatMessage) => void): Draft {
     },
     async onError(error) {
       // That ends a session that the server no longer knows, and the composer offers a sign-in.
-      if (error instanceof ApiError && error.status === 401) await refreshProfile();
+      if (error instanceof ApiError && error.status === 401) refreshProfile();
       if (isMuted(error)) await queryClient.invalidateQueries({ queryKey: STANDING_KEY });
     },
   });

@@ -1,12 +1,13 @@
-import { BLANK_ENTRY } from '@seohak/contract';
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 import { Profiler } from 'react';
 
 import { ledgerAtom } from '../../state/ledger';
 import { quotesAtom } from '../../state/market';
-import { documentsAtom, entriesAtom, useUserDataActions } from '../../state/user-data';
+import { documentsAtom, entriesAtom } from '../../state/user-data';
 import { quoteOf, renderScreen, seedMarket } from '../../testing';
+import { layOut, seedLedger } from '../../testing/ledger';
+import { CandlePlot, DonutPlot, HistoryPlot } from '../../ui/charts/plots';
 import { AccountFormScreen } from '../broker-accounts/AccountFormScreen';
 import { AccountsScreen } from '../broker-accounts/AccountsScreen';
 import { EntryFormScreen } from '../entry-form/EntryFormScreen';
@@ -18,31 +19,15 @@ import { PortfolioScreen } from './overview/PortfolioScreen';
 
 const atoms = getDefaultStore();
 
-/** Replaces the ledger. */
-async function record(
-  ...trades: [kind: string, symbol: string, quantity: string, price: string][]
-) {
-  const actions = renderHook(useUserDataActions).result.current;
-  await actions.save({
-    deleteEntries: atoms.get(entriesAtom).map(({ id }) => id),
-    entries: trades.map(([kind, symbol, quantity, unit_price_usd], sequence) => ({
-      ...BLANK_ENTRY,
-      id: actions.newId(),
-      purchased_on: '2025-03-03',
+const record = (...trades: [kind: string, symbol: string, quantity: string, price: string][]) =>
+  seedLedger(
+    trades.map(([kind, symbol, quantity, unit_price_usd]) => ({
       kind,
       symbol,
       quantity,
       unit_price_usd,
-      sequence,
     })),
-  });
-}
-
-/** A list draws no rows, and a chart nothing, until it has a size. */
-async function layOut(testID: string) {
-  const layout = { x: 0, y: 0, width: 390, height: 800 };
-  fireEvent(await screen.findByTestId(testID), 'layout', { nativeEvent: { layout } });
-}
+  );
 
 beforeEach(() => {
   seedMarket([quoteOf('AAPL', { price: '118', prev_close: '115' }), quoteOf('MSFT')]);
@@ -121,6 +106,48 @@ test('History says what to do when there is none', async () => {
   await record();
   await renderScreen(<HistoryScreen />);
   expect(await screen.findByText('아직 보여 드릴 추이가 없어요')).toBeOnTheScreen();
+});
+
+test('the charts draw, and a screen reader can step the crosshair', async () => {
+  const size = { width: 300, height: 200 };
+  const candles = [100, 104].map((close, time) => ({
+    time,
+    open: 102,
+    high: 105,
+    low: 99,
+    close,
+    volume: 5,
+  }));
+  await renderScreen(
+    <>
+      <DonutPlot {...size} slices={[{ label: 'AAPL', share: 1, color: 'blue' }]} />
+      <HistoryPlot
+        {...size}
+        label="history"
+        lines={[{ values: [1, null, 3], color: 'red', shape: 'area' }]}
+        formatValue={String}
+        formatDay={String}
+        read={(index) => ({ title: `day ${index}`, lines: [] })}
+      />
+      <CandlePlot
+        {...size}
+        label="candles"
+        candles={candles}
+        previousClose={101}
+        averageCost={{ price: 40, label: 'average' }}
+        trades={[{ time: 0, price: 100, side: 'buy' }]}
+        formatPrice={(price) => `$${price}`}
+        formatTime={String}
+        formatCrosshairTime={(time) => `at ${time}`}
+      />
+    </>,
+  );
+  expect(screen.getByText('↓ average $40')).toBeOnTheScreen();
+  expect(screen.getByLabelText('history')).toHaveAccessibilityValue({ text: 'day 2' });
+  fireEvent(screen.getByLabelText('candles'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  expect(screen.getByTestId('crosshair')).toHaveTextContent('at 0$100');
 });
 
 test('the word for an account appears only once a broker is added', async () => {

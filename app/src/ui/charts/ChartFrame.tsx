@@ -4,6 +4,7 @@ import { View, type DimensionValue } from 'react-native';
 import { useMessages } from '../../i18n';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
+import { useAfterPaint } from '../useAfterPaint';
 import { loadPlots } from './load-plots';
 import type * as Plots from './plots';
 import type { Size } from './types';
@@ -13,7 +14,9 @@ type Loading = typeof Plots | 'loading' | 'failed';
 let loaded: typeof Plots | undefined;
 
 /** Starts after the first paint, so that a screen's figures never wait for its chart. A later visit tries again. */
-function usePlots(wanted: boolean): Loading {
+function usePlots(): Loading {
+  const isPainted = useAfterPaint();
+  const wanted = useIsFocused() && isPainted;
   const [plots, setPlots] = useState<Loading>(loaded ?? 'loading');
   useEffect(() => {
     if (!wanted || loaded) return;
@@ -38,7 +41,7 @@ interface Props {
 /** Holds a chart's place while its code loads, and says so where it cannot be drawn. */
 export function ChartFrame({ width = '100%', height, testID, children }: Props): ReactElement {
   const t = useMessages('history');
-  const plots = usePlots(useIsFocused());
+  const plots = usePlots();
   const [measured, setMeasured] = useState(0);
   return (
     <View

@@ -1,18 +1,17 @@
 import { addDays } from '@seohak/contract';
 import { historyRange, toFloat, ZERO } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
-import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { holdingsAtom, tradingDayAtom, useHistory } from '../../../state/ledger';
 import { currencyAtom } from '../../../state/preferences';
 import { AreaSparkline, Skeleton, Touchable } from '../../../ui';
+import { useAfterPaint } from '../../../ui/useAfterPaint';
 
 const HEIGHT = 64;
 const DAYS_SHOWN = 365;
-/** Long enough for the figures to be painted before the history is worked out. */
-const START_DELAY_MS = 250;
 
 const hasPastAtom = atom((get) =>
   get(holdingsAtom).open.some(({ security: { movements } }) => {
@@ -51,11 +50,7 @@ export const HistoryLine = memo(function HistoryLine(): ReactElement | null {
   const navigation = useAppNavigation();
   const hasPast = useAtomValue(hasPastAtom);
   const [width, setWidth] = useState(0);
-  const [hasStarted, setStarted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setStarted, START_DELAY_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
+  const isPainted = useAfterPaint();
   if (!hasPast) return null;
   return (
     <Touchable
@@ -64,7 +59,7 @@ export const HistoryLine = memo(function HistoryLine(): ReactElement | null {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onPress={() => navigation.navigate('History')}
     >
-      {hasStarted && width > 0 && <Line width={width} />}
+      {isPainted && width > 0 && <Line width={width} />}
     </Touchable>
   );
 });

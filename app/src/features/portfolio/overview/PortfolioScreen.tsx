@@ -8,6 +8,7 @@ import { holdingsAtom, pricedSymbolsAtom, shownLedgerAtom } from '../../../state
 import { refreshMarket, useLiveQuotes } from '../../../state/market';
 import { syncNow } from '../../../state/user-data';
 import { Card, EmptyState, IconButton, Screen, useRefresh } from '../../../ui';
+import { useAfterPaint } from '../../../ui/useAfterPaint';
 import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
 import { AccountFilter } from '../../../widgets/AccountFilter';
 import { UserDataGate } from '../../../widgets/UserDataGate';
@@ -51,10 +52,12 @@ const Overview = memo(function Overview(): ReactElement {
 const More = memo(function More(): ReactElement {
   const holdings = useAtomValue(holdingsAtom);
   const isDemo = useAtomValue(isDemoAtom);
+  // Other features work out tax and dividends for their sections.
+  const isPainted = useAfterPaint();
   return (
     <>
       <SettledCard settled={holdings} scope="total" />
-      {!isDemo && <Sections slot="portfolio" />}
+      {isPainted && !isDemo && <Sections slot="portfolio" />}
       <PortfolioLinks />
     </>
   );

@@ -24,7 +24,8 @@ export function browserDevice(context: BrowserContext, firstPage: Page, appUrl: 
     type: (id, text) => find(id).fill(text),
     async swipeLeft(id) {
       const from = await reach(id);
-      await touch(page, from, { to: { x: from.x - 150, y: from.y } });
+      // Lifted at rest: after a fling, Chromium takes the next tap as the one that stops it.
+      await touch(page, from, { to: { x: from.x - 150, y: from.y }, restMs: 300 });
     },
     async drag(id, toId) {
       const from = await reach(id);

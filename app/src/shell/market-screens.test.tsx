@@ -158,6 +158,22 @@ test('a tick re-renders only the row whose price changed', async () => {
   expect([...rendered]).toEqual(['AAPL']);
 });
 
+test('sample prices are gone once the server serves real ones', async () => {
+  seedMarket([apple]);
+  await renderScreen(<QuoteRow symbol="AAPL" />);
+  await act(refreshMarket);
+  expect(screen.getByTestId('watch-price-AAPL')).toHaveTextContent('$100.00');
+
+  const real = { provider: 'yahoo', stale: true };
+  serve('GET /market', { ...real, now: '2027-01-05T16:00:00Z', extra_closures: [], indices: [] });
+  serve('GET /quotes', { ...real, revision: 2, quotes: [], unpriced: ['AAPL'] });
+  await act(refreshMarket);
+  expect(screen.getByTestId('watch-price-AAPL')).toHaveTextContent('—');
+
+  seedMarket([]);
+  await act(refreshMarket);
+});
+
 test('Symbol Search adds a stock, and then shows a check mark', async () => {
   serve('GET /symbols', {
     items: [{ symbol: 'TSLA', name: 'Tesla', name_ko: '테슬라', exchange: 'NASDAQ' }],

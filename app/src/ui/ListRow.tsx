@@ -68,6 +68,9 @@ export function ListRow({
   );
 }
 
+// The second is react-native-web's own, and is teal unless set.
+const WHITE_THUMB = { thumbColor: 'white', activeThumbColor: 'white' };
+
 interface SwitchRowProps {
   label: string;
   detail?: string;
@@ -95,6 +98,7 @@ export function SwitchRow({
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.muted, true: colors.success }}
+          {...WHITE_THUMB}
           style={styles.switch}
         />
       }

@@ -14,8 +14,7 @@ import { clockShiftAtom, marketNow, tickClock } from './clock';
 import { clockShift } from './clock-shift';
 import { Demand, inBatches } from './demand';
 import { mergeQuotes } from './merge-quotes';
-import { providerAtom } from './provider-cache';
-import { restoreSnapshot, saveSnapshot } from './snapshot';
+import { adoptProvider, restoreLastSnapshot, saveSnapshot } from './snapshot';
 import { loadSparklines, sparklineDemand } from './sparklines';
 
 const POLL_MS = 15_000;
@@ -28,21 +27,17 @@ const store = getDefaultStore();
 
 /** The server's revision at which each held quote was last confirmed. */
 const revisions = new Map<string, number>();
-let restored = Promise.resolve();
 
-async function adoptProvider(provider: string): Promise<void> {
-  await restored;
-  if (provider === store.get(providerAtom)) return;
+async function expectFrom(provider: string): Promise<void> {
+  if (!(await adoptProvider(provider))) return;
   revisions.clear();
-  restored = restoreSnapshot(provider);
-  await restored;
   void refreshSparklines();
 }
 
 /** Resolves to whether the server calls the prices stale. */
 async function loadOverview(): Promise<boolean> {
   const overview = await answerOf(api.GET('/market'));
-  await adoptProvider(overview.provider);
+  await expectFrom(overview.provider);
   store.set(overviewAtom, overview);
   store.set(clockShiftAtom, clockShift(overview, Date.now()));
   tickClock();
@@ -53,7 +48,7 @@ async function loadQuotes(symbols: string[], since?: number): Promise<boolean> {
   const { quotes, unpriced, provider, revision, stale } = await answerOf(
     api.GET('/quotes', { params: { query: { symbols: symbols.join(','), since } } }),
   );
-  await adoptProvider(provider);
+  await expectFrom(provider);
   const priced = new Set(quotes.map(({ symbol }) => symbol));
   // A whole answer also leaves out the symbols that are no longer listed.
   const gone = since === undefined ? symbols.filter((symbol) => !priced.has(symbol)) : unpriced;
@@ -83,7 +78,6 @@ function requestQuotes(symbols: string[]): Promise<boolean>[] {
 
 async function poll(): Promise<void> {
   const answers = await Promise.allSettled([loadOverview(), ...requestQuotes(quoteDemand.symbols)]);
-  await restored;
   if (answers.every((answer) => answer.status === 'fulfilled' && !answer.value)) {
     store.set(feedStateAtom, 'live');
     store.set(updatedAtAtom, marketNow());
@@ -116,8 +110,7 @@ export async function refreshMarket(): Promise<void> {
 
 /** Paints the saved prices, then polls while the app is in the foreground. Returns its stop. */
 export function startFeed(): () => void {
-  const provider = store.get(providerAtom);
-  if (provider !== null) restored = restoreSnapshot(provider);
+  restoreLastSnapshot();
 
   let timers: ReturnType<typeof setInterval>[] = [];
   const pause = (): void => {

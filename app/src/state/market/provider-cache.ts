@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useAtomValue } from 'jotai';
+import { getDefaultStore, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 
 import { cacheStorage } from '../../platform/key-value';
@@ -22,9 +22,24 @@ export function providerCache<Value>(name: string): ProviderCache<Value> {
   const key = (provider: string): string => `cache/${provider}/${name}`;
   return {
     read: (provider) =>
-      (cacheStorage.read(key(provider)) as Promise<Value | undefined>).catch(() => undefined),
+      cacheStorage.read(key(provider)).then(
+        (saved) => (saved ?? undefined) as Value | undefined,
+        () => undefined,
+      ),
     write: (provider, value) => cacheStorage.write(key(provider), value).catch(() => undefined),
   };
+}
+
+/** The queries saved since the server last named its provider. */
+const unconfirmed = new Set<string>();
+
+/** An answer does not say whose data it is, so those filed under the wrong provider are dropped. */
+export function confirmCachedQueries(assumed: string | null, actual: string): void {
+  if (assumed !== null && assumed !== actual) {
+    for (const key of unconfirmed) void providerCache(key).write(assumed, null);
+    queryClient.removeQueries({ queryKey: [assumed] });
+  }
+  unconfirmed.clear();
 }
 
 interface CachedQuery<Value> {
@@ -59,7 +74,10 @@ export function useCachedQuery<Value>({
     queryKey: [provider, key],
     queryFn: async () => {
       const value = await fetch();
-      if (provider !== null) void providerCache<Value>(key).write(provider, value);
+      if (provider !== null && provider === getDefaultStore().get(providerAtom)) {
+        unconfirmed.add(key);
+        void providerCache<Value>(key).write(provider, value);
+      }
       return value;
     },
   });

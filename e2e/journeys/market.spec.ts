@@ -43,6 +43,21 @@ test('a swiped-away row can be brought back to its place', async ({ page }) => {
   await seeWatchlist(app, ['AAPL', 'MSFT', 'NVDA']);
 });
 
+test('the watchlist is built and reordered by keyboard alone', async ({ page }) => {
+  const app = await openApp(page);
+  const press = (id: string, key: string) => page.getByTestId(id).last().press(key);
+  await press('tab-Watchlist', 'Space');
+  await press('watchlist-add', 'Enter');
+  await press('search-add-TSLA', 'Enter');
+  await press('search-add-NVDA', 'Space');
+  await press('back', 'Enter');
+  await press('watchlist-edit', 'Enter');
+  await press('watch-move-NVDA', 'Enter');
+  await page.getByRole('button', { name: '맨 위로' }).press('Enter');
+
+  await seeWatchlist(app, ['NVDA', 'TSLA']);
+});
+
 test('prices stay when the provider refuses, and a lost price is a dash', async ({
   page,
   server,

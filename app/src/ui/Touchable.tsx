@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { KeyboardEvent, ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -15,6 +16,19 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** react-native-web leaves Enter on a link to the browser, and takes Space only on a button. */
+function missingKey(role: PressableProps['role']): object | undefined {
+  if (role === 'button') return undefined;
+  return {
+    onKeyDown(event: KeyboardEvent<HTMLElement>) {
+      if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
+      if (event.repeat || event.target !== event.currentTarget) return;
+      event.preventDefault();
+      event.currentTarget.click();
+    },
+  };
+}
+
 /** Anything that can be tapped: a role, a thumb-sized target and a pressed state. */
 export function Touchable({
   label,
@@ -26,6 +40,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      {...(Platform.OS === 'web' && missingKey(role))}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

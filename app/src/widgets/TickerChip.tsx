@@ -12,6 +12,7 @@ export function TickerChip({ symbol }: { symbol: string }): ReactElement {
   const change = percentAsFraction(useQuote(symbol)?.change_pct);
   return (
     <Touchable
+      role="link"
       testID={`ticker-chip-${symbol}`}
       style={styles.target}
       onPress={() => {

@@ -1,6 +1,9 @@
 //! Extractors that parse a request and run its `garde` rules.
 
-use std::future::{Ready, ready};
+use std::{
+    future::{Ready, ready},
+    time::Duration,
+};
 
 use actix_web::{
     FromRequest, HttpRequest,
@@ -16,6 +19,9 @@ use crate::{ApiError, ApiResult, CommonErrorCode};
 
 /// The largest body of a route that states no limit of its own.
 pub const MAX_BODY_BYTES: usize = 32 * 1024;
+
+/// A body that trickles in would hold its buffer for ever. The answer invites a retry.
+const BODY_DEADLINE: Duration = Duration::from_secs(60);
 
 /// A JSON body of at most `LIMIT` bytes that passed its rules.
 pub struct Valid<T, const LIMIT: usize = MAX_BODY_BYTES>(pub T);
@@ -38,7 +44,8 @@ where
     fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
         let body = JsonBody::<T>::new(request, payload, None, false).limit(LIMIT);
         Box::pin(async move {
-            match body.await {
+            let timed = tokio::time::timeout(BODY_DEADLINE, body).await;
+            match timed.map_err(|_| CommonErrorCode::Unavailable)? {
                 Ok(value) => checked(value).map(Self),
                 Err(
                     JsonPayloadError::Overflow { .. }

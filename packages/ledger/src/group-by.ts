@@ -1,6 +1,6 @@
 /** `Map.groupBy`, which Hermes and Node 20 lack. */
 export function groupBy<Item, Key>(
-  items: readonly Item[],
+  items: Iterable<Item>,
   keyOf: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();

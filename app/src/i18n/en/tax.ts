@@ -155,7 +155,6 @@ export const tax: typeof ko = {
   account: 'Account',
   quantity: 'Quantity',
   price: 'Sale price',
-  shareUnit: 'shares',
   held: (quantity) => `${shares(quantity)} held`,
   allShares: 'All',
   fitsAllowance: (quantity) => `${quantity} within the allowance`,

@@ -159,7 +159,6 @@ export const tax = {
   account: '계좌',
   quantity: '수량',
   price: '매도 단가',
-  shareUnit: '주',
   held: (quantity: string): string => `보유 ${quantity}주`,
   allShares: '전량',
   fitsAllowance: (quantity: string): string => `기본공제 안에서 ${quantity}주`,

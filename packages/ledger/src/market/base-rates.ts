@@ -53,10 +53,6 @@ export function baseRates(tables: readonly RateTable[]): BaseRates {
   });
 }
 
-export function baseRateOn(rates: BaseRates, date: string): Rate | null {
-  return rates(dayOf(date));
-}
-
 const KEY_PREFIX = 'tax/rates/';
 const yearOfRates = v.record(v.string(), v.string());
 

@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from '../support/browser-test';
+import { signIn } from '../support/sign-in';
+import { openSignedIn } from '../support/sign-in-page';
 
 const fixture = (path: string) =>
   fileURLToPath(new URL(`../../packages/importers/fixtures/${path}`, import.meta.url));
@@ -167,5 +169,28 @@ test("a guest's backup and ledger file each restore the ledger on another device
     await other.getByTestId('tab-Watchlist').click();
     if (file === backup) await expect(other.getByText('BRK.B').first()).toBeVisible();
     await other.close();
+  }
+});
+
+test('an import syncs, is undone and comes back, for two users with the same file', async ({
+  browser,
+  baseURL,
+  server,
+}) => {
+  for (const user of [await signIn(server), await signIn(server)]) {
+    const stored = async () =>
+      (await user.api.GET('/lots')).data?.items.filter(({ deleted }) => !deleted).length;
+    const context = await browser.newContext({ baseURL, locale: 'ko-KR' });
+    await openSignedIn(context, user);
+    const page = await context.newPage();
+    await page.goto('./import');
+    for (let round = 0; round < 2; round += 1) {
+      await pick(page, fixture('brokers/meritz-history-cp949.csv'));
+      await confirm(page);
+      await expect.poll(stored).toBe(4);
+      await page.getByTestId('import-undo').click();
+      await expect.poll(stored).toBe(0);
+    }
+    await context.close();
   }
 });

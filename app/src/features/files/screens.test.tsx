@@ -1,10 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 
 import { deliverFile, pickFile } from '../../platform/files';
 import { entriesAtom } from '../../state/user-data';
 import { renderScreen } from '../../testing';
-import { ExportScreen, ImportScreen } from './screens';
+
+// Node's Buffer would make the decoder take Expo's UTF-8-only TextDecoder for a full one. Phones have no Buffer.
+const nodeBuffer = Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+require('@exodus/bytes/encoding.js');
+Object.assign(globalThis, { Buffer: nodeBuffer });
+const { ExportScreen, ImportScreen } = require('./screens') as typeof import('./screens');
 
 jest.mock('../../platform/files', () => ({
   pickFile: jest.fn(),
@@ -12,9 +18,7 @@ jest.mock('../../platform/files', () => ({
   useFileDrop: () => ({ isSupported: false, isOver: false }),
 }));
 
-const PATIENT = { timeout: 60_000 };
-const press = async (testID: string) =>
-  fireEvent.press(await screen.findByTestId(testID, {}, PATIENT));
+const press = async (testID: string) => fireEventAsync.press(await screen.findByTestId(testID));
 const entries = () => getDefaultStore().get(entriesAtom);
 
 function offer(bytes: Uint8Array): void {
@@ -27,7 +31,7 @@ it('names what is wrong with a file, and tells phones to paste a PDF', async () 
   await renderScreen(<ImportScreen />);
   offer(new TextEncoder().encode('%PDF-1.7'));
   await press('import-pick');
-  await screen.findByText(/PDF의 글자를 모두 복사해 붙여넣어 주세요/, {}, PATIENT);
+  await screen.findByText(/PDF의 글자를 모두 복사해 붙여넣어 주세요/);
   expect(entries()).toEqual([]);
 });
 
@@ -40,14 +44,14 @@ it('reads a CP949 file, asks for the opening cost, imports and exports', async (
   );
   await renderScreen(<ImportScreen />);
   await press('import-pick');
-  await screen.findByText('엔비디아 10주는 얼마에 샀나요?', {}, PATIENT);
+  await screen.findByText('엔비디아 10주는 얼마에 샀나요?');
   await press('import-next');
-  await screen.findByText('달러 금액을 입력해 주세요.', {}, PATIENT);
-  fireEvent.changeText(screen.getByTestId('answer-price'), '100');
+  await screen.findByText('달러 금액을 입력해 주세요.');
+  await fireEventAsync.changeText(screen.getByTestId('answer-price'), '100');
   await press('import-next');
-  expect(await screen.findByTestId('preview-NVDA', {}, PATIENT)).toHaveTextContent('6주');
+  expect(await screen.findByTestId('preview-NVDA')).toHaveTextContent('6주');
   await press('import-confirm');
-  await screen.findByText('2건을 가져왔어요', {}, PATIENT);
+  await screen.findByText('2건을 가져왔어요');
   expect(
     entries()
       .map(({ kind }) => kind)
@@ -56,9 +60,9 @@ it('reads a CP949 file, asks for the opening cost, imports and exports', async (
 
   await screen.unmountAsync();
   await renderScreen(<ExportScreen />);
-  expect(await screen.findByTestId('export-hometax', {}, PATIENT)).toBeDisabled();
+  expect(await screen.findByTestId('export-hometax')).toBeDisabled();
   await press('export-ledger');
-  await waitFor(() => expect(deliverFile).toHaveBeenCalled(), PATIENT);
+  await waitFor(() => expect(deliverFile).toHaveBeenCalled());
   const [file] = jest.mocked(deliverFile).mock.calls[0]!;
   expect(new TextDecoder().decode(file.bytes)).toContain('2024-12-03,sell,NVDA,4,140');
 });

@@ -72,6 +72,7 @@ const WAYS: Record<string, (grid: Grid) => Uint8Array | string> = {
       ['합계', '', '63000'],
       ['* 이 자료는 2025년 기준 참고용입니다'],
     ]),
+  'a short total with no line end': (grid) => utf8(`${csv(grid)}Total,63000`),
   'reversed rows': ([header = [], ...rows]) => csv([header, ...rows.reverse()]),
   'reversed columns and one more': (grid) =>
     csv(grid.map((cells, row) => [row === 0 ? '확인' : 'x', ...cells].reverse())),

@@ -20,6 +20,9 @@ export interface Table {
 /** How far down a header is looked for. */
 export const HEADER_SEARCH_ROWS = 50;
 
+/** A date, a ticker or a type; not the label of a footer, which may well be short. */
+const RECORD_START = /^\W*\d|^(?!total|sum$|end$)\w+$/i;
+
 export function isBlank(cells: readonly string[]): boolean {
   return !cells.some((cell) => /\S/.test(cell));
 }
@@ -66,7 +69,7 @@ function checkSeparators(records: TableRecord[], width: number, source: Source):
   const last = records[records.length - 1];
   const othersAreWhole = records.every((record) => record === last || record.cells.length >= width);
   const isShort =
-    last !== undefined && last.cells.length < width && /^\W*\d|^\w+$/.test(last.cells[0] ?? '');
+    last !== undefined && last.cells.length < width && RECORD_START.test(last.cells[0] ?? '');
   if (source.hasOpenQuote || (source.endsAbruptly && isShort && othersAreWhole))
     throw new FileError('cut-off');
 }

@@ -25,15 +25,17 @@ function Steps(): ReactElement {
   // Kept here, so that text which turns out unreadable is still there to correct.
   const [pasted, setPasted] = useState('');
   const isIdle = !progress && (step.name === 'start' || step.name === 'done');
-  const drop = useFileDrop(useIsFocused() && isIdle ? open : null);
+  // Another Import screen can lie further down the stack.
+  const isFocused = useIsFocused();
+  const drop = useFileDrop(isFocused && isIdle ? open : null);
   useDiscardGuard(holdsInput(step) || (step.name === 'start' && pasted !== ''));
 
   const [handed, setHanded] = useAtom(handedFileAtom);
   useEffect(() => {
-    if (!handed) return;
+    if (!handed || !isFocused) return;
     setHanded(null);
     open(handed);
-  }, [handed, setHanded, open]);
+  }, [handed, isFocused, setHanded, open]);
 
   const isDone = step.name === 'done';
   useEffect(() => {

@@ -76,7 +76,7 @@ export const entryForm: typeof ko = {
   clearDate: 'Clear the date',
   restated: 'Already adjusted for splits',
   restatedDetail: (date) => `Splits up to ${date} are not applied again.`,
-  saveAndNext: 'Save and add more',
+  saveAndNext: 'Save, add next',
   saved: 'Saved',
 
   problems: {

@@ -10,6 +10,8 @@ import { SIGNED } from './text';
 
 const CARD_MARGINS = 68;
 const DIGIT_WIDTH = 9.2;
+/** A column is at least as wide as its label. */
+const LABEL_DIGITS = 9;
 /** The third column's label, and the gaps. */
 const REST_WIDTH = 124;
 
@@ -36,7 +38,7 @@ export function WonFigures({
     testID: `${scope}-return-with-currency`,
   };
   // Reckoned from won paid alone, which no tick changes, so that the layout never flips.
-  const needed = (2 * paid.value.length - 1) * DIGIT_WIDTH + REST_WIDTH;
+  const needed = (2 * Math.max(paid.value.length, LABEL_DIGITS) - 1) * DIGIT_WIDTH + REST_WIDTH;
   const fits = needed * fontScale <= Math.min(width, COLUMN_WIDTH) - CARD_MARGINS;
   return (
     <>

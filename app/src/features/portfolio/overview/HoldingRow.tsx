@@ -1,18 +1,21 @@
 import { useAtomValue } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatPercent, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { valuedHoldingAtom } from '../../../state/ledger';
 import { useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { ChangeText, Row, Text, TickTint, Touchable, useTheme } from '../../../ui';
+import { ChangeText, Row, Stack, Text, TickTint, Touchable, useTheme } from '../../../ui';
 import { CARD_INSET } from '../../../ui/CardList';
 import { PendingIcon } from '../figures/PendingIcon';
 import { SIGNED, useShares } from '../figures/text';
 import { holdingPendingAtom } from './atoms';
+
+/** Below this, at the usual text size, the return moves down a line to leave room for the name. */
+const ROOMY_WIDTH = 360;
 
 /** Reads its own holding, so that a tick redraws only the rows whose price moved. */
 export const HoldingRow = memo(function HoldingRow({
@@ -28,9 +31,18 @@ export const HoldingRow = memo(function HoldingRow({
   const name = useSymbolName(symbol);
   const isPending = useAtomValue(holdingPendingAtom(symbol));
   const valued = useAtomValue(valuedHoldingAtom(symbol));
+  const { width, fontScale } = useWindowDimensions();
   if (!valued) return null;
   const { holding, value, gainPercent, dayGain } = valued;
   const id = `holding-${symbol}`;
+  const isRoomy = width >= ROOMY_WIDTH * fontScale;
+  const percent = value !== null && (
+    <ChangeText
+      variant={isRoomy ? 'row' : 'label'}
+      text={formatPercent(gainPercent)}
+      testID={`${id}-return`}
+    />
+  );
   return (
     <Touchable
       testID={id}
@@ -42,7 +54,7 @@ export const HoldingRow = memo(function HoldingRow({
           <Text variant="row" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          {name !== symbol && (
+          {!name.split(' ').includes(symbol) && (
             <Text variant="caption" tone="muted">
               {symbol}
             </Text>
@@ -56,18 +68,21 @@ export const HoldingRow = memo(function HoldingRow({
               {money.amount(value)}
             </Text>
           </TickTint>
-          {value !== null && (
-            <ChangeText text={formatPercent(gainPercent)} testID={`${id}-return`} />
-          )}
+          {isRoomy && percent}
         </Row>
       </Row>
-      <Row wrap style={styles.line}>
+      <Row wrap={isRoomy} align="flex-start" style={styles.line}>
         <Text variant="caption" tone="muted" testID={`${id}-position`} style={styles.name}>
-          {`${shares(holding.quantity)} · ${t.averageShort(money.price(holding.averageCost))}`}
+          {[shares(holding.quantity), t.averageShort(money.price(holding.averageCost))].join(
+            isRoomy ? ' · ' : '\n',
+          )}
         </Text>
-        <Text variant="caption" tone="muted" testID={`${id}-today`} style={styles.end}>
-          {t.todayShort(money.amount(dayGain, SIGNED))}
-        </Text>
+        <Stack gap={0} align="flex-end" style={styles.end}>
+          {!isRoomy && percent}
+          <Text variant="caption" tone="muted" testID={`${id}-today`}>
+            {t.todayShort(money.amount(dayGain, SIGNED))}
+          </Text>
+        </Stack>
       </Row>
     </Touchable>
   );

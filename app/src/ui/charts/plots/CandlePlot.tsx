@@ -3,13 +3,15 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Candlestick, type PointsArray } from 'victory-native';
 import { Text } from '../../Text';
-import { useTheme } from '../../theme';
+import { makeStyles, radius, useTheme } from '../../theme';
 import type { CandleSeries, ChartCandle, Size } from '../types';
 import { TimeAxis, ValueAxis } from './Axes';
 import { layOutCandles, type CandleLayout } from './candle-layout';
 import { Crosshair } from './Crosshair';
 import { tradeMarks, type TradeMark } from './geometry';
 import { Rule } from './Rule';
+
+const COST_LABEL_HEIGHT = 17;
 
 function volumeBars(
   candles: readonly ChartCandle[],
@@ -46,6 +48,7 @@ function tradeArrows(
 export function CandlePlot(props: CandleSeries & Size): ReactElement | null {
   const { candles, previousClose, averageCost, trades, formatPrice, width, height } = props;
   const { colors } = useTheme();
+  const styles = useStyles();
   const layout = useMemo(
     () => layOutCandles({ candles, previousClose, formatPrice }, { width, height }),
     [candles, previousClose, formatPrice, width, height],
@@ -100,7 +103,7 @@ export function CandlePlot(props: CandleSeries & Size): ReactElement | null {
       {averageCost && (
         <View
           testID="average-cost-mark"
-          style={{ position: 'absolute', left: 0, top: Math.max(0, Math.min(floor, costRow) - 16) }}
+          style={[styles.cost, { top: Math.max(0, Math.min(floor, costRow) - COST_LABEL_HEIGHT) }]}
         >
           <Text variant="micro" tone="warning">
             {`${beyond}${averageCost.label} ${formatPrice(averageCost.price)}`}
@@ -127,3 +130,13 @@ export function CandlePlot(props: CandleSeries & Size): ReactElement | null {
     </View>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  cost: {
+    position: 'absolute',
+    left: 0,
+    paddingHorizontal: 4,
+    borderRadius: radius.badge,
+    backgroundColor: colors.card,
+  },
+}));

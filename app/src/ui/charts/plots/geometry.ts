@@ -4,7 +4,6 @@ import type { ChartCandle, ChartTrade } from '../types';
 export type Scale = ScaleLinear<number, number>;
 
 export const TIME_AXIS_HEIGHT = 22;
-const AXIS_CHARACTER_WIDTH = 6.6;
 const AXIS_GAP = 8;
 
 /** Maps the values' range to pixels, highest at `top`. A flat series is drawn in the middle. */
@@ -25,8 +24,17 @@ export function slotScale(count: number, width: number): Scale {
   return scaleLinear([-0.5, count - 0.5], [0, width]);
 }
 
+/** In pixels at the axis's type size, where digits are tabular. */
+function characterWidth(character: string): number {
+  if (/[\d$]/.test(character)) return 7;
+  return /[,. ]/.test(character) ? 3.5 : 11;
+}
+
 export function axisWidth(labels: readonly string[]): number {
-  return Math.max(0, ...labels.map((label) => label.length)) * AXIS_CHARACTER_WIDTH + AXIS_GAP;
+  const widths = labels.map((label) =>
+    Array.from(label).reduce((width, character) => width + characterWidth(character), 0),
+  );
+  return Math.max(0, ...widths) + AXIS_GAP;
 }
 
 /** Up to `most` evenly spaced indexes, from the first to the last. */

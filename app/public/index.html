@@ -39,6 +39,7 @@
       body {
         overflow: hidden;
         background: #f3f4f7;
+        text-rendering: geometricPrecision;
         word-break: keep-all;
         -webkit-font-smoothing: antialiased;
       }

@@ -74,6 +74,20 @@ test('prices stay when the provider refuses, and a lost price is a dash', async 
   await app.see('watch-price-AAPL', '$100.00');
 });
 
+test('the offline bar comes and goes with the network, without waiting for a poll', async ({
+  page,
+}) => {
+  await page.clock.install();
+  const app = await openApp(page);
+  await app.see('fx-level', '₩');
+  await page.clock.pauseAt(await page.evaluate<number>('Date.now() + 60_000'));
+
+  await app.setOffline(true);
+  await app.see('offline-bar', '오프라인');
+  await app.setOffline(false);
+  await app.seeNo('offline-bar');
+});
+
 test('the installed app opens offline with its last prices', async ({ page, server }) => {
   await pinPrices(server, { AAPL: APPLE });
   const app = await openApp(page);

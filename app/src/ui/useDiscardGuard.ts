@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { useMessages } from '../i18n';
 import { useAppNavigation, useGoBack } from '../navigation';
@@ -28,6 +29,18 @@ export function useDiscardGuard(isDirty: boolean): () => void {
       if (agreed) navigation.dispatch(action);
     });
   });
+
+  // A browser can also leave by reloading or closing the tab.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isDirty) return;
+    const ask = (event: Event): void => {
+      event.preventDefault();
+    };
+    addEventListener('beforeunload', ask);
+    return () => {
+      removeEventListener('beforeunload', ask);
+    };
+  }, [isDirty]);
 
   return useCallback(() => {
     saved.current = true;

@@ -33,7 +33,8 @@ function useNextSessionText(): string {
   };
   const when = nearDays[koreaDate(startsAt)] ?? formatKoreaDateTime(startsAt, language);
   const wait = t.startsIn(formatDuration(startsAt - now, language));
-  return `${t.nextSession(t.sessions[session], when)} · ${wait}`;
+  const next = session === 'CLOSED' ? t.endsAt(when) : t.nextSession(t.sessions[session], when);
+  return `${next} · ${wait}`;
 }
 
 /** The session under way, the next one, and how far the trading day has come, in Korea time. */

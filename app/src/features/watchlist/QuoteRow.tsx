@@ -32,6 +32,14 @@ interface Props {
   symbol: string;
 }
 
+/** Widths by screen width. The prices have room for an after-hours line in won. */
+const NARROWEST = { candles: 36, prices: 142 };
+const COLUMNS = [
+  { from: 440, candles: 88, prices: 176 },
+  { from: 385, candles: 64, prices: 158 },
+  { from: 360, candles: 48, prices: 158 },
+];
+
 function DayCandles({ symbol, width }: Props & { width: number }): ReactElement {
   const sparkline = useSparkline(symbol);
   const previousClose = optionalDecimal(useAtomValue(quoteAtom(symbol))?.prev_close);
@@ -47,7 +55,7 @@ function DayCandles({ symbol, width }: Props & { width: number }): ReactElement 
   );
 }
 
-function Prices({ symbol }: Props): ReactElement {
+function Prices({ symbol, isNarrow }: Props & { isNarrow: boolean }): ReactElement {
   const t = useMessages('market');
   const money = useMoney();
   const quote = useQuote(symbol);
@@ -77,7 +85,11 @@ function Prices({ symbol }: Props): ReactElement {
           testID={`watch-extended-${symbol}`}
           style={styles.line}
         >
-          <Badge label={t.extended[extended.session]} />
+          {isNarrow ? (
+            <Text variant="micro">{t.extended[extended.session]}</Text>
+          ) : (
+            <Badge label={t.extended[extended.session]} />
+          )}
           <Text variant="small" tone="muted">
             {`${money.price(extended.price)} ${formatPercent(extended.change)}`}
           </Text>
@@ -91,7 +103,8 @@ function Prices({ symbol }: Props): ReactElement {
 export const QuoteRow = memo(function QuoteRow({ symbol }: Props): ReactElement {
   const rowStyles = useRowStyles();
   const navigation = useAppNavigation();
-  const isNarrow = useWindowDimensions().width < 360;
+  const { width } = useWindowDimensions();
+  const columns = COLUMNS.find(({ from }) => width >= from) ?? NARROWEST;
   return (
     <Touchable
       testID={`watch-row-${symbol}`}
@@ -101,9 +114,9 @@ export const QuoteRow = memo(function QuoteRow({ symbol }: Props): ReactElement 
       }}
     >
       <RowName symbol={symbol} />
-      <DayCandles symbol={symbol} width={isNarrow ? 40 : 66} />
-      <View style={[styles.prices, { width: isNarrow ? '51%' : '46%' }]}>
-        <Prices symbol={symbol} />
+      <DayCandles symbol={symbol} width={columns.candles} />
+      <View style={[styles.prices, { width: columns.prices }]}>
+        <Prices symbol={symbol} isNarrow={columns === NARROWEST} />
       </View>
     </Touchable>
   );

@@ -4,6 +4,7 @@ export const market: typeof ko = {
   sessions: { PRE: 'Pre-market', REGULAR: 'Regular', POST: 'After-hours', CLOSED: 'Closed' },
   extended: { PRE: 'Pre', POST: 'After' },
   nextSession: (session, when) => `${session} ${when} KST`,
+  endsAt: (when) => `Ends ${when} KST`,
   today: (time) => `today ${time}`,
   tomorrow: (time) => `tomorrow ${time}`,
   startsIn: (wait) => `in ${wait}`,

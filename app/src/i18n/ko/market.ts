@@ -2,6 +2,7 @@ export const market = {
   sessions: { PRE: '프리마켓', REGULAR: '정규장', POST: '애프터마켓', CLOSED: '장 마감' },
   extended: { PRE: '프리', POST: '애프터' },
   nextSession: (session: string, when: string): string => `${session} ${when}`,
+  endsAt: (when: string): string => `${when} 종료`,
   today: (time: string): string => `오늘 ${time}`,
   tomorrow: (time: string): string => `내일 ${time}`,
   startsIn: (wait: string): string => `${wait} 뒤`,

@@ -1,6 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
 import { atom, getDefaultStore } from 'jotai';
 import { AppState } from 'react-native';
+
+import { watchConnection } from '../../platform/connection';
 
 const connectedAtom = atom(true);
 
@@ -14,10 +15,7 @@ export const foregroundAtom = atom(true);
 /** Keeps the atoms above current, until the returned function is called. */
 export function watchDevice(): () => void {
   const store = getDefaultStore();
-  // Our own requests tell more than NetInfo's probe, which would also call a third party.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
-    const connected = isConnected !== false;
+  const stopNetwork = watchConnection((connected) => {
     if (connected && !store.get(connectedAtom)) store.set(serverReachableAtom, true);
     store.set(connectedAtom, connected);
   });

@@ -33,11 +33,11 @@ interface Props {
 }
 
 /** Widths by screen width. The prices have room for an after-hours line in won. */
-const NARROWEST = { candles: 36, prices: 142 };
+const NARROWEST = { candles: 36, prices: 148 };
 const COLUMNS = [
   { from: 440, candles: 88, prices: 176 },
-  { from: 385, candles: 64, prices: 158 },
-  { from: 360, candles: 48, prices: 158 },
+  { from: 385, candles: 64, prices: 162 },
+  { from: 360, candles: 46, prices: 162 },
 ];
 
 function DayCandles({ symbol, width }: Props & { width: number }): ReactElement {
@@ -108,7 +108,7 @@ export const QuoteRow = memo(function QuoteRow({ symbol }: Props): ReactElement 
   return (
     <Touchable
       testID={`watch-row-${symbol}`}
-      style={rowStyles.row}
+      style={[rowStyles.row, columns === NARROWEST && styles.narrow]}
       onPress={() => {
         navigation.navigate('QuoteDetail', { symbol });
       }}
@@ -123,6 +123,7 @@ export const QuoteRow = memo(function QuoteRow({ symbol }: Props): ReactElement 
 });
 
 const styles = StyleSheet.create({
+  narrow: { gap: space.xs, marginHorizontal: space.lg },
   prices: { alignItems: 'flex-end', gap: 1 },
   line: { rowGap: 0, maxWidth: '100%' },
 });

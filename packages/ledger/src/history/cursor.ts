@@ -70,8 +70,8 @@ export class SecurityCursor {
     const { step } = this.closes;
     if (kind === 'buy' || kind === 'sell') {
       this.price = prorate(amount, this.share, (movement.units + movement.missingUnits) * step);
-    } else if (this.price === 0n) {
-      this.price = prorate(movement.cost, this.share, movement.units * step);
+    } else if (this.price === 0n && movement.carried) {
+      this.price = prorate(movement.carried.cost, this.share, movement.units * step);
     }
   }
 }

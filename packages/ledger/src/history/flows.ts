@@ -27,10 +27,10 @@ function cashPaid(movement: Movement): Decimal {
   return subtract(add(fee, withheld), covered(amount, movement));
 }
 
-function marketValue(security: Security, movement: Movement, closes: Closes): Decimal {
+function marketValue(security: Security, movement: Movement, closes: Closes): Decimal | null {
   const series = closes.get(security.symbol);
   const close = series && valueOn(series, movement.parsed.day);
-  if (!close) return movement.cost;
+  if (!close) return null;
   return prorate(close, movement.units, shareOfCloses(security, series));
 }
 
@@ -63,11 +63,15 @@ export function flowsByDay(
         continue;
       }
       const direction = directionOf(movement, filter);
-      if (direction === 0) continue;
+      if (direction === 0 || !movement.carried) continue;
+      const { cost, paid } = movement.carried;
       const signed = (amount: Decimal | null): Decimal | null =>
         amount !== null && direction < 0 ? negate(amount) : amount;
-      const worth = convert(marketValue(security, movement, closes), ledger.rates(day)?.value);
-      record(day, signed(currency === 'USD' ? movement.cost : toWon(movement.paid)), signed(worth));
+      const worth = convert(
+        marketValue(security, movement, closes) ?? cost,
+        ledger.rates(day)?.value,
+      );
+      record(day, signed(currency === 'USD' ? cost : toWon(paid)), signed(worth));
     }
   }
   return flows;

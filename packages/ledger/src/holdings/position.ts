@@ -8,7 +8,7 @@ import {
   ZERO,
   type Decimal,
 } from '../numbers/decimal';
-import type { Movement, Position, RateDoubt, WonProduct } from './types';
+import type { Basis, Movement, Position, RateDoubt, WonProduct } from './types';
 
 const DOUBTS: readonly (RateDoubt | null)[] = [null, 'provisional', 'estimated', 'sample'];
 
@@ -58,39 +58,46 @@ export function emptyPosition(): Position {
   };
 }
 
-export function putIn(position: Position, movement: Movement, doubt: RateDoubt | null): void {
+export function putIn(
+  position: Position,
+  units: bigint,
+  basis: Basis,
+  doubt: RateDoubt | null,
+): void {
   const { paid } = position;
-  position.units += movement.units;
-  position.cost = add(position.cost, movement.cost);
-  position.paid = paid === null || movement.paid === null ? null : paid + movement.paid;
+  position.units += units;
+  position.cost = add(position.cost, basis.cost);
+  position.paid = paid === null || basis.paid === null ? null : paid + basis.paid;
   if (doubt !== null) position.rateDoubt = worseDoubt(position.rateDoubt, doubt);
 }
 
 /**
- * Removes the movement's units, and notes on it the cost that leaves with them pro rata.
+ * Removes units, and gives the cost that leaves with them pro rata.
  * What the division drops stays with the shares that are left, so no cost is lost.
  */
-export function takeOut(position: Position, movement: Movement): void {
-  const { units, cost, paid } = position;
-  movement.cost = ((cost * movement.units) / units) as Decimal;
-  movement.paid = paid === null ? null : (paid * movement.units) / units;
-  position.units = units - movement.units;
-  position.cost = subtract(cost, movement.cost);
-  position.paid = paid === null || movement.paid === null ? null : paid - movement.paid;
-  if (position.units > 0n) return;
-  position.paid = 0n;
-  position.rateDoubt = null;
+export function takeOut(position: Position, units: bigint): Basis {
+  const { units: held, cost, paid } = position;
+  const costTaken = ((cost * units) / held) as Decimal;
+  const paidTaken = paid === null ? null : (paid * units) / held;
+  position.units = held - units;
+  position.cost = subtract(cost, costTaken);
+  position.paid = paid === null || paidTaken === null ? null : paid - paidTaken;
+  if (units === held) {
+    position.paid = 0n;
+    position.rateDoubt = null;
+  }
+  return { cost: costTaken, paid: paidTaken };
 }
 
-export function realize(position: Position, sale: Movement): void {
+export function realize(position: Position, sale: Movement, { cost, paid }: Basis): void {
   const proceeds = covered(sale.parsed.amount, sale);
   const rate = cashRate(sale);
   const before = position.realizedWon;
-  position.realized = add(position.realized, subtract(proceeds, sale.cost));
+  position.realized = add(position.realized, subtract(proceeds, cost));
   position.realizedWon =
-    before === null || rate === null || sale.paid === null
+    before === null || rate === null || paid === null
       ? null
-      : before + proceeds * rate.value - sale.paid;
+      : before + proceeds * rate.value - paid;
 }
 
 /** A sale's share of `amount` for the shares that were really held. */

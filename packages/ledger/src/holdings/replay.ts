@@ -33,8 +33,7 @@ function startMovement(parsed: ParsedEntry, scale: ShareScale, settle: Settle): 
     baseRate: parsed.baseRate ?? rate,
     units: parsed.kind === 'dividend' ? 0n : scale.unitsOf(parsed.millionths, parsed.sharesDay),
     missingUnits: 0n,
-    cost: ZERO,
-    paid: 0n,
+    carried: null,
   };
 }
 
@@ -80,9 +79,9 @@ function replaySecurity(
       position.withheld = add(position.withheld, parsed.withheld);
     } else if (kind === 'buy' || kind === 'opening') {
       const rate = cashRate(movement);
-      movement.cost = parsed.amount;
-      movement.paid = rate && parsed.amount * rate.value;
-      putIn(position, movement, doubtOf(rate));
+      const basis = { cost: parsed.amount, paid: rate && parsed.amount * rate.value };
+      putIn(position, movement.units, basis, doubtOf(rate));
+      if (kind === 'opening') movement.carried = basis;
       if (parsed.sharesDay < firstSharesDay) firstSharesDay = parsed.sharesDay;
     } else {
       limitToHeld(movement, position.units, scale);
@@ -92,9 +91,12 @@ function replaySecurity(
       }
       if (movement.units === 0n) continue;
       const doubt = position.rateDoubt;
-      takeOut(position, movement);
-      if (kind === 'sell') realize(position, movement);
-      else putIn(accountOf(receivingAccountOf(movement)).position, movement, doubt);
+      const basis = takeOut(position, movement.units);
+      if (kind === 'sell') realize(position, movement, basis);
+      else {
+        putIn(accountOf(receivingAccountOf(movement)).position, movement.units, basis, doubt);
+        movement.carried = basis;
+      }
     }
   }
 

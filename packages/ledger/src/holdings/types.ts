@@ -9,6 +9,12 @@ import type { Decimal } from '../numbers/decimal';
 /** Dollars × rate before `fromProduct` rounds it, which spares a division an entry. */
 export type WonProduct = bigint;
 
+/** What some shares cost, in dollars and in won. */
+export interface Basis {
+  cost: Decimal;
+  paid: WonProduct | null;
+}
+
 /** What one purchase, sale, transfer, opening position or dividend did. */
 export interface Movement {
   parsed: ParsedEntry;
@@ -23,17 +29,13 @@ export interface Movement {
   units: bigint;
   /** Units that the entry gives up beyond what the account held. */
   missingUnits: bigint;
-  /** Dollar cost that entered or left the account. */
-  cost: Decimal;
-  /** Won paid for that cost. */
-  paid: WonProduct | null;
+  /** What the shares of an opening position or a transfer had cost. */
+  carried: Basis | null;
 }
 
 /** One account's running totals in one security. */
-export interface Position {
+export interface Position extends Basis {
   units: bigint;
-  cost: Decimal;
-  paid: WonProduct | null;
   /** The least reliable source among the rates behind `paid`. */
   rateDoubt: RateDoubt | null;
   realized: Decimal;

@@ -12,7 +12,7 @@ import {
 } from '@seohak/ledger';
 import Papa from 'papaparse';
 import { guardFormula } from '../cells/text';
-import { compareText } from '../collections';
+import { compareText } from '../compare-text';
 
 // prettier-ignore
 const COLUMNS = [

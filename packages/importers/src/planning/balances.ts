@@ -3,6 +3,7 @@ import {
   abs,
   dayOf,
   decimal,
+  groupBy,
   round,
   subtract,
   toShares,
@@ -12,7 +13,7 @@ import {
   type Ledger,
   type Security,
 } from '@seohak/ledger';
-import { compareText, groupBy } from '../collections';
+import { compareText } from '../compare-text';
 import { positionKey, type Draft, type Placed, type StatedBalance } from './draft';
 import { securityFinder, unitsAfter, unitsMoved } from './positions';
 

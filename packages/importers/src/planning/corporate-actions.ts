@@ -4,6 +4,7 @@ import {
   add,
   BOOKING_DELAY_DAYS,
   dayOf,
+  groupBy,
   ONE,
   prorate,
   subtract,
@@ -13,7 +14,6 @@ import {
   type KnownSplit,
 } from '@seohak/ledger';
 import { ratioOf } from '../cells/ratios';
-import { groupBy } from '../collections';
 import { countSkip, type Ratio } from '../reading/activity';
 import { draftOf, positionKey, type Draft, type Placed, type Workspace } from './draft';
 

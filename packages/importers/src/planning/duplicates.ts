@@ -1,6 +1,5 @@
 import type { EntryDraft } from '@seohak/contract';
-import { abs, dayOf, decimal, subtract, toFixed, toPlain } from '@seohak/ledger';
-import { groupBy, memoize } from '../collections';
+import { abs, dayOf, decimal, groupBy, memoize, subtract, toFixed, toPlain } from '@seohak/ledger';
 import { derivedId } from './documents';
 import type { Draft } from './draft';
 
@@ -9,7 +8,7 @@ const PAYMENT_DELAY_DAYS = 60;
 /** Brokers round a dividend in their own ways. */
 const ROUNDING = decimal('0.02');
 
-const plain = memoize((text) => toPlain(decimal(text)));
+const plain = memoize((text: string) => toPlain(decimal(text)));
 
 function figuresOf(entry: EntryDraft): string {
   if (entry.kind === 'split') return `${entry.ratio_new}:${entry.ratio_old}`;

@@ -1,7 +1,13 @@
 import type { Entry } from '@seohak/contract';
 import { bundledSymbols } from '@seohak/contract/symbols';
-import { dayOf, isSameSplit, type KnownSplit, type Ledger, type Security } from '@seohak/ledger';
-import { groupBy } from '../collections';
+import {
+  dayOf,
+  groupBy,
+  isSameSplit,
+  type KnownSplit,
+  type Ledger,
+  type Security,
+} from '@seohak/ledger';
 import { bare, draftOf, type Draft, type Workspace } from './draft';
 import { securityFinder, unitsAfter } from './positions';
 

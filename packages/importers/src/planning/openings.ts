@@ -1,5 +1,5 @@
 import type { Ledger } from '@seohak/ledger';
-import { groupBy } from '../collections';
+import { groupBy } from '@seohak/ledger';
 import { findGaps } from './balances';
 import { bare, draftOf, positionKey, stored, type Draft, type Workspace } from './draft';
 

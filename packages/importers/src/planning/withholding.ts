@@ -1,5 +1,4 @@
-import { dayOf, decimal, subtract, ZERO } from '@seohak/ledger';
-import { groupBy } from '../collections';
+import { dayOf, decimal, groupBy, subtract, ZERO } from '@seohak/ledger';
 import { isNear } from './corporate-actions';
 import { positionKey, stored, type Draft, type Placed, type Workspace } from './draft';
 

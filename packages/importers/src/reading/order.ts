@@ -1,4 +1,5 @@
-import { compareText, groupBy } from '../collections';
+import { groupBy } from '@seohak/ledger';
+import { compareText } from '../compare-text';
 import type { Activity } from './activity';
 
 /** Whether the rows run from new to old; null where they do not tell. */

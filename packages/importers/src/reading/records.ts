@@ -1,5 +1,5 @@
+import { memoize } from '@seohak/ledger';
 import { keyOf, plainText } from '../cells/text';
-import { memoize } from '../collections';
 import {
   isNothing,
   SKIP_REASONS,
@@ -32,7 +32,7 @@ export class RecordReader {
     private readonly table: Table,
   ) {
     const keys = table.header.map(keyOf);
-    this.indexOf = memoize((header) => keys.indexOf(keyOf(header)));
+    this.indexOf = memoize((header: string) => keys.indexOf(keyOf(header)));
     this.fields = Object.entries(layout.columns).map(([field, headers]) => [
       field as Field,
       [headers ?? []]
@@ -40,7 +40,7 @@ export class RecordReader {
         .map(this.indexOf)
         .filter((index) => index >= 0),
     ]);
-    this.meaningOf = memoize((word) => {
+    this.meaningOf = memoize((word: string) => {
       const key = keyOf(word);
       const found = Object.entries(layout.words).find(([, words]) =>
         words.some((known) => (typeof known === 'string' ? keyOf(known) === key : known.test(key))),

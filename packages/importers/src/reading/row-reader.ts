@@ -1,10 +1,9 @@
 import { tradeDateOfSettlement } from '@seohak/contract';
-import { toPlain } from '@seohak/ledger';
+import { memoize, toPlain } from '@seohak/ledger';
 import { readDate, type DateOrder } from '../cells/dates';
 import { readNumber, type DecimalMark } from '../cells/numbers';
 import { readRatio } from '../cells/ratios';
 import { freeText, keyOf, plainText } from '../cells/text';
-import { memoize } from '../collections';
 import {
   isNegative,
   type Action,
@@ -31,10 +30,10 @@ const CURRENCY = /^([a-z]{3}|other|[₩¥€£]|.{0,6}(원|원화|엔|엔화|위
 export class RowReader {
   private readonly key = memoize(keyOf);
   private readonly text = memoize(freeText);
-  private readonly tradeDate = memoize((settled) => tradeDateOfSettlement(settled));
+  private readonly tradeDate = memoize((settled: string) => tradeDateOfSettlement(settled));
   private readonly dateIn: (cell: string) => string | null;
   /** One object for each spelling, so that it is resolved once. */
-  private readonly security = memoize((joined): SecurityName => {
+  private readonly security = memoize((joined: string): SecurityName => {
     const [symbol = '', isin = '', name = ''] = joined.split('\x1f').map(plainText);
     return { symbol, isin, name };
   });
@@ -44,7 +43,7 @@ export class RowReader {
     private readonly records: RecordReader,
     private readonly conventions: Conventions,
   ) {
-    this.dateIn = memoize((cell) => readDate(cell, conventions.dateOrder));
+    this.dateIn = memoize((cell: string) => readDate(cell, conventions.dateOrder));
   }
 
   /** Throws a `RowFault` for a row that it does not understand. */

@@ -1,6 +1,9 @@
+import type { Schemas } from '@seohak/contract';
+import type { Transport } from '@seohak/sync';
 import pg from 'pg';
 import type { TestServer } from '../../support/server';
 import { signIn } from '../../support/sign-in';
+import { plainHttp } from './plain-http';
 
 const TABLES = ['checkpoints', 'entries', 'documents'];
 
@@ -8,7 +11,13 @@ export type Account = Awaited<ReturnType<typeof openAccount>>;
 
 /** A user whose rows can be backed up and restored alone, so that seeds can share a database. */
 export async function openAccount(server: TestServer) {
-  const { api, profile } = await signIn(server);
+  const { token, profile } = await signIn(server);
+  const call = plainHttp(server.url, token);
+  const transport: Transport = {
+    pull: (checkpoint, since) =>
+      call(`/sync?since=${since}${checkpoint ? `&checkpoint=${checkpoint}` : ''}`),
+    push: (checkpoint, changes) => call('/sync', { checkpoint, changes }),
+  };
   const database = new pg.Client(server.databaseUrl);
   await database.connect();
 
@@ -34,5 +43,12 @@ export async function openAccount(server: TestServer) {
     return rows[0]!;
   }
 
-  return { api, backUp, restore, close: () => database.end() };
+  return {
+    transport,
+    watchlist: () => call<Schemas['Watchlist']>('/watchlist'),
+    lots: () => call<Schemas['Lots']>('/lots'),
+    backUp,
+    restore,
+    close: () => database.end(),
+  };
 }

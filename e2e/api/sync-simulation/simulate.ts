@@ -1,5 +1,4 @@
-import { answerOf } from '@seohak/contract';
-import { httpTransport, isStoreFailure } from '@seohak/sync';
+import { isStoreFailure } from '@seohak/sync';
 import { MemoryJournal } from '@seohak/sync/testing';
 import { expect } from 'vitest';
 import type { Account } from './account';
@@ -20,7 +19,7 @@ export async function simulate(account: Account, seed: number) {
   const random = seededRandom(seed);
   // In the past, so that the real server never finds an edit to be from the future.
   let trueTime = Date.UTC(2020, 0, 6);
-  const network = new Network(httpTransport(account.api), random, () => trueTime);
+  const network = new Network(account.transport, random, () => trueTime);
   const user = new User(random);
   const bugs: unknown[] = [];
   const counts = { restarts: 0, restores: 0, failedSaves: 0 };
@@ -73,10 +72,7 @@ export async function simulate(account: Account, seed: number) {
   }
 
   expect(bugs).toEqual([]);
-  const [watchlist, lots] = await Promise.all([
-    answerOf(account.api.GET('/watchlist')),
-    answerOf(account.api.GET('/lots')),
-  ]);
+  const [watchlist, lots] = await Promise.all([account.watchlist(), account.lots()]);
   // Read again from disk, as after one more restart.
   for (const tab of await Promise.all(phones.map(open))) {
     const view = tab.view();

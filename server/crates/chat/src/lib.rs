@@ -24,7 +24,11 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use crate::{limits::LIMITS, live::limit_unsent_data, moderation::Command};
+pub use crate::{
+    limits::LIMITS,
+    live::{FLUSH_BYTES, limit_unsent_data},
+    moderation::Command,
+};
 
 #[derive(Clone, clap::Args)]
 #[group(id = "chat")]

@@ -64,7 +64,7 @@ pub async fn run(settings: Settings) -> anyhow::Result<()> {
     let server = server
         .max_connections(CONNECTIONS_PER_WORKER)
         .backlog(4096)
-        .h1_write_buffer_size(4096)
+        .h1_write_buffer_size(chat::FLUSH_BYTES)
         .on_connect(chat::limit_unsent_data)
         .keep_alive(KEEP_ALIVE)
         .shutdown_timeout(SHUTDOWN_SECONDS)

@@ -19,8 +19,8 @@ use actix_web::{
 use base::{ApiError, ApiResult, ClientAddress, CommonErrorCode, Services};
 use tokio::time::timeout;
 
-pub use self::send_limit::limit_unsent_data;
 use self::{hub::Hub, seats::Seats, socket::Socket};
+pub use self::{send_limit::limit_unsent_data, socket::FLUSH_BYTES};
 use crate::{Chat, Settings, errors::ChatErrorCode, events};
 
 const OPENING_WAIT: Duration = Duration::from_secs(5);

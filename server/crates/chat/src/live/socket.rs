@@ -17,10 +17,17 @@ use crate::limits::CLIENT_FRAME_BYTES;
 const UNANSWERED_HEARTBEATS: u8 = 2;
 const LONGEST_FRAME_HEADER: usize = 14;
 
+/// actix-http copies a body into a buffer of 8 KB for each connection, which grows to fit a larger
+/// chunk and does not shrink. Fed in pieces and flushed one piece short of full, it never grows.
+const PIECE_BYTES: usize = 1024;
+/// For `HttpServer::h1_write_buffer_size`.
+pub const FLUSH_BYTES: usize = 8 * 1024 - PIECE_BYTES;
+
 pub struct Socket<Input> {
     rounds: Receiver<Round>,
     input: Input,
     unread: BytesMut,
+    unsent: Bytes,
     unanswered: u8,
     _seat: Seat,
 }
@@ -30,20 +37,34 @@ struct Ending(CloseCode, &'static str);
 
 impl<Input: Stream<Item = Result<Bytes, PayloadError>> + Unpin> Socket<Input> {
     pub fn new(rounds: Receiver<Round>, input: Input, seat: Seat) -> Self {
-        Self { rounds, input, unread: BytesMut::new(), unanswered: 0, _seat: seat }
+        Self {
+            rounds,
+            input,
+            unread: BytesMut::new(),
+            unsent: Bytes::new(),
+            unanswered: 0,
+            _seat: seat,
+        }
     }
 
     pub fn into_body(self) -> impl Stream<Item = Result<Bytes, Infallible>> {
         stream::unfold(Some(self), |open| async {
             let mut socket = open?;
-            Some(match socket.next_frames().await {
-                Ok(frames) => (Ok(frames), Some(socket)),
+            Some(match socket.next_piece().await {
+                Ok(piece) => (Ok(piece), Some(socket)),
                 Err(Ending(code, reason)) => {
                     metrics::counter!("chat_socket_closes_total", "reason" => reason).increment(1);
                     (Ok(frames::close(code)), None)
                 }
             })
         })
+    }
+
+    async fn next_piece(&mut self) -> Result<Bytes, Ending> {
+        if self.unsent.is_empty() {
+            self.unsent = self.next_frames().await?;
+        }
+        Ok(self.unsent.split_to(self.unsent.len().min(PIECE_BYTES)))
     }
 
     async fn next_frames(&mut self) -> Result<Bytes, Ending> {
@@ -135,6 +156,18 @@ mod tests {
         let (first, second) = (next(&mut pin!(first)).unwrap(), next(&mut pin!(second)).unwrap());
         assert_eq!(first, b"\x81\x01a\x81\x02bc"[..]);
         assert_eq!(first.as_ptr(), second.as_ptr());
+    }
+
+    #[test]
+    fn a_long_round_goes_out_in_pieces_with_nothing_between_them() {
+        let hub = Hub::new();
+        let (client, body) = connect(&hub);
+        let mut body = pin!(body);
+        hub.send_events(&["x".repeat(1500)]);
+        assert_eq!(next(&mut body).unwrap().len(), PIECE_BYTES);
+        client.send(from_client(OpCode::Ping, b"")).unwrap();
+        assert_eq!(next(&mut body).unwrap(), "x".repeat(1504 - PIECE_BYTES));
+        assert_eq!(next(&mut body), Some(frames::pong(b"")));
     }
 
     #[test]

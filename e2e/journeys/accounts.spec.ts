@@ -179,7 +179,9 @@ test('only the server signs a user out, and the currency follows the account', a
   expect(await currency()).toBe('USD');
   await page.unroute('**/me');
   await page.reload();
-  await expect.poll(currency).toBe('KRW');
+  // Until the device has heard the answer, it would send its choice again.
+  await page.waitForFunction(() => localStorage.getItem('seohak.session')?.includes('"KRW"'));
+  expect(await currency()).toBe('KRW');
 
   await answerOf(account.api.PATCH('/me', { body: { default_currency: 'USD' } }));
   await phone.tapText('닉네임 변경');

@@ -126,7 +126,7 @@ test('a server offers only the providers that it is set up for', async () => {
   }
 });
 
-describe.concurrent('signing keys', () => {
+describe('signing keys', () => {
   async function withOwnProviders(
     work: (
       own: IdentityProviders,
@@ -146,9 +146,7 @@ describe.concurrent('signing keys', () => {
   const fetches = (own: IdentityProviders) =>
     own.calls.filter(({ url }) => url.href === KEY_URLS.google).length;
 
-  test('are fetched once, followed through a rotation, and not fetched for each unknown id', ({
-    expect,
-  }) =>
+  test('are fetched once, followed through a rotation, and not fetched for each unknown id', () =>
     withOwnProviders(async (own, tryKey) => {
       expect(await tally([tryKey(), tryKey(), tryKey()])).toEqual({ 200: 3 });
       expect(fetches(own)).toBe(1);
@@ -161,7 +159,7 @@ describe.concurrent('signing keys', () => {
       expect(fetches(own)).toBeLessThan(10);
     }));
 
-  test('stop working when their lifetime has passed and they are withdrawn', ({ expect }) =>
+  test('stop working when their lifetime has passed and they are withdrawn', () =>
     withOwnProviders(async (own, tryKey) => {
       own.state.keyLifetimeSeconds = 1;
       const withdrawn = own.state.keys.google;
@@ -170,9 +168,7 @@ describe.concurrent('signing keys', () => {
       await expect.poll(() => tryKey(withdrawn), { interval: 500 }).toBe(REJECTED);
     }));
 
-  test('outlast an outage of the provider, which is a 503 only before any were fetched', ({
-    expect,
-  }) =>
+  test('outlast an outage of the provider, which is a 503 only before any were fetched', () =>
     withOwnProviders(async (own, tryKey) => {
       Object.assign(own.state, { down: true, keyLifetimeSeconds: 0 });
       expect(await tryKey()).toBe('503 unavailable');

@@ -9,7 +9,7 @@ function shares(quantity: string): string {
 
 export const tax: typeof ko = {
   title: 'Capital gains tax',
-  teaser: 'An estimate across all accounts',
+  teaser: 'An estimate across all your brokers',
   defaultAccount: 'Default account',
   unnamedAccount: 'Unnamed account',
   chooseYear: 'Choose a year',

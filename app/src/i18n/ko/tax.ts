@@ -69,7 +69,7 @@ const typed: Record<TypedAmount, { title: string; help: string }> = {
 
 export const tax = {
   title: '양도소득세',
-  teaser: '모든 계좌를 합친 예상 세금과 절세',
+  teaser: '모든 증권사를 합친 예상 세금과 절세',
   defaultAccount: '기본 계좌',
   unnamedAccount: '이름 없는 계좌',
   chooseYear: '연도 선택',

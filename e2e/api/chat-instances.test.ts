@@ -17,8 +17,10 @@ import { startServer, type TestServer } from '../support/server';
 import { signIn } from '../support/sign-in';
 
 async function startPair() {
-  const first = await startServer();
-  const second = await startServer({ databaseUrl: first.databaseUrl });
+  // Few connections, since a debug build is slow to open each one.
+  const env = { DATABASE_POOL_SIZE: '4' };
+  const first = await startServer({ env });
+  const second = await startServer({ env, databaseUrl: first.databaseUrl });
   onTestFinished(async () => void (await Promise.all([first.stop(), second.stop()])));
   return [first, second] as const;
 }

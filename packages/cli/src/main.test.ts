@@ -29,6 +29,24 @@ const FILES = {
   'sheet.csv': '날짜,티커,몇 주,가격\n2024-03-04,ZZZ,6,5\n',
   'unread.csv':
     'date,type,symbol,quantity,price\n2024-03-04,buy,ZZZ,6,5\n2024-03-05,buy,ZZZ,many,5\n',
+  'misspelt.csv':
+    'date,type,symbol,quantity,price,ratio\n2024-03-04,buy,ZZZ,6,5,\n2024-03-05,spilt,ZZZ,,,2:1\n',
+  'spin-off.csv': `${KIWOOM}\n2024/03/07,ZZZ,매수,,USD,6,5,0,6\n2024/04/01,YYY,회사분할,,USD,2,0,0,2\n`,
+  'charge.csv': `${KIWOOM}\n2024/03/07,ZZZ,매수,,USD,6,5,0,6\n2024/04/01,ZZZ,ADR보관료,,USD,0,0,1,6\n`,
+  'deposit.csv': 'date,type,symbol,quantity,price\n2024-03-04,buy,ZZZ,6,5\n2024-03-05,deposit,,,\n',
+  'footer.csv': 'date,type,symbol,quantity,price\n2024-03-04,buy,ZZZ,6,5\n출력일,,2025-01-06,,\n',
+  'one-cell.csv':
+    'date,type,symbol,quantity,price\n2024-03-04,buy,ZZZ,6,5\n2024-03-05 buy ZZZ 1 5\n',
+  'across.csv': `${KIWOOM}\n2024/06/11,NVDA,매수,,USD,1,1200,0,10\n`,
+  'one-day.csv':
+    'date,type,symbol,quantity,price,settled\n2024-03-04,buy,ZZZ,10,5,2024-03-07\n2024-03-04,sell,ZZZ,4,6,\n',
+  'bare.csv': 'date,type,symbol\n2024-03-04,buy,ZZZ\n',
+  'unconverted.csv': '날짜,티커,수량,가격,환율\n2024-03-04,ZZZ,6,5,1\n',
+  'booked.csv': `date,type,symbol,quantity,price,ratio
+2024-06-07,buy,NVDA,1,1200,
+2024-06-11,buy,NVDA,1,120,
+2024-06-13,split,NVDA,,,10:1
+`,
   'empty.csv': '',
 };
 let folder: string;
@@ -141,10 +159,46 @@ it('asks whether typed lots are restated once a split would apply to them', asyn
   ]);
 });
 
-it('warns of a row that it could not read', async () => {
-  const { output, warning } = await run('unread.csv');
-  expect(output).toContain('row 3 was not imported: quantity "many" is not a number.');
-  expect(warning).toContain('1 unreadable');
+it.each(['unread.csv', 'misspelt.csv', 'spin-off.csv', 'one-cell.csv'])(
+  'refuses %s, whose unread row would change the figures, until told to leave it out',
+  async (file) => {
+    await expect(run(file)).rejects.toThrow(/--leave-out\.\n.*row 3 was not imported/);
+    const { output, warning } = await run(file, '--leave-out');
+    expect(output).toContain('row 3 was not imported');
+    expect(warning).toContain('1 unreadable');
+  },
+);
+
+it.each(['charge.csv', 'deposit.csv', 'footer.csv'])(
+  'only notes the row of %s that moves no shares',
+  async (file) => {
+    expect(await report(file)).toMatchObject({
+      holdings: [{ quantity: '6' }],
+      notices: expect.arrayContaining([expect.stringContaining('row 3 was not imported')]),
+    });
+  },
+);
+
+it('names the value that a ledger file of three columns lacks', async () => {
+  await expect(run('bare.csv')).rejects.toThrow('row 2 was not imported: quantity is missing.');
+});
+
+it('never takes 1 for a rate', async () => {
+  expect((await report('unconverted.csv', '--map', 'auto')).holdings).toMatchObject([
+    { paid_krw: null },
+  ]);
+});
+
+it('applies a split from its ex-date, however late it was booked', async () => {
+  expect((await report('booked.csv')).holdings).toMatchObject([{ quantity: '11' }]);
+});
+
+it("applies a known split that fell between a broker's last trade and its settlement", async () => {
+  expect((await report('across.csv')).holdings).toMatchObject([{ quantity: '10' }]);
+});
+
+it("keeps one day's rows in order when only some state their settlement", async () => {
+  expect((await report('one-day.csv')).holdings).toMatchObject([{ quantity: '6' }]);
 });
 
 it('exports a ledger file that stands alone, and overwrites nothing', async () => {

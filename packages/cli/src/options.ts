@@ -94,14 +94,12 @@ const ANSWERS = [
     'whether old lots already count a later split',
     (text) => (/^(yes|no)$/.test(text) ? { restated: text === 'yes' } : null),
   ),
-  new Option('--leave-out', 'go on without what the other options leave unanswered'),
+  new Option('--leave-out', 'go on without unreadable rows and unanswered questions'),
 ];
 
 export function createCommand(): Command {
   const command = new Command('report')
-    .description(
-      'Imports the files in turn into an empty ledger, and prints holdings and Korean capital gains tax.',
-    )
+    .description('Works out holdings and Korean capital gains tax from trade histories.')
     .argument('<files...>', 'ledger files, broker exports or backups')
     .addOption(
       new Option(

@@ -17,7 +17,7 @@ import {
   type TaxYear,
 } from '@seohak/ledger';
 
-/** What `--json` prints. A won figure that lacks a rate is null. */
+/** What `--json` prints. Null stands for won that cannot be known. */
 export interface Report {
   holdings: {
     symbol: string;

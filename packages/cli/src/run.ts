@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { usTradeDate } from '@seohak/contract';
-import { writeLedgerFile } from '@seohak/importers';
+import { exDatesOfRecordedSplits, writeLedgerFile } from '@seohak/importers';
 import { baseRates, readAccounts, readLoadedRates, replay } from '@seohak/ledger';
 import { readInput, readRateInput, withFile, type Input } from './input';
 import type { ReportOptions } from './options';
@@ -27,7 +27,7 @@ export async function runReport(
   const ledger = replay(entries, {
     accounts: readAccounts(documents),
     rates: baseRates([{ source: 'official', rows: rates }, readLoadedRates(documents)]),
-    splits: providerSplits,
+    splits: options.knownSplits ? providerSplits : exDatesOfRecordedSplits(entries),
   });
   const report = buildReport(ledger, documents, options.method, notices);
   const { export: target } = options;

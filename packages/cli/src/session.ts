@@ -14,7 +14,7 @@ import { answerFrom } from './answers';
 import { withFile, type Input } from './input';
 import type { ReportOptions } from './options';
 import { Refusal } from './refusal';
-import { describePlan, describeProblem, describeQuestion } from './wording';
+import { describePlan, describeProblem, describeQuestion, UNREAD_ROWS } from './wording';
 
 /** The ledger that one run of the command builds in memory. */
 export class Session {
@@ -81,6 +81,9 @@ export class Session {
         ...plan.problems.map(describeProblem),
       ]);
     }
+    const harmful = plan.problems.filter(({ isHarmless }) => !isHarmless);
+    if (harmful.length > 0 && !this.options.leaveOut)
+      return [UNREAD_ROWS, ...harmful.map(describeProblem)];
     this.save(plan);
     this.unreadRows += plan.problems.length;
     for (const notice of describePlan(plan)) this.notices.push(noticePrefix + notice);

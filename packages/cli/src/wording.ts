@@ -57,6 +57,9 @@ const SKIPS: Record<SkipReason, string> = {
   'left-out': 'left out',
 };
 
+export const UNREAD_ROWS =
+  'the figures would be wrong without these rows. Correct them, or pass --leave-out.';
+
 export function describeProblem({ row, reason, column, value }: Problem): string {
   const subject = [column, value && JSON.stringify(value)].filter(Boolean).join(' ');
   return `row ${row} was not imported: ${`${subject} ${PROBLEMS[reason]}`.trim()}.`;

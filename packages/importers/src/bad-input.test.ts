@@ -95,10 +95,27 @@ it.each([
   ['2025-01-03,buy,ZZZ,2000000,50,', { reason: 'out-of-range' }],
   ['2025-01-03,buy,ZZZ,1,1,100,', { reason: 'shifted' }],
   ['2025-01-03,split,ZZZ,,,', { reason: 'missing-value' }],
+  ['2025-01-03,buy,ZZZ,1,50,72500', { reason: 'amount-mismatch' }],
+  ['2025-01-03;buy;ZZZ;1;50', { reason: 'missing-value' }],
 ])('lists the row %s and imports the rest', async (row, problem) => {
   const { device, plan } = await imported(`${HEADER}\n2025-01-02,buy,ZZZ,1,50.25,\n${row}\n`);
   expect(plan.problems).toMatchObject([{ row: 3, ...problem }]);
   expect(device.shares).toEqual({ ZZZ: '1' });
+});
+
+it.each([
+  ['2025-01-03,buy,ZZZ,1,50,2024-01-07,,', { reason: 'out-of-range', column: 'settled' }],
+  ['2025-01-03,rename,ZZZ,,,,메타,', { column: 'to_symbol', value: '메타' }],
+])('names the cell at fault in %s', async (row, problem) => {
+  const { plan } = await imported(
+    `date,type,symbol,quantity,price,settled,to_symbol,note\n${row}\n`,
+  );
+  expect(plan.problems).toMatchObject([problem]);
+});
+
+it('counts a fee once where the amount includes it', async () => {
+  const { plan } = await imported(`${HEADER},fee\n2025-01-02,buy,ZZZ,10,100,1005,5\n`);
+  expect(plan.entries).toMatchObject([{ amount_usd: null, fee_usd: '5' }]);
 });
 
 describe('what a file leaves open', () => {

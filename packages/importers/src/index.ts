@@ -21,7 +21,7 @@ export { openFile, type OpenedFile } from './open-file';
 export { suggestAccount, type AccountChoice } from './planning/accounts';
 export type { BalanceCheck } from './planning/balances';
 export { mappingDocument, rememberedMapping, type StoredDocument } from './planning/documents';
-export { BUNDLED_SPLITS, unappliedSplits } from './planning/known-splits';
+export { BUNDLED_SPLITS, exDatesOfRecordedSplits, unappliedSplits } from './planning/known-splits';
 export {
   planImport,
   type OpenQuestions,
@@ -30,7 +30,7 @@ export {
   type PlanOptions,
 } from './planning/plan';
 export type { Answer, AnswerSource, Question } from './planning/questions';
-export { tickerOf } from './planning/securities';
+export { tickerOf } from './cells/tickers';
 export { readRates, type RateFile } from './rates-file';
 export type { Problem, ProblemReason, SecurityName } from './reading/activity';
 export type { SpellingAnswers, SpellingQuestion } from './reading/conventions';

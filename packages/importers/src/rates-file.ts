@@ -1,6 +1,6 @@
-import { decimal, toPlain, type DatedValue } from '@seohak/ledger';
+import { toPlain, type DatedValue } from '@seohak/ledger';
 import { readDate } from './cells/dates';
-import { readNumber } from './cells/numbers';
+import { isWonRate, readNumber } from './cells/numbers';
 import { keyOf } from './cells/text';
 import { FileError } from './file-error';
 import type { Grid, Source } from './files/source';
@@ -10,8 +10,6 @@ import { HEADER_SEARCH_ROWS, tableAt, type Table } from './reading/table';
 
 const DATE_HEADER = /^(date|날짜|일자|기준일|기준일자)$/;
 const RATE_HEADER = /^(rate|baserate|usdkrw|환율|기준환율|매매기준율)$/;
-/** Won for a dollar. Anything outside is another currency or a misread. */
-const [LOWEST, HIGHEST] = [decimal(100), decimal(10_000)];
 
 /** Two columns that start with a date and a number can be nothing else, header or not. */
 function withHeader(grid: Grid): { rows: Grid; added: number } {
@@ -72,8 +70,7 @@ export function readRates(table: Table, answers: SpellingAnswers): RateFile | Sp
     if (isShifted) file.problems.push({ row, reason: 'shifted' });
     else if (!date)
       file.problems.push({ row, reason: 'bad-date', column: table.header[0], value: dateCell });
-    else if (rate !== null && rate >= LOWEST && rate <= HIGHEST)
-      file.rates.push([date, toPlain(rate, 4)]);
+    else if (rate !== null && isWonRate(rate)) file.rates.push([date, toPlain(rate, 4)]);
     else
       file.problems.push({
         row,

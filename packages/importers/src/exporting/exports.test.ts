@@ -49,7 +49,7 @@ const words = fc.oneof(
 const trade = {
   quantity: digits(99_000_000, 6),
   unit_price_usd: digits(9_000_000, 4),
-  amount_usd: maybe(digits(9_000_000, 2)),
+  hasTotal: fc.boolean(),
   fee_usd: maybe(digits(999, 2)),
   rate: maybe(digits(150_000, 2)),
   base_rate: maybe(digits(150_000, 2)),
@@ -57,7 +57,14 @@ const trade = {
 const entryFields = fc.oneof(
   {
     weight: 6,
-    arbitrary: fc.record({ kind: fc.constantFrom('buy', 'buy', 'sell', 'opening'), ...trade }),
+    arbitrary: fc
+      .record({ kind: fc.constantFrom('buy', 'buy', 'sell', 'opening'), ...trade })
+      .map(({ hasTotal, ...fields }) => ({
+        ...fields,
+        amount_usd: hasTotal
+          ? String(Math.ceil(Number(fields.quantity) * Number(fields.unit_price_usd) * 100) / 100)
+          : null,
+      })),
   },
   fc.record({
     kind: fc.constant('dividend'),

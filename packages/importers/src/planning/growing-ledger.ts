@@ -31,7 +31,10 @@ export class GrowingLedger {
           this.work.problems.push({
             row: draft.from.activity.row,
             reason: fault.problem === 'future' ? 'future-date' : 'out-of-range',
-            value: String(draft.entry[fault.field] ?? ''),
+            value:
+              fault.field === 'to_account_id'
+                ? draft.from.activity.toAccount
+                : String(draft.entry[fault.field] ?? ''),
           });
       },
       onProgress,

@@ -18,22 +18,42 @@ export const BUNDLED_SPLITS: SplitsBySymbol = new Map(
   bundledSymbols.map(({ symbol, splits }) => [symbol, splits]),
 );
 
+function splitOf(entry: Entry): KnownSplit {
+  return {
+    date: entry.purchased_on,
+    ratio_new: entry.ratio_new ?? 1,
+    ratio_old: entry.ratio_old ?? 1,
+  };
+}
+
+function recordedSplits(entries: readonly Entry[]): Map<string, Entry[]> {
+  return groupBy(
+    entries.filter(({ kind }) => kind === 'split'),
+    ({ symbol }) => symbol,
+  );
+}
+
+/** The bundled splits that the entries report too, perhaps on the later day of their booking. */
+export function exDatesOfRecordedSplits(entries: readonly Entry[]): SplitsBySymbol {
+  return new Map(
+    [...recordedSplits(entries)].map(([symbol, recorded]) => [
+      symbol,
+      (BUNDLED_SPLITS.get(symbol) ?? []).filter((split) =>
+        recorded.some((entry) => isSameSplit(splitOf(entry), split)),
+      ),
+    ]),
+  );
+}
+
 export function splitLookUp(
   provider: SplitsBySymbol,
   existing: readonly Entry[],
 ): Workspace['knownSplits'] {
-  const recorded = groupBy(
-    existing.filter(({ kind }) => kind === 'split'),
-    ({ symbol }) => symbol,
-  );
+  const recorded = recordedSplits(existing);
   return (symbol) => [
     ...(provider.get(symbol) ?? []),
     ...(BUNDLED_SPLITS.get(symbol) ?? []),
-    ...(recorded.get(symbol) ?? []).map((entry) => ({
-      date: entry.purchased_on,
-      ratio_new: entry.ratio_new ?? 1,
-      ratio_old: entry.ratio_old ?? 1,
-    })),
+    ...(recorded.get(symbol) ?? []).map(splitOf),
   ];
 }
 
@@ -46,6 +66,10 @@ export function unappliedSplits(security: Security): KnownSplit[] {
       (id) => unitsAfter(security, id, ({ parsed }) => parsed.sharesDay < day) > 0n,
     );
   });
+}
+
+function bookedOn({ entry }: Draft): string {
+  return entry.settled_on ?? entry.purchased_on;
 }
 
 /**
@@ -62,10 +86,10 @@ export function missingSplits(
   const find = securityFinder(ledger);
   return [...groupBy(added, ({ entry }) => entry.symbol)].flatMap(([symbol, drafts]) => {
     const security = find(symbol);
-    const last = drafts.reduce((a, b) => (b.entry.purchased_on > a.entry.purchased_on ? b : a));
+    const last = drafts.reduce((a, b) => (bookedOn(b) > bookedOn(a) ? b : a));
     if (!security) return [];
     const until = isAsTraded
-      ? last.entry.purchased_on
+      ? bookedOn(last)
       : (security.oversales[security.oversales.length - 1]?.entry.purchased_on ?? '');
     return unappliedSplits(security)
       .filter(({ date }) => date <= until)

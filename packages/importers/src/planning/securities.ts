@@ -1,11 +1,11 @@
 import { bundledSymbols } from '@seohak/contract/symbols';
 import { keyOf } from '../cells/text';
+import { tickerOf } from '../cells/tickers';
 import type { SecurityName } from '../reading/activity';
 import type { Interview } from './questions';
 
 const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 const CUSIP = /^\d{3}[A-Z0-9]{5}\d$/;
-const TICKER = /^[A-Z][A-Z0-9]{0,9}(\.[A-Z]{1,3})?$/;
 const OPTION = /\d{6}[CP]\d{8}$|\d\d\/\d\d\/\d{4} [\d.]+ [CP]$/;
 /** A Korean code, a coin, or Yahoo's suffix for an exchange abroad. Class shares end in A, B or C. */
 const FOREIGN =
@@ -14,15 +14,6 @@ const FOREIGN =
 const CUT_NAME_LENGTH = 16;
 
 export type Resolution = { symbol: string } | { skip: 'foreign' | 'not-shares' | 'left-out' };
-
-/** `BRK/B`, `BRK-B` and `BRK B` are `BRK.B`. Null for what cannot be a ticker. */
-export function tickerOf(text: string): string | null {
-  const ticker = text
-    .toUpperCase()
-    .replace(/^(\$|(NASDAQ|NYSE|NYSEARCA|AMEX): ?)|(\.US|\.)$/g, '')
-    .replace(/[-/ ]([A-Z])$/, '.$1');
-  return TICKER.test(ticker) ? ticker : null;
-}
 
 function nameKey(name: string): string {
   return keyOf(name.replace(/[ ,]+(inc|corp|corporation|co|ltd|plc)\.?$/i, '')).replace(

@@ -1,8 +1,8 @@
 import { toStoredAccountId } from '@seohak/ledger';
+import { tickerOf } from '../cells/tickers';
 import type { Action, Layout } from '../layouts/layout';
 import { exchanges, pairedSplits } from './corporate-actions';
 import { draftOf, type Draft, type Placed, type Workspace } from './draft';
-import { tickerOf } from './securities';
 import { sharesMoved } from './transfers';
 import { attachWithholding } from './withholding';
 

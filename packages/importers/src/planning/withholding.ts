@@ -29,6 +29,6 @@ export function attachWithholding(
       dividend.entry.tax_usd = stored(
         subtract(decimal(dividend.entry.tax_usd ?? 0), amount ?? ZERO),
       );
-    else problems.push({ row: row.activity.row, reason: 'no-dividend' });
+    else problems.push({ row: row.activity.row, reason: 'no-dividend', isHarmless: true });
   }
 }

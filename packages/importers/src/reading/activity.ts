@@ -62,6 +62,8 @@ export interface Problem {
   reason: ProblemReason;
   column?: string;
   value?: string;
+  /** Holdings and gains are the same without the row. */
+  isHarmless?: boolean;
 }
 
 export type Skipped = Partial<Record<SkipReason, number>>;

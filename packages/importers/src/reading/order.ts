@@ -4,11 +4,10 @@ import type { Activity } from './activity';
 
 /** Whether the rows run from new to old; null where they do not tell. */
 function runsBackwards(activities: readonly Activity[]): boolean | null {
-  for (const dateOf of [
-    ({ date }: Activity) => date,
-    ({ date, settled }: Activity) => settled ?? date,
-  ]) {
-    const dates = activities.filter(({ isUndated }) => !isUndated).map(dateOf);
+  const dated = activities.filter(({ isUndated }) => !isUndated);
+  const tradeDates = dated.map(({ date }) => date);
+  const settlementDates = dated.flatMap(({ settled }) => settled ?? []);
+  for (const dates of [tradeDates, settlementDates]) {
     const steps = new Set(
       dates.slice(1).map((date, index) => compareText(date, dates[index] ?? date)),
     );

@@ -3,6 +3,7 @@ import type { Cells, Layout } from '../layouts/layout';
 import { forEachPaced, type OnProgress } from '../progress';
 import { findSpelling, type SpellingAnswers, type SpellingQuestion } from './conventions';
 import { RowFault } from './figures';
+import { isHarmless } from './harmless';
 import { inTimeOrder } from './order';
 import { RecordReader } from './records';
 import { RowReader } from './row-reader';
@@ -61,9 +62,16 @@ export async function readStatement(
       else activities.push(result);
     } catch (error) {
       if (!(error instanceof RowFault)) throw error;
-      const { reason, field } = isShifted ? new RowFault('shifted') : error;
+      const fault = isShifted ? new RowFault('shifted') : error;
+      const { reason, field } = fault;
       const value = field && cells[field]?.slice(0, QUOTED_CHARACTERS);
-      problems.push({ row, reason, column: field && records.headerOf(field), value });
+      problems.push({
+        row,
+        reason,
+        column: field && records.headerOf(field),
+        value,
+        isHarmless: isHarmless(fault, cells, layout),
+      });
     }
   }
 

@@ -32,7 +32,7 @@ function leavesFiguresUnread({ columns }: Layout, header: string[]): boolean {
     [columns[field] ?? []].flat().some((name) => keys.includes(keyOf(name)));
   const readsAnyFigure = keys.some((key) => /^(quantity|amount|ratio|tosymbol)$/.test(key));
   return (
-    !readsAnyFigure ||
+    (!readsAnyFigure && keys.some((key) => key && !known.includes(key))) ||
     FIGURES.some((field) => guess[field] && !isRead(field) && !known.includes(keyOf(guess[field])))
   );
 }

@@ -75,12 +75,19 @@ export class RecordReader {
     return typeof adapted === 'string' || Array.isArray(adapted) ? adapted : [adapted];
   }
 
+  /** A lone date, or a row whose separators are not the file's. */
+  private isRecordInOneCell(cell: string): boolean {
+    if (/^\W*\d[\d\s./-]*$/.test(cell)) return true;
+    const startsWithDate = /^\W*\d+[-./]\d+[-./]\d/.test(cell);
+    return startsWithDate && cell.split(/[\s,;|]+/).some((word) => this.meaningOf(word));
+  }
+
   /** A total, a footnote or a row of units: no record, and no loss if dropped. */
   isDecoration(record: TableRecord, cells: Cells): boolean {
     if (cells.type && this.meaningOf(cells.type)) return false;
     const filled = record.cells.filter((cell) => /\S/.test(cell));
     if (filled.some((cell) => TOTAL.test(keyOf(cell)))) return true;
-    if (filled.length === 1) return !/^\W*\d[\d\s./-]*$/.test(filled[0] ?? '');
+    if (filled.length === 1) return !this.isRecordInOneCell(filled[0] ?? '');
     return !filled.some((cell) => /\d/.test(cell));
   }
 }

@@ -4,6 +4,7 @@ import { readDate, type DateOrder } from '../cells/dates';
 import { readNumber, type DecimalMark } from '../cells/numbers';
 import { readRatio } from '../cells/ratios';
 import { freeText, keyOf, plainText } from '../cells/text';
+import { tickerOf } from '../cells/tickers';
 import {
   isNegative,
   type Action,
@@ -25,6 +26,10 @@ export interface Conventions {
 
 const DOLLAR = /^(usd|us\$|\$|달러|미국달러|미달러|미화)$/;
 const CURRENCY = /^([a-z]{3}|other|[₩¥€£]|.{0,6}(원|원화|엔|엔화|위안|위안화|유로|달러))$/;
+
+function isTrade(action: Action): boolean {
+  return action === 'buy' || action === 'sell';
+}
 
 /** Turns one record's cells into an activity. */
 export class RowReader {
@@ -53,7 +58,8 @@ export class RowReader {
     if (this.isForeign(cells)) return 'foreign';
     if (!meaning) throw new RowFault(cells.type ? 'unknown-type' : 'missing-value', 'type');
     if (!(cells.symbol || cells.isin || cells.name)) throw new RowFault('missing-value', 'symbol');
-    if (meaning === 'rename' && !cells.toSymbol) throw new RowFault('missing-value', 'toSymbol');
+    if (meaning === 'rename' && !tickerOf(plainText(cells.toSymbol ?? '')))
+      throw new RowFault(cells.toSymbol ? 'unknown-type' : 'missing-value', 'toSymbol');
     const ratio = meaning === 'split' ? readRatio(cells.ratio ?? '') : null;
     if (meaning === 'split' && !ratio)
       throw new RowFault(cells.ratio ? 'bad-ratio' : 'missing-value', 'ratio');
@@ -63,6 +69,8 @@ export class RowReader {
     if (!date && !(this.layout.datesOptional && meaning === 'buy')) {
       throw new RowFault('missing-value', this.layout.columns.date ? 'date' : 'settled');
     }
+    if (isTrade(meaning) && date && settled && settled < date)
+      throw new RowFault('out-of-range', 'settled');
 
     const action = date ? meaning : 'opening';
     return {
@@ -109,7 +117,7 @@ export class RowReader {
 
   /** Only trades are booked days after they happen. */
   private dateOfBooking(action: Action, settled: string): string {
-    return action === 'buy' || action === 'sell' ? this.tradeDate(settled) : settled;
+    return isTrade(action) ? this.tradeDate(settled) : settled;
   }
 
   private date(cells: Cells, field: DateField): string | null {

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, use } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, use } from 'react';
+import { Platform, View } from 'react-native';
 
 import { type Feature, FeaturesContext } from '../navigation';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -21,6 +23,16 @@ export function stackScreens(features: readonly Feature[]): [string, StackScreen
   );
 }
 
+/** A browser keeps the tabs that were visited in the page, where the Tab key would reach them. */
+function TabPage({ children }: { children: ReactNode }): ReactElement {
+  const inert = !useIsFocused();
+  return (
+    <View style={{ flex: 1 }} {...Platform.select<object>({ web: { inert } })}>
+      <ScreenBoundary tab>{children}</ScreenBoundary>
+    </View>
+  );
+}
+
 function Tabs(): ReactElement {
   const tabs = use(FeaturesContext).flatMap(({ tab }) => tab ?? []);
   return (
@@ -28,9 +40,9 @@ function Tabs(): ReactElement {
       {tabs.map(({ name, component: Component }) => (
         <Tab.Screen key={name} name={name}>
           {() => (
-            <ScreenBoundary tab>
+            <TabPage>
               <Component />
-            </ScreenBoundary>
+            </TabPage>
           )}
         </Tab.Screen>
       ))}

@@ -24,6 +24,16 @@ export function SymbolSearchList({ onPick, renderAction }: SymbolSearchListProps
   const { items, isLoading, isPartial } = useSymbolSearch(text);
   const isBlank = text.trim() === '';
   const shown: readonly SymbolInfo[] = isBlank ? POPULAR : items;
+  const pick = (info: SymbolInfo): void => {
+    rememberSymbols([info]);
+    onPick(info.symbol);
+  };
+  // Enter takes a result only where there is no doubt which is meant.
+  const pickMeant = (): void => {
+    const exact = items.find(({ symbol }) => symbol === text.trim().toUpperCase());
+    const meant = exact ?? (items.length === 1 && !isLoading ? items[0] : undefined);
+    if (meant) pick(meant);
+  };
   return (
     <>
       <View style={styles.field}>
@@ -35,6 +45,7 @@ export function SymbolSearchList({ onPick, renderAction }: SymbolSearchListProps
           testID="search-input"
           value={text}
           onChangeText={setText}
+          onSubmitEditing={pickMeant}
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
@@ -49,10 +60,7 @@ export function SymbolSearchList({ onPick, renderAction }: SymbolSearchListProps
             <Touchable
               testID={`search-result-${info.symbol}`}
               style={styles.result}
-              onPress={() => {
-                rememberSymbols([info]);
-                onPick(info.symbol);
-              }}
+              onPress={() => pick(info)}
             >
               <Text variant="row" numberOfLines={1}>
                 {displayName(info, language)}

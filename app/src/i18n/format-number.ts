@@ -94,7 +94,8 @@ export function formatCount(count: number | null | undefined, language: Language
 function countInMyriads(count: number): string {
   const myriads = Math.round(count / 10_000);
   const parts: [number, string][] = [
-    [Math.floor(myriads / 10_000), '억'],
+    [Math.floor(myriads / 100_000_000), '조'],
+    [Math.floor(myriads / 10_000) % 10_000, '억'],
     [myriads % 10_000, '만'],
   ];
   return parts

@@ -1,13 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { useTheme } from './theme';
 
 export interface MenuAction {
   label: string;
   icon?: LucideIcon;
   destructive?: boolean;
+  /** In a menu of choices, the one in force. */
+  chosen?: boolean;
   onPress: () => void;
   testID?: string;
 }
@@ -21,15 +25,16 @@ interface ActionMenuProps {
 }
 
 export function ActionMenu({ actions, ...sheet }: ActionMenuProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Sheet {...sheet}>
-      {actions.map(({ label, icon, destructive, onPress, testID }) => (
+      {actions.map(({ label, icon, destructive, chosen, onPress, testID }) => (
         <ListRow
           key={label}
           title={label}
           icon={icon}
           tone={destructive ? 'danger' : 'ink'}
-          trailing={null}
+          trailing={chosen ? <Check size={18} color={colors.ink} /> : null}
           testID={testID}
           onPress={() => {
             sheet.onClose();

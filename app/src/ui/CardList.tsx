@@ -40,6 +40,8 @@ export function CardList<Item>({
       refreshControl={refreshControl}
       data={items}
       keyExtractor={keyOf}
+      // Drawn rows are kept, and would keep the colours of the last theme.
+      extraData={styles}
       estimatedItemSize={70}
       recycleItems={false}
       style={styles.list}

@@ -8,12 +8,15 @@ import { radius, space, useTheme } from './theme';
 export function Skeleton({
   width = '100%',
   height = 16,
+  isRound = false,
 }: {
   width?: DimensionValue;
   height?: number;
+  isRound?: boolean;
 }): ReactElement {
   const backgroundColor = useTheme().colors.fill;
-  return <View style={{ width, height, borderRadius: radius.badge, backgroundColor }} />;
+  const borderRadius = isRound ? height / 2 : radius.badge;
+  return <View testID="skeleton" style={{ width, height, borderRadius, backgroundColor }} />;
 }
 
 export function SkeletonRows({ count = 4 }: { count?: number }): ReactElement {

@@ -1,11 +1,18 @@
-import { ALL_ACCOUNTS } from '@seohak/ledger';
-import { useAtom, useAtomValue } from 'jotai';
+import { ALL_ACCOUNTS, DEFAULT_ACCOUNT_ID } from '@seohak/ledger';
+import { atom, useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useMessages } from '../i18n';
 import { accountFilterAtom, accountsAtom, demoEntriesAtom, useAccountName } from '../state/ledger';
+import { entriesAtom } from '../state/user-data';
 import { Chip } from '../ui';
+import { entriesOfAccount } from './account-entries';
+
+/** Everyone has the default account, so it counts only once it holds something. */
+const isDefaultUsedAtom = atom(
+  (get) => entriesOfAccount(get(entriesAtom), DEFAULT_ACCOUNT_ID).length > 0,
+);
 
 /** Chooses whose figures the portfolio's screens show. Absent for a user with a single account. */
 export function AccountFilter(): ReactElement | null {
@@ -14,7 +21,11 @@ export function AccountFilter(): ReactElement | null {
   const isDemo = useAtomValue(demoEntriesAtom) !== null;
   const [filter, setFilter] = useAtom(accountFilterAtom);
   const nameOf = useAccountName();
-  if (accounts.length < 2 || isDemo) return null;
+  const isDefaultUsed = useAtomValue(isDefaultUsedAtom);
+  const ids = accounts
+    .map(({ id }) => id)
+    .filter((id) => id !== DEFAULT_ACCOUNT_ID || isDefaultUsed || id === filter);
+  if (ids.length < 2 || isDemo) return null;
   return (
     <ScrollView
       horizontal
@@ -23,7 +34,7 @@ export function AccountFilter(): ReactElement | null {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={{ gap: 6 }}
     >
-      {[ALL_ACCOUNTS, ...accounts.map(({ id }) => id)].map((id) => (
+      {[ALL_ACCOUNTS, ...ids].map((id) => (
         <Chip
           key={id}
           label={id === ALL_ACCOUNTS ? t.all : nameOf(id)}

@@ -42,6 +42,7 @@ export function YearPicker({ years, value, onChange }: YearPickerProps): ReactEl
         actions={newestFirst.map((year) => ({
           label: t.year(year),
           testID: `year-${year}`,
+          chosen: year === value,
           onPress: () => onChange(year),
         }))}
         onClose={() => setOpen(false)}

@@ -8,7 +8,7 @@ import { accountsAtom, useAccountName } from '../../state/ledger';
 import { entriesAtom } from '../../state/user-data';
 import { Button, Card, EmptyState, ListRow, Screen } from '../../ui';
 import { UserDataGate } from '../../widgets/UserDataGate';
-import { entriesOfAccount } from './account-entries';
+import { entriesOfAccount } from '../../widgets/account-entries';
 import { brokerName } from './broker-name';
 
 export function AccountsScreen(): ReactElement {

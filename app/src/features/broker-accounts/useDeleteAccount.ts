@@ -6,7 +6,7 @@ import { useAccountName } from '../../state/ledger';
 import { entriesAtom } from '../../state/user-data';
 import { toast, useConfirm } from '../../ui';
 import { useSaveEdits } from '../../widgets/useSaveEdits';
-import { entriesOfAccount } from './account-entries';
+import { entriesOfAccount } from '../../widgets/account-entries';
 
 /** Asks, then deletes an account with its entries. Resolves to whether it is gone. */
 export function useDeleteAccount(): (accountId: string) => Promise<boolean> {

@@ -19,6 +19,7 @@ function ClosedRow({ holding }: { holding: Holding }): ReactElement {
   const navigation = useAppNavigation();
   const money = useMoney();
   const { symbol } = holding;
+  const isWon = money.currency === 'KRW';
   return (
     <View style={{ paddingHorizontal: CARD_INSET, paddingVertical: space.sm }}>
       <ListRow
@@ -28,10 +29,11 @@ function ClosedRow({ holding }: { holding: Holding }): ReactElement {
         onPress={() => navigation.navigate('HoldingDetail', { symbol })}
         trailing={
           <Stack gap={0} align="flex-end">
-            <ChangeText text={money.usd(holding.realized, SIGNED)} />
-            {money.currency === 'KRW' && (
-              <ChangeText variant="caption" text={money.krw(holding.realizedKrw, SIGNED)} />
-            )}
+            {isWon && <ChangeText text={money.krw(holding.realizedKrw, SIGNED)} />}
+            <ChangeText
+              variant={isWon ? 'caption' : 'row'}
+              text={money.usd(holding.realized, SIGNED)}
+            />
           </Stack>
         }
       />

@@ -4,7 +4,7 @@ import { toFloat } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useLanguage, useMessages } from '../../i18n';
 import { quoteAtom } from '../../state/market';
@@ -15,7 +15,10 @@ import { type CandleSeries, type Range, RANGES, timeFormats, useCandles } from '
 import { useOwnPosition } from './useOwnPosition';
 import { useChartUnit } from './usePriceFormat';
 
-const HEIGHT = 280;
+/** Lower on a small phone, so that the ranges stay in view under the chart. */
+function useChartHeight(): number {
+  return useWindowDimensions().height < 640 ? 216 : 280;
+}
 
 interface PlotProps {
   series: CandleSeries;
@@ -26,6 +29,7 @@ interface PlotProps {
 const Plot = memo(function Plot({ series, range, previousClose }: PlotProps): ReactElement {
   const t = useMessages('quote');
   const language = useLanguage();
+  const height = useChartHeight();
   const { factor, format } = useChartUnit(series.symbol);
   const { averageCost, trades } = useOwnPosition(series.symbol);
   const candles = useMemo(
@@ -58,7 +62,7 @@ const Plot = memo(function Plot({ series, range, previousClose }: PlotProps): Re
       formatPrice={format}
       {...timeFormats(series.interval, range, language)}
       label={t.chart(series.symbol, t.ranges[range])}
-      height={HEIGHT}
+      height={height}
     />
   );
 });
@@ -66,6 +70,7 @@ const Plot = memo(function Plot({ series, range, previousClose }: PlotProps): Re
 function Candles({ symbol, range }: { symbol: string; range: Range }): ReactElement {
   const t = useMessages('quote');
   const common = useMessages('common');
+  const height = useChartHeight();
   const isOnline = useAtomValue(onlineAtom);
   const previousClose = useAtomValue(quoteAtom(symbol))?.prev_close;
   const { data: series, error, refetch } = useCandles(symbol, range, useIsFocused());
@@ -82,7 +87,7 @@ function Candles({ symbol, range }: { symbol: string; range: Range }): ReactElem
       </>
     );
   }
-  if (!error) return <Skeleton height={HEIGHT} />;
+  if (!error) return <Skeleton height={height} />;
   if (error instanceof ApiError && [400, 404, 422].includes(error.status)) {
     return <EmptyState icon={SearchX} title={t.unknownTitle} message={t.unknownMessage} />;
   }
@@ -97,10 +102,11 @@ function Candles({ symbol, range }: { symbol: string; range: Range }): ReactElem
 
 export function PriceChart({ symbol }: { symbol: string }): ReactElement {
   const t = useMessages('quote');
+  const minHeight = useChartHeight();
   const [range, setRange] = useState<Range>('1d');
   return (
     <>
-      <View testID="quote-chart" style={styles.chart}>
+      <View testID="quote-chart" style={{ minHeight, justifyContent: 'center' }}>
         <Candles symbol={symbol} range={range} />
       </View>
       <Segmented
@@ -116,5 +122,3 @@ export function PriceChart({ symbol }: { symbol: string }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ chart: { minHeight: HEIGHT, justifyContent: 'center' } });

@@ -54,7 +54,9 @@ export function DayFigures({ symbol }: { symbol: string }): ReactElement | null 
     { label: t.high, value: format(optionalDecimal(quote.high)) },
     { label: t.low, value: format(optionalDecimal(quote.low)) },
     { label: t.previousClose, value: format(optionalDecimal(quote.prev_close)) },
-    { label: t.volume, value: formatCount(quote.volume, language) },
+    ...(quote.volume == null
+      ? []
+      : [{ label: t.volume, value: formatCount(quote.volume, language) }]),
     ...(averageCost === null ? [] : [{ label: t.myAverageCost, value: format(averageCost) }]),
   ];
   const hasRoom = width / fontScale >= 360 && figures.every(({ value }) => value.length <= 10);

@@ -13,10 +13,11 @@ export function Invitation(): ReactElement | null {
   const t = useMessages('watchlist');
   const navigation = useAppNavigation();
   const hasAdded = useAtomValue(watchlistAtom).length > 0;
-  if (!useStarting()) return null;
+  const { isStarting, stay } = useStarting();
+  if (!isStarting) return null;
   return (
     <Card title={t.inviteTitle} testID="invitation">
-      <PopularStocks />
+      <PopularStocks onPick={stay} />
       {hasAdded && (
         <Button
           compact

@@ -12,8 +12,13 @@ import { useWatchlistEdits } from '../../widgets';
 
 const POPULAR = bundledSymbols.slice(0, 8);
 
+interface PopularStocksProps {
+  centred?: boolean;
+  onPick: () => void;
+}
+
 /** The best-known stocks, each one tap from the watchlist. */
-export function PopularStocks({ centred }: { centred?: boolean }): ReactElement {
+export function PopularStocks({ centred, onPick }: PopularStocksProps): ReactElement {
   const language = useLanguage();
   const watchlist = useAtomValue(watchlistAtom);
   const { add, remove } = useWatchlistEdits();
@@ -29,6 +34,7 @@ export function PopularStocks({ centred }: { centred?: boolean }): ReactElement 
             selected={isAdded}
             testID={`popular-${info.symbol}`}
             onPress={() => {
+              onPick();
               (isAdded ? remove : add)(info.symbol);
             }}
           />

@@ -38,7 +38,7 @@ export function WatchlistScreen(): ReactElement {
   const actions = useUserDataActions();
   const status = useAtomValue(userDataStatusAtom);
   const symbols = useAtomValue(watchlistAtom);
-  const isStarting = useStarting();
+  const { isStarting, stay } = useStarting();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const refresh = useRefresh(() => Promise.all([refreshMarket(), syncNow()]));
   const [isEditing, setEditing] = useState(false);
@@ -103,7 +103,7 @@ export function WatchlistScreen(): ReactElement {
               <Text variant="label" tone="muted" align="center" style={styles.popular}>
                 {t.popular}
               </Text>
-              <PopularStocks centred />
+              <PopularStocks centred onPick={stay} />
             </>
           )}
         </Stack>

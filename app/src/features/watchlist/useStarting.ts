@@ -5,25 +5,13 @@ import { useCallback, useState } from 'react';
 import { userDataStatusAtom, watchlistAtom } from '../../state/user-data';
 
 /**
- * True while the watchlist is empty, and on until the user leaves the screen:
+ * Starting lasts while the watchlist is empty and, after `stay`, until the user leaves the screen:
  * suggestions must not vanish from under a thumb that has added only the first.
  */
-export function useStarting(): boolean {
+export function useStarting(): { isStarting: boolean; stay: () => void } {
   const isReady = useAtomValue(userDataStatusAtom) === 'ready';
   const isEmpty = useAtomValue(watchlistAtom).length === 0 && isReady;
-  const [wasEmpty, setWasEmpty] = useState(false);
-  useFocusEffect(
-    useCallback(() => {
-      if (isEmpty) setWasEmpty(true);
-    }, [isEmpty]),
-  );
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        setWasEmpty(false);
-      },
-      [],
-    ),
-  );
-  return isEmpty || wasEmpty;
+  const [isStaying, setStaying] = useState(false);
+  useFocusEffect(useCallback(() => () => setStaying(false), []));
+  return { isStarting: isEmpty || isStaying, stay: () => setStaying(true) };
 }

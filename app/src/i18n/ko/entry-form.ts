@@ -60,7 +60,7 @@ export const entryForm = {
   },
   usDate: '미국 현지 날짜예요.',
   rateHint: '1달러를 실제로 얼마에 환전했는지 적어요. 비워 두면 기준환율을 써요.',
-  settlementHint: (date: string): string => `비워 두면 ${date}로 계산해요.`,
+  settlementHint: (date: string): string => `비워 두면 ${date} 결제로 계산해요.`,
   baseRateHint: '양도소득세 계산에 써요. 비워 두면 자동으로 찾아요.',
   withheldHint: '미국 세율 15%로 채워 드려요. 다르면 고쳐 주세요.',
   ratioHint: '1주가 10주가 됐다면 이전 1, 이후 10이에요.',

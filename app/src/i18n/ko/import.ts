@@ -129,7 +129,7 @@ export const importing = {
     isNew: (name: string): string => `${name} · 새 계좌`,
     newName: '새 계좌 이름',
     taken: '같은 이름의 계좌가 있어요.',
-    create: '새 계좌로 하기',
+    create: '새 계좌에 넣기',
   },
   preview: {
     heading: (count: string): string => `${count}건을 가져올까요?`,

@@ -47,7 +47,7 @@ export const portfolio = {
   history: '자산 추이',
   closed: '매도 완료 종목',
   closedCount: (count: number): string => `${count}개`,
-  noClosed: '전부 판 종목이 없어요',
+  noClosed: '매도를 마친 종목이 없어요',
   noClosedMessage: '한 종목을 모두 팔면 실현손익이 여기에 남아요.',
   nothingHeld: '보유 중인 종목이 없어요',
   noneHeld: '지금은 보유하고 있지 않아요',
@@ -57,7 +57,7 @@ export const portfolio = {
   export: '내보내기',
 
   emptyTitle: '기록한 매수가 없어요',
-  emptyMessage: '여러 증권사의 수익과 세금을 모아 봐요.',
+  emptyMessage: '수익과 세금을 한곳에서 확인해요.',
   recordPurchase: '매수 기록',
   recordSale: '매도 기록',
   quickStart: '보유 종목 빠르게 입력',
@@ -82,7 +82,7 @@ export const portfolio = {
     `이 버전에서 읽을 수 없는 기록이 ${count}건 있어요. 앱을 업데이트해 주세요.`,
   review: '확인하기',
 
-  entries: (count: string): string => `거래 내역 ${count}건`,
+  entries: (count: string): string => `거래내역 ${count}건`,
   seeQuote: '시세 보기',
   deleteEntry: (entry: string): string => `${entry} 삭제`,
   settledOn: (date: string): string => `결제 ${date}`,

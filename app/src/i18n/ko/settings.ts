@@ -19,8 +19,8 @@ export const settings = {
   hideAmountsHint: '내 자산의 금액을 가려요.',
 
   records: '내 기록',
-  brokerAccounts: '증권 계좌',
-  importing: '거래 내역 가져오기',
+  brokerAccounts: '증권사 관리',
+  importing: '거래내역 가져오기',
   exporting: '내보내기',
 
   about: '정보',

@@ -69,7 +69,7 @@ const typed: Record<TypedAmount, { title: string; help: string }> = {
 
 export const tax = {
   title: '양도소득세',
-  teaser: '모든 증권사를 합친 예상 세금과 절세',
+  teaser: '모든 증권사를 합친 예상 세금',
   defaultAccount: '기본 계좌',
   unnamedAccount: '이름 없는 계좌',
   chooseYear: '연도 선택',
@@ -122,7 +122,7 @@ export const tax = {
   notWholeWon: '원 단위 숫자로 입력해 주세요.',
   negative: '0보다 작을 수 없어요.',
   tooLarge: '금액이 너무 커요.',
-  riaTitle: '국내시장복귀계좌(RIA)',
+  riaTitle: '국내시장 복귀계좌(RIA)',
   riaSetUp: 'RIA로 판 주식이 있다면 그 계좌를 RIA로 표시해 주세요',
   riaGain: 'RIA 양도차익 (기간 가중)',
   riaProceeds: 'RIA 매도금액 (기간 가중)',
@@ -146,7 +146,7 @@ export const tax = {
   acquiredOn: (date: string): string => `취득 ${date}`,
 
   whatIf: '지금 판다면?',
-  whatIfHolding: '팔았을 때 세금이 얼마나 달라지는지 봐요',
+  whatIfHolding: '세금이 얼마나 달라질지 계산해요',
   lastTradeDate: (date: string, year: number): string =>
     `${date}(미국)까지 팔아야 ${year}년 손익에 들어가요`,
   checkNotice: '마지막 매도일은 증권사 공지를 확인해 주세요.',

@@ -10,7 +10,7 @@ export const watchlist = {
   openWatchlist: '관심종목 보기',
   full: `관심종목은 ${WATCHLIST_SYMBOLS}개까지 담을 수 있어요.`,
   remove: (symbol: string): string => `${symbol} 삭제`,
-  removed: (symbol: string): string => `${symbol} 종목을 뺐어요`,
+  removed: (symbol: string): string => `관심종목에서 뺐어요: ${symbol}`,
   undo: '되돌리기',
   move: (symbol: string): string => `${symbol} 순서 바꾸기`,
   moves: { top: '맨 위로', up: '한 칸 위로', down: '한 칸 아래로', bottom: '맨 아래로' },

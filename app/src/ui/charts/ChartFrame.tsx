@@ -54,7 +54,7 @@ export function ChartFrame({ width = '100%', height, testID, children }: Props):
           {t.chartUnavailable}
         </Text>
       ) : plots === 'loading' || measured === 0 ? (
-        <Skeleton width="100%" height={height} />
+        <Skeleton height={height} isRound={width === height} />
       ) : (
         children(plots, { width: measured, height })
       )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
-import { Divider, Stack } from '../../../ui';
+import { Divider, Stack, Text } from '../../../ui';
 import { FigureLine } from './FigureLine';
 import { SIGNED, withPercent } from './text';
 import { WonFigures } from './WonFigures';
@@ -52,6 +52,11 @@ export function ValuationFigures({ valuation, scope }: FiguresProps): ReactEleme
           />
         )}
       </Stack>
+      {isWon && valuation.rateDoubt && (
+        <Text variant="small" tone="muted">
+          {t.rateDoubts[valuation.rateDoubt]}
+        </Text>
+      )}
     </Stack>
   );
 }

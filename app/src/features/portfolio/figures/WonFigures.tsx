@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { formatPercent, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
-import { COLUMN_WIDTH, Figure, Row, Stack, Text, toneOf } from '../../../ui';
+import { COLUMN_WIDTH, Figure, Row, Stack, toneOf } from '../../../ui';
 import { FigureLine } from './FigureLine';
 import { SIGNED } from './text';
 
@@ -40,26 +40,17 @@ export function WonFigures({
   // Reckoned from won paid alone, which no tick changes, so that the layout never flips.
   const needed = (2 * Math.max(paid.value.length, LABEL_DIGITS) - 1) * DIGIT_WIDTH + REST_WIDTH;
   const fits = needed * fontScale <= Math.min(width, COLUMN_WIDTH) - CARD_MARGINS;
-  return (
-    <>
-      {fits ? (
-        <Row wrap align="flex-start" justify="space-between">
-          <Figure {...paid} />
-          <Figure {...gain} tone={toneOf(gain.value)} />
-          <Figure {...percent} tone={toneOf(percent.value)} />
-        </Row>
-      ) : (
-        <Stack gap={6}>
-          <FigureLine {...paid} />
-          <FigureLine {...gain} isChange />
-          <FigureLine {...percent} isChange />
-        </Stack>
-      )}
-      {valuation.rateDoubt && (
-        <Text variant="caption" tone="muted">
-          {t.rateDoubts[valuation.rateDoubt]}
-        </Text>
-      )}
-    </>
+  return fits ? (
+    <Row wrap align="flex-start" justify="space-between">
+      <Figure {...paid} />
+      <Figure {...gain} tone={toneOf(gain.value)} />
+      <Figure {...percent} tone={toneOf(percent.value)} />
+    </Row>
+  ) : (
+    <Stack gap={6}>
+      <FigureLine {...paid} />
+      <FigureLine {...gain} isChange />
+      <FigureLine {...percent} isChange />
+    </Stack>
   );
 }

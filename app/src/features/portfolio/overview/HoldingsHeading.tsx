@@ -1,10 +1,9 @@
 import { useAtom } from 'jotai';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 
 import { useMessages } from '../../../i18n';
-import { ListRow, Row, Sheet, Text, Touchable, useTheme } from '../../../ui';
+import { ActionMenu, Row, Text, Touchable, useTheme } from '../../../ui';
 import { orderAtom } from './atoms';
 import { ORDERS } from './order';
 
@@ -30,20 +29,17 @@ export function HoldingsHeading({ count }: { count: number }): ReactElement {
           <ChevronDown size={14} color={colors.muted} />
         </Row>
       </Touchable>
-      <Sheet visible={isChoosing} title={t.sortBy} onClose={() => setChoosing(false)}>
-        {ORDERS.map((option) => (
-          <ListRow
-            key={option}
-            title={t.orders[option]}
-            testID={`sort-${option}`}
-            trailing={option === order ? <Check size={18} color={colors.ink} /> : null}
-            onPress={() => {
-              setOrder(option);
-              setChoosing(false);
-            }}
-          />
-        ))}
-      </Sheet>
+      <ActionMenu
+        visible={isChoosing}
+        title={t.sortBy}
+        actions={ORDERS.map((option) => ({
+          label: t.orders[option],
+          chosen: option === order,
+          testID: `sort-${option}`,
+          onPress: () => setOrder(option),
+        }))}
+        onClose={() => setChoosing(false)}
+      />
     </Row>
   );
 }

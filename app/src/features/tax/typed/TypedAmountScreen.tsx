@@ -52,6 +52,13 @@ function AmountForm({ year, name }: { year: number; name: TypedAmount }): ReactE
     const typed = readTypedAmount(name, value);
     return typeof typed === 'string' ? t[typed] : undefined;
   };
+  // Read back with separators, where a zero too many shows.
+  const hintOf = (text: string): string => {
+    const typed = readTypedAmount(name, text);
+    return typeof typed === 'string' || typed === ZERO
+      ? t.emptyClears
+      : `₩${formatNumber(typed, 0)}`;
+  };
 
   return (
     <Screen
@@ -83,7 +90,7 @@ function AmountForm({ year, name }: { year: number; name: TypedAmount }): ReactE
             prefix="₩"
             inputMode="numeric"
             maxLength={30}
-            hint={t.emptyClears}
+            hint={hintOf(field.state.value)}
             error={field.state.meta.errors[0]}
             testID="amount"
             value={field.state.value}

@@ -49,7 +49,7 @@ export function HoldingPicker({ holdings, value, onChange }: HoldingPickerProps)
           estimatedItemSize={48}
           recycleItems={false}
           style={{ flex: 1 }}
-          contentContainerStyle={{ paddingHorizontal: 20 }}
+          contentContainerStyle={{ paddingLeft: 20, paddingRight: 20 }}
           renderItem={({ item }) => <Choice holding={item} onPress={() => choose(item.symbol)} />}
         />
       </Sheet>

@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../../navigation';
 import { accountsAtom, useAccountName } from '../../../state/ledger';
 import { useLiveQuotes, useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { Card, Divider, ListRow, Text } from '../../../ui';
+import { Card, Divider, ListRow, Row, space, Text, Touchable } from '../../../ui';
 import { lossesAtom, ownHoldingsAtom, saleContextAtom, saleYearAtom } from './atoms';
 
 const MOST_SUGGESTIONS = 5;
@@ -26,13 +26,22 @@ function LossRow({ loss }: { loss: SalePreview }): ReactElement {
     quantity: toPlain(loss.quantity, 6),
   };
   return (
-    <ListRow
-      title={`${name} ${t.shares(formatQuantity(loss.quantity))}`}
-      subtitle={hasAccounts ? `${realizes} · ${nameOf(loss.accountId)}` : realizes}
-      trailing={<Text variant="row">{t.taxChangeOf(money.krw(loss.taxChange))}</Text>}
+    <Touchable
       testID={`loss-${loss.symbol}`}
+      style={{ paddingVertical: space.xs }}
       onPress={() => navigation.navigate('WhatIf', params)}
-    />
+    >
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Text
+          variant="row"
+          style={{ flexShrink: 1 }}
+        >{`${name} ${t.shares(formatQuantity(loss.quantity))}`}</Text>
+        <Text variant="row">{t.taxChangeOf(money.krw(loss.taxChange))}</Text>
+      </Row>
+      <Text variant="caption" tone="muted">
+        {hasAccounts ? `${realizes} · ${nameOf(loss.accountId)}` : realizes}
+      </Text>
+    </Touchable>
   );
 }
 

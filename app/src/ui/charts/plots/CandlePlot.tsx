@@ -77,6 +77,8 @@ export function CandlePlot(props: CandleSeries & Size): ReactElement | null {
   const floor = plot.height - volumeHeight;
   const costRow = averageCost ? y(averageCost.price) : 0;
   const beyond = costRow < 0 ? '↑ ' : costRow > floor ? '↓ ' : '';
+  const costLabelTop =
+    costRow > floor ? plot.height - COST_LABEL_HEIGHT : Math.max(0, costRow - COST_LABEL_HEIGHT);
 
   return (
     <View style={{ width, height }}>
@@ -101,10 +103,7 @@ export function CandlePlot(props: CandleSeries & Size): ReactElement | null {
         <Path path={arrows('sell')} color={colors.down} />
       </Canvas>
       {averageCost && (
-        <View
-          testID="average-cost-mark"
-          style={[styles.cost, { top: Math.max(0, Math.min(floor, costRow) - COST_LABEL_HEIGHT) }]}
-        >
+        <View testID="average-cost-mark" style={[styles.cost, { top: costLabelTop }]}>
           <Text variant="micro" tone="warning">
             {`${beyond}${averageCost.label} ${formatPrice(averageCost.price)}`}
           </Text>

@@ -1,28 +1,24 @@
-// Visits every screen in Korean. Its pictures, left in test-results/, are for looking over by eye.
-import AxeBuilder from '@axe-core/playwright';
-import { expect, test } from '../support/browser-test';
+// Visits every screen in Korean: no console error, serious access fault or sideways scroll.
+import type { Page } from '@playwright/test';
+import { test as base, expect } from '../support/browser-test';
+import { signIn } from '../support/sign-in';
 import { openSignedIn } from '../support/sign-in-page';
+import { inspect } from './inspect';
 import { setScene, START_TIME, visit } from './scene';
 
-const LOOKS = [
-  { width: 390, height: 844, colorScheme: 'light', isAudited: true },
-  { width: 390, height: 844, colorScheme: 'dark' },
-  { width: 320, height: 568, colorScheme: 'light' },
-  { width: 320, height: 568, colorScheme: 'dark', isAudited: true },
-] as const;
+const FIRST_LAUNCH = [
+  'portfolio',
+  'chat',
+  'search',
+  'entry',
+  'sign-in',
+  'settings',
+  'tax',
+  'import',
+  'watchlist',
+];
 
-const TOURS = {
-  'a first launch': [
-    'watchlist',
-    'portfolio',
-    'chat',
-    'search',
-    'entry',
-    'sign-in',
-    'settings',
-    'tax',
-    'import',
-  ],
+const SIGNED_IN = {
   'the market': ['', 'watchlist', 'quote/NVDA', 'quote/KRW=X', 'news', 'news/sample-01', 'chat'],
   'the portfolio': [
     'portfolio',
@@ -36,6 +32,7 @@ const TOURS = {
   'tax and settings': [
     'tax',
     'tax/2026/sales',
+    'tax/2026/amounts/otherGain',
     'tax/what-if',
     'export',
     'settings',
@@ -44,41 +41,49 @@ const TOURS = {
   ],
 };
 
+/** The button that opens a screen's sheet. */
+const SHEETS: Record<string, string> = { chat: '채팅 규칙과 차단 목록', 'tax/what-if': '종목:' };
+
+const test = base.extend({
+  page: async ({ page }, provide) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(`${page.url()}: ${error.message}`));
+    page.on('console', (line) => {
+      if (line.type() === 'error') errors.push(`${page.url()}: ${line.text()}`);
+    });
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
 test.use({ serverEnv: { START_TIME }, reducedMotion: 'reduce' });
 test.setTimeout(600_000);
 
-for (const [name, paths] of Object.entries(TOURS)) {
-  test(`${name}: no console error, serious access fault or sideways scroll`, async ({
-    page,
-    context,
-    server,
-  }, info) => {
-    if (name !== 'a first launch') await openSignedIn(context, await setScene(server));
-    const faults: string[] = [];
-    page.on('pageerror', (error) => faults.push(`${page.url()}: ${error.message}`));
-    page.on(
-      'console',
-      (line) => line.type() === 'error' && faults.push(`${page.url()}: ${line.text()}`),
-    );
+async function tour(page: Page, paths: string[]) {
+  for (const path of paths) {
+    await visit(page, path);
+    await inspect(page, path || 'market');
+    if (!(path in SHEETS)) continue;
+    await page.getByRole('button', { name: SHEETS[path] }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await inspect(page, `${path}/sheet`);
+  }
+}
 
-    for (const path of paths) {
-      await visit(page, path);
-      for (const { width, height, colorScheme, isAudited } of LOOKS) {
-        await page.setViewportSize({ width, height });
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(200);
-        const look = `${path.replaceAll('/', '-') || 'market'}-${width}-${colorScheme}`;
-        await page.screenshot({ path: info.outputPath(`${look}.png`) });
-        if (!isAudited) continue;
-        if ((await page.evaluate('document.documentElement.scrollWidth')) > width)
-          faults.push(`${look}: too wide`);
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-        for (const { id, impact, nodes } of violations) {
-          if (impact === 'serious' || impact === 'critical')
-            faults.push(`${look}: ${id}: ${nodes[0].html.slice(0, 200)}`);
-        }
-      }
-    }
-    expect(faults).toEqual([]);
+test('a first launch, up to the offer to merge', async ({ page, context, server }) => {
+  await tour(page, FIRST_LAUNCH);
+  await page.getByTestId('popular-NVDA').click();
+  await expect(page.getByTestId('watch-row-NVDA')).toBeVisible();
+  await expect(page.getByTestId('popular-AAPL')).toBeVisible();
+
+  await openSignedIn(context, await signIn(server, { nickname: '서학개미' }));
+  await tour(page, ['settings/merge']);
+  await expect(page.getByTestId('merge-symbols')).toHaveText('1개 추가');
+});
+
+for (const [name, paths] of Object.entries(SIGNED_IN)) {
+  test(name, async ({ page, context, server }) => {
+    await openSignedIn(context, await setScene(server));
+    await tour(page, paths);
   });
 }

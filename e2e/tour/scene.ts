@@ -17,15 +17,15 @@ const WATCHLIST = ['NVDA', 'AAPL', 'TSLA', 'MSFT', 'PLTR', 'SCHD', 'GOOGL', 'AMZ
 
 /** The kind, symbol, date, shares, and price as a share of that day's sample close. */
 const TRADES = [
-  ['buy', 'NVDA', '2025-02-04', '160', 0.8],
-  ['buy', 'AAPL', '2025-04-08', '40', 0.9],
+  ['buy', 'NVDA', '2025-11-04', '160', 0.95],
+  ['buy', 'AAPL', '2025-10-07', '40', 1],
   ['buy', 'SCHD', '2025-06-03', '180', 0.9],
-  ['buy', 'PLTR', '2025-09-09', '20', 1.2],
-  ['buy', 'TSLA', '2026-01-13', '16', 1.1],
   ['buy', 'KO', '2026-02-03', '10', 1],
   ['buy', 'MSFT', '2026-03-03', '2.5', 1],
-  ['sell', 'NVDA', '2026-06-09', '60', 1.3],
+  ['sell', 'NVDA', '2026-06-09', '60', 1],
   ['sell', 'KO', '2026-08-04', '10', 1],
+  ['buy', 'PLTR', '2026-11-17', '20', 1.15],
+  ['buy', 'TSLA', '2026-12-01', '16', 1.1],
 ] as const;
 
 const CHAT = [
@@ -47,6 +47,12 @@ export async function setScene(server: TestServer) {
   for (const [nickname, body] of CHAT) {
     await say(server, (users[nickname] ??= await signIn(server, { nickname })), body);
   }
+  // Chat keeps real time, whatever the market's clock says.
+  await server.sql(
+    `UPDATE chat_messages SET created_at = $1::timestamptz - interval '2 minutes'
+       * (SELECT count(*) FROM chat_messages later WHERE later.created_at > chat_messages.created_at)`,
+    [START_TIME],
+  );
   const user = users['서학개미'];
   await answerOf(user.api.PATCH('/me', { body: { default_currency: 'KRW' } }));
 
@@ -92,9 +98,20 @@ export async function setScene(server: TestServer) {
   return user;
 }
 
-/** Opens a screen, and waits until nothing on it is loading. */
+/** Waits until nothing in view is loading. A list's next page loads only once scrolled to. */
+export async function settle(page: Page) {
+  const loadingInView = () =>
+    page
+      .getByTestId('skeleton')
+      .filter({ visible: true })
+      .evaluateAll(
+        (all) => all.filter((one) => one.getBoundingClientRect().top < innerHeight).length,
+      );
+  await expect.poll(loadingInView, { timeout: 60_000 }).toBe(0);
+}
+
 export async function visit(page: Page, path: string) {
   await page.goto(`./${path}`, { waitUntil: 'networkidle' });
-  await expect(page.getByRole('main').last()).toBeVisible();
-  await expect(page.getByLabel('불러오는 중').filter({ visible: true })).toHaveCount(0);
+  await page.getByRole('main').last().waitFor();
+  await settle(page);
 }

@@ -40,6 +40,16 @@ const FILES = {
   'across.csv': `${KIWOOM}\n2024/06/11,NVDA,매수,,USD,1,1200,0,10\n`,
   'one-day.csv':
     'date,type,symbol,quantity,price,settled\n2024-03-04,buy,ZZZ,10,5,2024-03-07\n2024-03-04,sell,ZZZ,4,6,\n',
+  'merger.csv': `date,type,symbol,quantity,price,ratio,to_symbol,base_rate
+2024-01-02,buy,ZZZ,10,70,,,1000
+2024-01-03,buy,AAA,10,50,,,1000
+2024-02-01,split,ZZZ,,,2:1,,
+2024-02-02,sell,AAA,1,60,,,1000
+2024-03-04,split,AAA,,,1:3,,
+2024-03-04,rename,AAA,,,,ZZZ,
+2024-04-01,split,ZZZ,,,2:1,,
+2025-04-01,sell,ZZZ,43,30,,,1000
+`,
   'bare.csv': 'date,type,symbol\n2024-03-04,buy,ZZZ\n',
   'unconverted.csv': '날짜,티커,수량,가격,환율\n2024-03-04,ZZZ,6,5,1\n',
   'booked.csv': `date,type,symbol,quantity,price,ratio
@@ -199,6 +209,15 @@ it("applies a known split that fell between a broker's last trade and its settle
 
 it("keeps one day's rows in order when only some state their settlement", async () => {
   expect((await report('one-day.csv')).holdings).toMatchObject([{ quantity: '6' }]);
+});
+
+it('gives each side of a merger its own splits and cost until that day', async () => {
+  // 40 shares for $700, then 6 for $450.
+  expect(await report('merger.csv')).toMatchObject({
+    holdings: [{ symbol: 'ZZZ', quantity: '3', cost_usd: '75.00' }],
+    realized_usd: '225.00',
+    tax: [{ gain_krw: '10000' }, { gain_krw: '365000' }],
+  });
 });
 
 it('exports a ledger file that stands alone, and overwrites nothing', async () => {

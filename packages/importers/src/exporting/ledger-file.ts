@@ -100,6 +100,9 @@ function providerSplitRows(security: Security): Row[] {
   const datesOfEntries = new Map(
     security.entries.map(({ entry }) => [entry.id, entry.purchased_on]),
   );
+  const renames = security.entries.filter(
+    (parsed) => parsed.kind === 'rename' && !security.scale.conversions.has(parsed),
+  );
   return security.splits
     .filter(({ date, entryIds }) => !entryIds.some((id) => datesOfEntries.get(id) === date))
     .map(({ date, ratio_new, ratio_old }) => ({
@@ -107,8 +110,7 @@ function providerSplitRows(security: Security): Row[] {
       date,
       type: 'split',
       symbol:
-        security.entries.find(({ kind, entry }) => kind === 'rename' && entry.purchased_on >= date)
-          ?.entry.symbol ?? security.symbol,
+        renames.find(({ entry }) => entry.purchased_on >= date)?.entry.symbol ?? security.symbol,
       ratio: `${ratio_new}:${ratio_old}`,
     }));
 }

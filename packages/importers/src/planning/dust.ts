@@ -14,11 +14,11 @@ export function sellOutExactly(ledger: Ledger, added: readonly Draft[]): boolean
     for (const accountId of positions.keys()) {
       let units = 0n;
       for (const movement of movements) {
-        const { entry, kind, quantity, sharesDay } = movement.parsed;
+        const { entry, kind, quantity } = movement.parsed;
         const moved = unitsMoved(movement, accountId);
         units += moved;
         const draft = kind === 'sell' && moved !== 0n ? drafts.get(entry) : undefined;
-        const left = toShares(units, scale.on(sharesDay));
+        const left = toShares(units, scale.of(movement.parsed));
         if (!draft || left === ZERO || abs(left) >= DUST || add(quantity, left) <= ZERO) continue;
         draft.entry = { ...entry, quantity: stored(add(quantity, left)) };
         units = 0n;

@@ -1,5 +1,5 @@
 import { toShares } from '../entries/share-scale';
-import { receivingAccountOf } from '../holdings/replay';
+import { receivingAccountOf } from '../holdings/position';
 import type { Ledger, Movement, Security } from '../holdings/types';
 import { dayOf } from '../market/days';
 import { decimal, multiply, round, subtract, ZERO, type Decimal } from '../numbers/decimal';

@@ -3,6 +3,7 @@ import { DEFAULT_ACCOUNT_ID } from '../accounts/accounts';
 import type { Rate } from '../market/base-rates';
 import { dayOf } from '../market/days';
 import { parsePositive } from '../market/series';
+import { memoize } from '../memoize';
 import {
   add,
   divide,
@@ -36,6 +37,9 @@ export interface ParsedEntry {
   paidRate: Rate | null;
   baseRate: Rate | null;
 }
+
+/** One string for all equal ones, which a replay then compares by address. */
+const shared = memoize((text: string) => text);
 
 function read(text: string | null): Decimal | null {
   return text === null ? null : parseDecimal(text);
@@ -99,8 +103,8 @@ function parseEntry(entry: Entry): ParsedEntry {
   return {
     entry,
     kind,
-    symbol: entry.symbol,
-    accountId: entry.account_id ?? DEFAULT_ACCOUNT_ID,
+    symbol: shared(entry.symbol),
+    accountId: shared(entry.account_id ?? DEFAULT_ACCOUNT_ID),
     day,
     statedSettlement: entry.settled_on,
     sharesDay: entry.shares_as_of === null ? day : dayOf(entry.shares_as_of),
@@ -114,24 +118,32 @@ function parseEntry(entry: Entry): ParsedEntry {
   };
 }
 
+/** Whether it moves shares or money. */
+export function isMovement({ kind }: ParsedEntry): boolean {
+  return kind !== 'split' && kind !== 'rename' && kind !== 'unreadable';
+}
+
 export function compareEntries(a: ParsedEntry, b: ParsedEntry): number {
   return a.day - b.day || a.entry.sequence - b.entry.sequence || (a.entry.id < b.entry.id ? -1 : 1);
 }
 
-// Entries are immutable, so an edit to one leaves the rest parsed.
-const parsed = new WeakMap<Entry, ParsedEntry>();
+// Entries are immutable, so an edit to one leaves the rest parsed. The map points into a list: V8
+// would lay out the values of a WeakMap in hash order, and a replay would then miss the CPU's cache.
+const places = new WeakMap<Entry, { batch: readonly ParsedEntry[]; at: number }>();
 
 /** The entries that are not deleted, in ledger order. */
 export function parseEntries(entries: readonly Entry[]): ParsedEntry[] {
+  const batch: ParsedEntry[] = [];
   const live: ParsedEntry[] = [];
   for (const entry of entries) {
     if (entry.deleted) continue;
-    let result = parsed.get(entry);
-    if (!result) {
-      result = parseEntry(entry);
-      parsed.set(entry, result);
+    let place = places.get(entry);
+    if (!place) {
+      place = { batch, at: batch.length };
+      batch.push(parseEntry(entry));
+      places.set(entry, place);
     }
-    live.push(result);
+    live.push(place.batch[place.at] as ParsedEntry);
   }
   return live.sort(compareEntries);
 }

@@ -1,5 +1,7 @@
 import { countThrough, dayOf } from '../market/days';
 import { ONE, prorate, type Decimal } from '../numbers/decimal';
+import type { Conversions } from './mergers';
+import type { ParsedEntry } from './parse';
 import type { KnownSplit } from './splits';
 
 /** Decimals that a stored quantity may have. */
@@ -14,11 +16,17 @@ export const UNSPLIT_SHARE = 10n ** BigInt(QUANTITY_PLACES);
 export class ShareScale {
   private readonly days: number[];
   private readonly shares: bigint[];
+  /** No split and no merger: every entry counts alike. */
+  private readonly isUniform: boolean;
   /** Units in today's share. */
   readonly current: bigint;
 
-  constructor(splits: readonly KnownSplit[]) {
+  constructor(
+    splits: readonly KnownSplit[],
+    readonly conversions: Conversions,
+  ) {
     let share = splits.reduce((units, split) => units * BigInt(split.ratio_new), UNSPLIT_SHARE);
+    for (const taken of new Set([...conversions.values()].map((one) => one.taken))) share *= taken;
     this.days = splits.map((split) => dayOf(split.date));
     this.shares = [share];
     for (const split of splits) {
@@ -26,6 +34,7 @@ export class ShareScale {
       this.shares.push(share);
     }
     this.current = share;
+    this.isUniform = splits.length === 0 && conversions.size === 0;
   }
 
   /** Units in a share as it stood on that day. */
@@ -33,9 +42,16 @@ export class ShareScale {
     return this.shares[countThrough(this.days, day)] ?? this.current;
   }
 
-  /** Units in that many millionths of a share as it stood on that day. */
-  unitsOf(millionths: bigint, day: number): bigint {
-    return this.days.length === 0 ? millionths : millionths * (this.on(day) / UNSPLIT_SHARE);
+  /** Units in a share as the entry counts them. */
+  of(parsed: ParsedEntry): bigint {
+    const merged = this.conversions.get(parsed);
+    return merged ? (this.on(merged.day) / merged.taken) * merged.given : this.on(parsed.sharesDay);
+  }
+
+  /** Units in that many millionths of such a share. */
+  unitsOf(millionths: bigint, parsed: ParsedEntry): bigint {
+    if (this.isUniform) return millionths;
+    return millionths * (this.of(parsed) / UNSPLIT_SHARE);
   }
 }
 

@@ -4,7 +4,7 @@ import { shareOfCloses } from '../holdings/restatement';
 import type { Ledger, Movement, Security } from '../holdings/types';
 import { valueOn } from '../market/series';
 import { add, negate, prorate, subtract, ZERO, type Decimal } from '../numbers/decimal';
-import { directionOf } from './cursor';
+import { directionOf } from './security-values';
 import type { Closes } from './values';
 
 export type HistoryCurrency = 'USD' | 'KRW';

@@ -1,8 +1,9 @@
 import { groupBy } from '../group-by';
+import { shareOfCloses } from '../holdings/restatement';
 import type { Ledger } from '../holdings/types';
 import { calendarSeries, type DailySeries } from '../market/series';
 import { add, prorate, ZERO, type Decimal } from '../numbers/decimal';
-import { directionOf, SecurityCursor } from './cursor';
+import { addValues, heldAfterEach, type PricedSecurity } from './security-values';
 
 /** Split-adjusted daily closes, by current symbol. */
 export type Closes = ReadonlyMap<string, DailySeries>;
@@ -17,32 +18,25 @@ export interface DailyValues {
 const NO_CLOSES = calendarSeries({ start: null, values: [] });
 
 /** The days with a close or an entry, from the first entry through `lastDay`. */
-function valuationDays(cursors: SecurityCursor[], filter: string, lastDay: number): number[] {
-  const firstDay = cursors.reduce((first, { security }) => {
-    const arrival = security.movements.find((movement) => directionOf(movement, filter) > 0);
-    return Math.min(first, arrival?.day ?? Infinity);
+function valuationDays(priced: PricedSecurity[], lastDay: number): number[] {
+  const firstDay = priced.reduce((first, { security, held }) => {
+    const arrival = security.movementDays[held.findIndex((units) => units > 0n)];
+    return Math.min(first, arrival ?? Infinity);
   }, Infinity);
   if (firstDay > lastDay) return [];
   // A typed array ignores the writes that fall outside it.
   const isUsed = new Uint8Array(lastDay - firstDay + 1);
-  for (const { security, closes } of cursors) {
-    for (const day of closes.days) isUsed[day - firstDay] = 1;
-    for (const { day } of security.movements) isUsed[day - firstDay] = 1;
+  const use = (days: readonly number[]): void => {
+    for (let at = 0, count = days.length; at < count; at += 1)
+      isUsed[(days[at] as number) - firstDay] = 1;
+  };
+  for (const { security, closes } of priced) {
+    use(closes.days);
+    use(security.movementDays);
   }
   const days: number[] = [];
   isUsed.forEach((used, offset) => used && days.push(firstDay + offset));
   return days;
-}
-
-/** The hot loop. The cursors count in the same units and steps, so it needs no division. */
-function totalOn(day: number, cursors: SecurityCursor[]): bigint {
-  let total = 0n;
-  for (let at = 0, count = cursors.length; at < count; at += 1) {
-    const cursor = cursors[at] as SecurityCursor;
-    cursor.advanceTo(day);
-    total += cursor.units * cursor.price;
-  }
-  return total;
 }
 
 /** The chosen accounts' value in dollars at each day's close. */
@@ -52,17 +46,26 @@ export function dailyValues(
   closes: Closes,
   lastDay: number,
 ): DailyValues {
-  const cursors = [...ledger.securities.values()].map(
-    (security) => new SecurityCursor(security, closes.get(security.symbol) ?? NO_CLOSES, filter),
-  );
-  const days = valuationDays(cursors, filter, lastDay);
+  const priced = [...ledger.securities.values()].map((security): PricedSecurity => {
+    const series = closes.get(security.symbol) ?? NO_CLOSES;
+    return {
+      security,
+      closes: series,
+      share: shareOfCloses(security, series),
+      held: heldAfterEach(security, filter),
+    };
+  });
+  const days = valuationDays(priced, lastDay);
+  const estimated: string[] = [];
   let values = days.map(() => ZERO);
-  for (const alike of groupBy(cursors, (one) => `${one.closes.step}/${one.share}`).values()) {
-    const { closes: series, share } = alike[0] as SecurityCursor;
-    values = values.map((value, at) =>
-      add(value, prorate(series.step, totalOn(days[at] as number, alike), share)),
-    );
+  // Securities that count in the same units and steps share one division a day.
+  for (const alike of groupBy(priced, (one) => `${one.closes.step}/${one.share}`).values()) {
+    const totals = days.map(() => 0n);
+    for (const one of alike) {
+      if (addValues(totals, days, one, filter).isEstimated) estimated.push(one.security.symbol);
+    }
+    const { closes: series, share } = alike[0] as PricedSecurity;
+    values = values.map((value, at) => add(value, prorate(series.step, totals[at] ?? 0n, share)));
   }
-  const estimated = cursors.filter((one) => one.isEstimated).map((one) => one.security.symbol);
   return { days, values, estimated };
 }

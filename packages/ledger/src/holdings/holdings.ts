@@ -3,7 +3,7 @@ import { toShares } from '../entries/share-scale';
 import type { AppliedSplit } from '../entries/splits';
 import { prorate, ratio, sum, ZERO, type Decimal } from '../numbers/decimal';
 import { addKnown, toWon, worseDoubt } from './position';
-import type { Ledger, Oversale, RateDoubt, Security } from './types';
+import type { Ledger, Oversale, Position, RateDoubt, Security } from './types';
 
 /** Money that has already come in or gone out, in dollars but for `realizedKrw`. */
 export interface Settled {
@@ -46,6 +46,10 @@ export function isInFilter(accountId: string, filter: string): boolean {
   return filter === ALL_ACCOUNTS || accountId === filter;
 }
 
+function settledOf({ realized, realizedWon, fees, dividends, withheld }: Position): Settled {
+  return { realized, realizedKrw: toWon(realizedWon), fees, dividends, withheld };
+}
+
 function totalOf(parts: readonly Settled[]): Settled {
   return {
     realized: sum(parts.map((part) => part.realized)),
@@ -60,13 +64,18 @@ function totalOf(parts: readonly Settled[]): Settled {
 export function holdingOf(security: Security, filter: string = ALL_ACCOUNTS): Holding | null {
   const positions = [...security.positions].filter(([accountId]) => isInFilter(accountId, filter));
   if (positions.length === 0) return null;
-  const parts = positions.map(([, held]) => ({ ...held, realizedKrw: toWon(held.realizedWon) }));
+  const parts = positions.map(([, held]) => held);
   const units = parts.reduce((total, part) => total + part.units, 0n);
   const cost = sum(parts.map((part) => part.cost));
   const paidKrw = parts.map((part) => toWon(part.paid)).reduce(addKnown);
   const share = security.scale.current;
+  const { realized, realizedKrw, fees, dividends, withheld } = totalOf(parts.map(settledOf));
   return {
-    ...totalOf(parts),
+    realized,
+    realizedKrw,
+    fees,
+    dividends,
+    withheld,
     symbol: security.symbol,
     quantity: toShares(units, share),
     cost,

@@ -1,3 +1,4 @@
+import { DEFAULT_ACCOUNT_ID } from '../accounts/accounts';
 import type { Rate } from '../market/base-rates';
 import {
   add,
@@ -42,6 +43,10 @@ export function toWon(product: WonProduct | null): Decimal | null {
 /** The rate at which the user's own money moved. */
 export function cashRate({ parsed, baseRate }: Movement): Rate | null {
   return parsed.paidRate ?? baseRate;
+}
+
+export function receivingAccountOf({ parsed }: Movement): string {
+  return parsed.entry.to_account_id ?? DEFAULT_ACCOUNT_ID;
 }
 
 export function emptyPosition(): Position {
@@ -103,4 +108,9 @@ export function realize(position: Position, sale: Movement, { cost, paid }: Basi
 /** A sale's share of `amount` for the shares that were really held. */
 export function covered(amount: Decimal, { units, missingUnits }: Movement): Decimal {
   return missingUnits === 0n ? amount : prorate(amount, units, units + missingUnits);
+}
+
+export function moveAll(from: Position, into: Position): void {
+  const { units, rateDoubt } = from;
+  if (units > 0n) putIn(into, units, takeOut(from, units), rateDoubt);
 }

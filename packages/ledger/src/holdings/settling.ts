@@ -11,9 +11,8 @@ export interface Settlement {
 
 export type Settle = (parsed: ParsedEntry) => Settlement;
 
-/** Gives an entry's settlement date and that day's rate, working each trading day out once. */
-export function settling(rates: BaseRates, isForeign: boolean): Settle {
-  const on = (date: string): Settlement => ({ date, rate: rates(dayOf(date)) });
+function settlingAt(rates: BaseRates, isForeign: boolean): Settle {
+  const on = memoize((date: string): Settlement => ({ date, rate: rates(dayOf(date)) }));
   const ofTrade = memoize((day: number) =>
     on(defaultSettlementDate('buy', dateOfDay(day), isForeign)),
   );
@@ -22,4 +21,16 @@ export function settling(rates: BaseRates, isForeign: boolean): Settle {
     if (kind === 'buy' || kind === 'sell') return ofTrade(day);
     return on(defaultSettlementDate(kind, dateOfDay(day), isForeign));
   };
+}
+
+const byRates = new WeakMap<BaseRates, Record<'inKorea' | 'abroad', Settle>>();
+
+/** Gives an entry's settlement date and that day's rate. An edit leaves every day worked out. */
+export function settling(rates: BaseRates, isForeign: boolean): Settle {
+  const known = byRates.get(rates) ?? {
+    inKorea: settlingAt(rates, false),
+    abroad: settlingAt(rates, true),
+  };
+  byRates.set(rates, known);
+  return isForeign ? known.abroad : known.inKorea;
 }

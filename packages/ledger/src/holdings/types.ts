@@ -18,7 +18,7 @@ export interface Basis {
 /** What one purchase, sale, transfer, opening position or dividend did. */
 export interface Movement {
   parsed: ParsedEntry;
-  /** As in `parsed`. A history reads them here, where one security's lie together in memory. */
+  /** As in `parsed`. */
   kind: ParsedEntry['kind'];
   day: number;
   /** The entry's own settlement date, else the calendar's. */
@@ -63,7 +63,11 @@ export interface Security {
   /** Those that changed the count of some entry, or that the user recorded. */
   splits: readonly AppliedSplit[];
   scale: ShareScale;
+  /** Made on first use: holdings and daily values need only the two lists below. */
   movements: readonly Movement[];
+  movementDays: readonly number[];
+  /** Units in all accounts after each movement. */
+  heldAfter: readonly bigint[];
   positions: ReadonlyMap<string, Position>;
   oversales: readonly Oversale[];
 }

@@ -72,14 +72,13 @@ function derive(basis: Basis, rate: Decimal | null): Valuation {
 
 /** Shares and dollars that trades from that day on added, net of sales; null without any. */
 function tradesSince(holding: Holding, date: string): { shares: Decimal; spent: Decimal } | null {
-  const { movements, scale } = holding.security;
+  const { movementDays, scale } = holding.security;
   const day = dayOf(date);
   let units: bigint | null = null;
   let spent = ZERO;
-  for (let index = movements.length - 1; index >= 0; index -= 1) {
-    const movement = movements[index] as Movement;
+  for (let index = movementDays.length - 1; (movementDays[index] ?? -Infinity) >= day; index -= 1) {
+    const movement = holding.security.movements[index] as Movement;
     const { kind, accountId, amount } = movement.parsed;
-    if (movement.parsed.day < day) break;
     if ((kind !== 'buy' && kind !== 'sell') || !isInFilter(accountId, holding.accountFilter)) {
       continue;
     }

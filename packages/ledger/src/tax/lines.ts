@@ -1,9 +1,9 @@
 import { methodOf } from '../accounts/accounts';
 import type { CostMethod } from '../accounts/brokers';
 import { toShares } from '../entries/share-scale';
+import { SidePools } from '../entries/side-pools';
 import { groupBy } from '../group-by';
-import { addKnown, inWon, subtractKnown } from '../holdings/position';
-import { receivingAccountOf } from '../holdings/replay';
+import { addKnown, inWon, receivingAccountOf, subtractKnown } from '../holdings/position';
 import type { Ledger, Movement, Security } from '../holdings/types';
 import { dayOf, yearOf } from '../market/days';
 import { memoize } from '../memoize';
@@ -87,7 +87,7 @@ function saleLines(
   lots: readonly Lot[],
   known: Pick<TaxLine, 'method' | 'doubts'>,
 ): TaxLine[] {
-  const { entry, accountId, amount, fee, sharesDay } = sale.parsed;
+  const { entry, accountId, amount, fee } = sale.parsed;
   const saleRate = sale.baseRate?.value ?? null;
   const proceedsKrw = inWon(amount, saleRate);
   const feeKrw = inWon(fee, saleRate);
@@ -103,7 +103,7 @@ function saleLines(
       tradedOn: entry.purchased_on,
       settledOn: sale.settledOn,
       acquiredOn: lot.acquiredOn,
-      quantity: toShares(lot.units, security.scale.on(sharesDay)),
+      quantity: toShares(lot.units, security.scale.of(sale.parsed)),
       units: lot.units,
       saleRate,
       doubts: mergeDoubts(known.doubts, lot.doubts),
@@ -117,7 +117,12 @@ function matchLots(
   methodIn: TaxBook['methodIn'],
   record: (line: TaxLine) => void,
 ): Map<string, LotQueue> {
-  const queues = new Map([...security.positions.keys()].map((id) => [id, new LotQueue()]));
+  const queueOf = memoize<string, LotQueue>(() => new LotQueue());
+  const pools = new SidePools(security.scale.conversions, {
+    survivor: queueOf,
+    empty: () => new LotQueue(),
+    pour: (from, into) => from.open('fifo').forEach((lot) => into.add(lot)),
+  });
   // Walking backwards, a sale learns whether a purchase follows it on its settlement day.
   const nextPurchase = new Map<string, string>();
   const repurchased = new Set<Movement>();
@@ -129,15 +134,15 @@ function matchLots(
 
   for (const movement of security.movements) {
     const { kind, accountId } = movement.parsed;
-    const queue = queues.get(accountId);
-    if (kind === 'buy' || kind === 'opening') queue?.add(lotOf(movement));
-    if (!queue || (kind !== 'sell' && kind !== 'transfer')) continue;
+    const queue = pools.of(movement.parsed, accountId);
+    if (kind === 'buy' || kind === 'opening') queue.add(lotOf(movement));
+    if (kind !== 'sell' && kind !== 'transfer') continue;
 
     const chosen = methodIn(accountId, yearOf(movement.settledOn));
     const method = chosen ?? 'fifo';
     const lots = queue.take(movement.units, method);
     if (kind === 'transfer') {
-      for (const lot of lots) queues.get(receivingAccountOf(movement))?.add(lot);
+      for (const lot of lots) pools.of(movement.parsed, receivingAccountOf(movement)).add(lot);
       continue;
     }
     if (movement.missingUnits > 0n) lots.push(unboughtLot(movement.missingUnits));
@@ -146,7 +151,8 @@ function matchLots(
     if (method === 'average' && repurchased.has(movement)) doubts.push('sameDayRepurchase');
     saleLines(security, movement, lots, { method, doubts }).forEach(record);
   }
-  return queues;
+  pools.mergeBefore();
+  return new Map([...security.positions.keys()].map((id) => [id, queueOf(id)]));
 }
 
 /** `forcedMethod` overrides every account's own. */

@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { derivedId } from '@seohak/importers/derived-id';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 
 import { providerAtom } from '../../state/market';
 import { refreshCloses, savedClosesAtom } from '../../state/ledger/reference/closes';
 import { refreshRates, serverRatesAtom } from '../../state/ledger/reference/rates';
 import { entriesAtom } from '../../state/user-data';
+import { userDataActions } from '../../state/user-data/actions';
 import { renderScreen, serve } from '../../testing';
 import { layOut, seedLedger } from '../../testing/ledger';
 import { DividendsScreen } from './DividendsScreen';
@@ -40,6 +42,44 @@ test('a known dividend is recorded with one tap, even a double one, or skipped',
   fireEvent.press(screen.getByTestId('dismiss-proposal'));
   await waitFor(() => expect(screen.queryByTestId('proposals')).toBeNull());
   expect(atoms.get(entriesAtom)).toHaveLength(2);
+});
+
+describe('the entry of a confirmed proposal', () => {
+  const dividends = () => atoms.get(entriesAtom).filter(({ kind }) => kind === 'dividend');
+
+  async function confirm() {
+    const before = dividends().length;
+    const row = await screen.findByTestId('proposal-NVDA-2024-06-11');
+    fireEvent.press(within(row).getByTestId('record-proposal'));
+    await waitFor(() => expect(dividends()).toHaveLength(before + 1));
+  }
+
+  beforeEach(async () => {
+    serveDividends('yahoo');
+    await seedLedger([HELD]);
+    await renderScreen(<DividendsScreen />);
+    await layOut('dividends');
+    await confirm();
+  });
+
+  test('has the id that any other device gives it', () => {
+    expect(dividends()).toMatchObject([{ id: derivedId('dividend/NVDA/2024-06-11/default') }]);
+  });
+
+  test('comes back after a deletion', async () => {
+    const ids = dividends().map(({ id }) => id);
+    await act(() => userDataActions.save({ deleteEntries: ids }));
+    await confirm();
+    expect(dividends().map(({ id }) => id)).toEqual(ids);
+  });
+
+  test('is not overwritten once it has been edited into another dividend', async () => {
+    const entries = dividends().map((entry) => ({ ...entry, purchased_on: '2024-09-30' }));
+    await act(() => userDataActions.save({ entries }));
+    await confirm();
+    const dates = dividends().map(({ purchased_on }) => purchased_on);
+    expect(dates.sort()).toEqual(['2024-06-11', '2024-09-30']);
+  });
 });
 
 test('the sample’s dividends are not proposed, and recorded ones count toward ₩20M', async () => {

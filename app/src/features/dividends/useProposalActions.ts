@@ -1,10 +1,12 @@
 import { BLANK_ENTRY } from '@seohak/contract';
+import { derivedId } from '@seohak/importers/derived-id';
 import { type DividendProposal, toPlain, toStoredAccountId } from '@seohak/ledger';
 import type { Edits } from '@seohak/sync';
+import { useStore } from 'jotai';
 import { useRef } from 'react';
 
 import { useMessages } from '../../i18n';
-import { useUserDataActions } from '../../state/user-data';
+import { entriesAtom, useUserDataActions } from '../../state/user-data';
 import { toast } from '../../ui';
 import { useSaveEdits } from '../../widgets/useSaveEdits';
 
@@ -13,9 +15,20 @@ export interface ProposalActions {
   dismiss: (proposal: DividendProposal) => void;
 }
 
+/**
+ * The same on every device, so two that confirm before they sync write one entry. An id that is
+ * taken belongs to an entry that the user has since edited into another dividend.
+ */
+function entryIdOf({ key }: DividendProposal, taken: ReadonlySet<string>): string {
+  let id = derivedId(key);
+  while (taken.has(id)) id = derivedId(id);
+  return id;
+}
+
 export function useProposalActions(): ProposalActions {
   const t = useMessages('dividends');
   const actions = useUserDataActions();
+  const store = useStore();
   const save = useSaveEdits();
   // A second tap before the first is on disk would record the dividend twice.
   const isSaving = useRef(false);
@@ -30,10 +43,11 @@ export function useProposalActions(): ProposalActions {
 
   return {
     record(proposals) {
+      const taken = new Set(store.get(entriesAtom).map(({ id }) => id));
       const firstSequence = actions.nextSequence();
       const entries = proposals.map((proposal, index) => ({
         ...BLANK_ENTRY,
-        id: actions.newId(),
+        id: entryIdOf(proposal, taken),
         kind: 'dividend',
         symbol: proposal.symbol,
         purchased_on: proposal.exDate,

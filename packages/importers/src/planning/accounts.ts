@@ -11,7 +11,8 @@ import {
   type Documents,
 } from '@seohak/ledger';
 import { keyOf } from '../cells/text';
-import { derivedId, type StoredDocument } from './documents';
+import { derivedId } from '../derived-id';
+import type { StoredDocument } from './documents';
 
 const MAX_NAME_LENGTH = 40;
 

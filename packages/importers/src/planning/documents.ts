@@ -1,23 +1,12 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { readDocuments, type Documents } from '@seohak/ledger';
-import { v5 as uuidFromName } from 'uuid';
 import * as v from 'valibot';
 import { keyOf } from '../cells/text';
+import { derivedId } from '../derived-id';
 import { MAPPED_FIELDS, type ColumnMapping } from '../layouts/mapped';
 
 export interface StoredDocument {
   key: string;
   value: unknown;
-}
-
-// Part of the stored format: with another namespace, every earlier import would look new.
-const NAMESPACE = new Uint8Array([
-  0x6b, 0x1f, 0x53, 0x0e, 0x92, 0x4c, 0x4a, 0x77, 0xa1, 0x3d, 0x58, 0xc0, 0x2e, 0x9b, 0x64, 0xf5,
-]);
-
-/** The same text gives the same id on every device. */
-export function derivedId(text: string): string {
-  return uuidFromName(utf8fromStringLoose(text), NAMESPACE);
 }
 
 const SECURITY_PREFIX = 'import/security/';

@@ -1,6 +1,6 @@
 import type { EntryDraft } from '@seohak/contract';
 import { abs, dayOf, decimal, groupBy, memoize, subtract, toFixed, toPlain } from '@seohak/ledger';
-import { derivedId } from './documents';
+import { derivedId } from '../derived-id';
 import type { Draft } from './draft';
 
 /** A dividend that the user confirmed by hand is dated by its ex-date, weeks before a broker pays it. */

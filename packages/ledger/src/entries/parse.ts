@@ -92,14 +92,29 @@ function kindOf(entry: Entry, millionths: bigint, amount: Decimal | null): Parse
   }
 }
 
-function parseEntry(entry: Entry): ParsedEntry {
-  const quantity = read(entry.quantity);
+/** Quantities, fees and rates repeat, so one batch of entries reads each text once. */
+interface Readers {
+  decimal: typeof read;
+  millionths: (text: string | null) => bigint;
+  rate: typeof readRate;
+}
+
+function newReaders(): Readers {
+  const decimal = memoize(read);
+  const millionths = memoize((text: string | null) =>
+    toUnits(decimal(text) ?? ZERO, UNSPLIT_SHARE),
+  );
+  return { decimal, millionths, rate: memoize(readRate) };
+}
+
+function parseEntry(entry: Entry, readers: Readers): ParsedEntry {
+  const quantity = readers.decimal(entry.quantity);
   const amount = amountOf(entry, quantity);
-  const millionths = quantity === null ? 0n : toUnits(quantity, UNSPLIT_SHARE);
+  const millionths = readers.millionths(entry.quantity);
   const day = dayOf(entry.purchased_on);
   const kind = Number.isNaN(day) ? 'unreadable' : kindOf(entry, millionths, amount);
-  const fee = read(entry.fee_usd) ?? ZERO;
-  const tax = read(entry.tax_usd) ?? ZERO;
+  const fee = readers.decimal(entry.fee_usd) ?? ZERO;
+  const tax = readers.decimal(entry.tax_usd) ?? ZERO;
   return {
     entry,
     kind,
@@ -113,8 +128,8 @@ function parseEntry(entry: Entry): ParsedEntry {
     amount: amount ?? ZERO,
     fee: kind === 'dividend' || tax === ZERO ? fee : add(fee, tax),
     withheld: kind === 'dividend' ? tax : ZERO,
-    paidRate: readRate(entry.rate),
-    baseRate: readRate(entry.base_rate),
+    paidRate: readers.rate(entry.rate),
+    baseRate: readers.rate(entry.base_rate),
   };
 }
 
@@ -133,6 +148,7 @@ const places = new WeakMap<Entry, { batch: readonly ParsedEntry[]; at: number }>
 
 /** The entries that are not deleted, in ledger order. */
 export function parseEntries(entries: readonly Entry[]): ParsedEntry[] {
+  const readers = newReaders();
   const batch: ParsedEntry[] = [];
   const live: ParsedEntry[] = [];
   for (const entry of entries) {
@@ -140,7 +156,7 @@ export function parseEntries(entries: readonly Entry[]): ParsedEntry[] {
     let place = places.get(entry);
     if (!place) {
       place = { batch, at: batch.length };
-      batch.push(parseEntry(entry));
+      batch.push(parseEntry(entry, readers));
       places.set(entry, place);
     }
     live.push(place.batch[place.at] as ParsedEntry);

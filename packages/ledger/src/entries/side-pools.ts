@@ -24,6 +24,7 @@ export class SidePools<Pool> {
 
   /** The account's pool of the entry's own security. */
   of(parsed: ParsedEntry, accountId: string): Pool {
+    if (this.conversions.size === 0) return this.kind.survivor(accountId);
     this.mergeBefore(parsed);
     return this.pool(this.conversions.get(parsed)?.mergers[0], accountId);
   }

@@ -57,7 +57,7 @@ export function fromProduct(product: bigint): Decimal {
 }
 
 export function multiply(a: Decimal, b: Decimal): Decimal {
-  return fromProduct(a * b);
+  return a === ZERO ? ZERO : fromProduct(a * b);
 }
 
 /** Throws on a zero divisor; see `ratio`. */

@@ -5,11 +5,12 @@ import { SidePools } from '../entries/side-pools';
 import { groupBy } from '../group-by';
 import { addKnown, inWon, receivingAccountOf, subtractKnown } from '../holdings/position';
 import type { Ledger, Movement, Security } from '../holdings/types';
+import { lazyMap, type LazyMap } from '../lazy-map';
 import { dayOf, yearOf } from '../market/days';
 import { memoize } from '../memoize';
-import { prorate, round, truncate, type Decimal } from '../numbers/decimal';
+import { round, truncate, type Decimal } from '../numbers/decimal';
 import { doubtsOf, mergeDoubts, taxRate, type TaxDoubt } from './doubts';
-import { LotQueue, type Lot } from './lots';
+import { LotQueue, prorateKnown, type Lot } from './lots';
 
 /** Whole won; null without a rate, or for shares that were never bought. */
 export interface LineAmounts {
@@ -41,7 +42,7 @@ export interface TaxLine extends LineAmounts {
 export interface TaxBook {
   ledger: Ledger;
   /** By the year of settlement, oldest first. */
-  linesByYear: ReadonlyMap<number, readonly TaxLine[]>;
+  linesByYear: LazyMap<number, readonly TaxLine[]>;
   /** What is left, by symbol and then by account. */
   openLots: ReadonlyMap<string, ReadonlyMap<string, LotQueue>>;
   /** Null where the account does not say, and FIFO is assumed. */
@@ -81,41 +82,56 @@ function unboughtLot(units: bigint): Lot {
   return { units, costKrw: null, feeKrw: null, acquiredOn: null, order: 0, doubts: ['oversold'] };
 }
 
-function saleLines(
-  security: Security,
-  sale: Movement,
-  lots: readonly Lot[],
-  known: Pick<TaxLine, 'method' | 'doubts'>,
-): TaxLine[] {
+/** A sale with the lots that it used up. */
+interface MatchedSale {
+  security: Security;
+  sale: Movement;
+  lots: readonly Lot[];
+  method: CostMethod;
+  doubts: readonly TaxDoubt[];
+}
+
+function saleLines({ security, sale, lots, method, doubts }: MatchedSale): TaxLine[] {
   const { entry, accountId, amount, fee } = sale.parsed;
   const saleRate = sale.baseRate?.value ?? null;
-  const proceedsKrw = inWon(amount, saleRate);
+  const proceeds = inWon(amount, saleRate);
   const feeKrw = inWon(fee, saleRate);
   const sold = sale.units + sale.missingUnits;
   return lots.map((lot) => {
-    const share = (won: Decimal | null): Decimal | null =>
-      won === null ? null : prorate(won, lot.units, sold);
+    const { proceedsKrw, costKrw, expensesKrw, gainKrw } = lineAmounts(
+      lot,
+      prorateKnown(proceeds, lot.units, sold),
+      prorateKnown(feeKrw, lot.units, sold),
+    );
     return {
       entryId: entry.id,
       accountId,
       symbol: security.symbol,
-      method: known.method,
+      method,
       tradedOn: entry.purchased_on,
       settledOn: sale.settledOn,
       acquiredOn: lot.acquiredOn,
       quantity: toShares(lot.units, security.scale.of(sale.parsed)),
       units: lot.units,
       saleRate,
-      doubts: mergeDoubts(known.doubts, lot.doubts),
-      ...lineAmounts(lot, share(proceedsKrw), share(feeKrw)),
+      doubts: mergeDoubts(doubts, lot.doubts),
+      proceedsKrw,
+      costKrw,
+      expensesKrw,
+      gainKrw,
     };
   });
+}
+
+function linesInOrder(sales: readonly MatchedSale[]): TaxLine[] {
+  const byDay = [...groupBy(sales, ({ sale }) => dayOf(sale.settledOn))].sort(([a], [b]) => a - b);
+  return byDay.flatMap(([, ofDay]) => ofDay.flatMap(saleLines));
 }
 
 function matchLots(
   security: Security,
   methodIn: TaxBook['methodIn'],
-  record: (line: TaxLine) => void,
+  sales: MatchedSale[],
 ): Map<string, LotQueue> {
   const queueOf = memoize<string, LotQueue>(() => new LotQueue());
   const pools = new SidePools(security.scale.conversions, {
@@ -149,7 +165,7 @@ function matchLots(
     const doubts = [...doubtsOf(movement)];
     if (!chosen) doubts.push('assumedMethod');
     if (method === 'average' && repurchased.has(movement)) doubts.push('sameDayRepurchase');
-    saleLines(security, movement, lots, { method, doubts }).forEach(record);
+    sales.push({ security, sale: movement, lots, method, doubts });
   }
   pools.mergeBefore();
   return new Map([...security.positions.keys()].map((id) => [id, queueOf(id)]));
@@ -161,17 +177,15 @@ export function taxBook(ledger: Ledger, forcedMethod?: CostMethod): TaxBook {
     memoize((year: number) => forcedMethod ?? methodOf(ledger.accounts.get(accountId), year)),
   );
   const methodIn: TaxBook['methodIn'] = (accountId, year) => methodsOf(accountId)(year);
-  const lines: TaxLine[] = [];
+  const sales: MatchedSale[] = [];
   const openLots = new Map<string, Map<string, LotQueue>>();
   for (const security of ledger.securities.values()) {
-    openLots.set(
-      security.symbol,
-      matchLots(security, methodIn, (line) => lines.push(line)),
-    );
+    openLots.set(security.symbol, matchLots(security, methodIn, sales));
   }
-  const byDate = [...groupBy(lines, ({ settledOn }) => dayOf(settledOn))].sort(([a], [b]) => a - b);
-  const inOrder = byDate.flatMap(([, ofDay]) => ofDay);
-  const linesByYear = groupBy(inOrder, ({ settledOn }) => yearOf(settledOn));
+  const byYear = [...groupBy(sales, ({ sale }) => yearOf(sale.settledOn))].sort(
+    ([a], [b]) => a - b,
+  );
+  const linesByYear = lazyMap(new Map(byYear), linesInOrder);
   return { ledger, linesByYear, openLots, methodIn };
 }
 

@@ -1,6 +1,6 @@
 import type { CostMethod } from '../accounts/brokers';
 import { addKnown, subtractKnown } from '../holdings/position';
-import { prorate, type Decimal } from '../numbers/decimal';
+import { prorate, ZERO, type Decimal } from '../numbers/decimal';
 import { mergeDoubts, type TaxDoubt } from './doubts';
 
 /** Shares with one acquisition. Won amounts are unrounded, and null without a rate. */
@@ -15,21 +15,31 @@ export interface Lot {
   doubts: readonly TaxDoubt[];
 }
 
+function resized(lot: Lot, units: bigint, costKrw: Decimal | null, feeKrw: Decimal | null): Lot {
+  return {
+    units,
+    costKrw,
+    feeKrw,
+    acquiredOn: lot.acquiredOn,
+    order: lot.order,
+    doubts: lot.doubts,
+  };
+}
+
+export function prorateKnown(won: Decimal | null, part: bigint, whole: bigint): Decimal | null {
+  return won === null || won === ZERO ? won : prorate(won, part, whole);
+}
+
 /** The first `units` of a lot. */
 export function partOf(lot: Lot, units: bigint): Lot {
   if (units === lot.units) return lot;
-  const share = (won: Decimal | null): Decimal | null =>
-    won === null ? null : prorate(won, units, lot.units);
-  return { ...lot, units, costKrw: share(lot.costKrw), feeKrw: share(lot.feeKrw) };
+  const costKrw = prorateKnown(lot.costKrw, units, lot.units);
+  return resized(lot, units, costKrw, prorateKnown(lot.feeKrw, units, lot.units));
 }
 
 function without(lot: Lot, part: Lot): Lot {
-  return {
-    ...lot,
-    units: lot.units - part.units,
-    costKrw: subtractKnown(lot.costKrw, part.costKrw),
-    feeKrw: subtractKnown(lot.feeKrw, part.feeKrw),
-  };
+  const costKrw = subtractKnown(lot.costKrw, part.costKrw);
+  return resized(lot, lot.units - part.units, costKrw, subtractKnown(lot.feeKrw, part.feeKrw));
 }
 
 function pool(a: Lot, b: Lot): Lot {
@@ -51,7 +61,8 @@ export class LotQueue {
   add(lot: Lot): void {
     let index = this.lots.length;
     while (index > this.head && (this.lots[index - 1] as Lot).order > lot.order) index -= 1;
-    this.lots.splice(index, 0, lot);
+    if (index === this.lots.length) this.lots.push(lot);
+    else this.lots.splice(index, 0, lot);
   }
 
   /** The lots in the order that a sale takes them: under moving average, one pool. */

@@ -30,7 +30,7 @@ export function koreanSettlementDate(tradeDate: string): string {
   return nearest(usSettlementDate(tradeDate), 1, isKoreanBankDay);
 }
 
-/** The latest trading day that settles on or before `settledOn`. */
+/** Works back from a settlement date. Where several trading days share it, gives the last. */
 export function tradeDateOfSettlement(
   settledOn: string,
   settlementDate: (tradeDate: string) => string = koreanSettlementDate,

@@ -1121,7 +1121,7 @@ export interface components {
             cursor: number;
             has_more: boolean;
             /** @description In the order in which they were last written, deleted ones included. */
-            items: components["schemas"]["Entry"][];
+            items: components["schemas"]["PurchaseLot"][];
         };
         /** @enum {string} */
         MarketErrorCode: "unknown_symbol" | "too_many_symbols" | "market_data_unavailable";
@@ -1289,6 +1289,10 @@ export interface components {
             /** Format: int64 */
             revision: number;
             server_time: components["schemas"]["Instant"];
+        };
+        PurchaseLot: components["schemas"]["Entry"] & {
+            /** Format: uuid */
+            user_id: string;
         };
         Push: {
             changes: components["schemas"]["Change"][];
@@ -2414,7 +2418,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Entry"];
+                    "application/json": components["schemas"]["PurchaseLot"];
                 };
             };
             /** @description An error */
@@ -2444,7 +2448,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Entry"];
+                    "application/json": components["schemas"]["PurchaseLot"];
                 };
             };
             /** @description An error */
@@ -2478,7 +2482,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Entry"];
+                    "application/json": components["schemas"]["PurchaseLot"];
                 };
             };
             /** @description An error */

@@ -33,11 +33,11 @@ pub struct Settings {
     #[arg(long, env, value_delimiter = ',')]
     pub trusted_proxies: Vec<IpNet>,
 
-    /// Development only: the market clock starts at this instant.
+    /// In development, an RFC 3339 time from which the market's clock runs.
     #[arg(long, env)]
     pub start_time: Option<Timestamp>,
 
-    /// Development only: a call to `https://HOST/PATH` goes to `UPSTREAM_URL/HOST/PATH`.
+    /// In development, a stand-in that gets all outside calls, as `UPSTREAM_URL/HOST/PATH`.
     #[arg(long, env)]
     pub upstream_url: Option<Url>,
 }

@@ -22,10 +22,17 @@ use crate::{
 };
 
 #[derive(Serialize, ToSchema)]
+pub struct PurchaseLot {
+    user_id: Uuid,
+    #[serde(flatten)]
+    #[schema(value_type = Entry)]
+    entry: UserRecord,
+}
+
+#[derive(Serialize, ToSchema)]
 pub struct Lots {
     /// In the order in which they were last written, deleted ones included.
-    #[schema(value_type = Vec<Entry>)]
-    items: Vec<UserRecord>,
+    items: Vec<PurchaseLot>,
     /// Pass it as `since` for the next page, or later for what has changed.
     cursor: i64,
     has_more: bool,
@@ -44,20 +51,22 @@ pub async fn list_lots(
     let read =
         async |connection: &mut _| query.read(connection, user.user_id, Scope::Entries).await;
     let Page { rows, cursor, latest } = services.database.run(read).await?;
-    let items = rows.into_iter().map(|stored| stored.record).collect();
+    let lots =
+        rows.into_iter().map(|stored| PurchaseLot { user_id: user.user_id, entry: stored.record });
+    let items = lots.collect();
     Ok(Json(Lots { items, cursor, has_more: cursor < latest.revision, checkpoint: latest.id() }))
 }
 
 /// Stores a whole entry, of kind `buy` unless it says otherwise, and gives the one that stands.
 ///
 /// A repeat changes nothing. Over an existing entry, the later `updated_at` wins.
-#[utoipa::path(tag = "lots", request_body = LotFields, security(("bearer" = [])), responses((status = OK, body = Entry)))]
+#[utoipa::path(tag = "lots", request_body = LotFields, security(("bearer" = [])), responses((status = OK, body = PurchaseLot)))]
 #[post("/lots")]
 pub async fn create_lot(
     user: SignedIn,
     services: Data<Services>,
     Valid(fields): Valid<LotFields>,
-) -> ApiResult<Json<UserRecord>> {
+) -> ApiResult<Json<PurchaseLot>> {
     let (id, today, now) = (fields.id()?, Today::of(&services), Instant::now());
     change_lot(&services, user, id, |stored| {
         let defaults = json!({
@@ -77,14 +86,14 @@ pub async fn create_lot(
 ///
 /// With `updated_at`, the change applies only if that is later than the stored one; only such a
 /// change brings a deleted entry back.
-#[utoipa::path(tag = "lots", request_body = LotFields, security(("bearer" = [])), responses((status = OK, body = Entry)))]
+#[utoipa::path(tag = "lots", request_body = LotFields, security(("bearer" = [])), responses((status = OK, body = PurchaseLot)))]
 #[patch("/lots/{id}")]
 pub async fn update_lot(
     user: SignedIn,
     services: Data<Services>,
     id: Path<Uuid>,
     Valid(fields): Valid<LotFields>,
-) -> ApiResult<Json<UserRecord>> {
+) -> ApiResult<Json<PurchaseLot>> {
     let today = Today::of(&services);
     change_lot(&services, user, *id, |stored| {
         let stored = stored.filter(|entry| fields.is_dated() || !entry.deleted);
@@ -101,13 +110,13 @@ pub async fn update_lot(
 }
 
 /// Marks an entry as deleted, and gives it.
-#[utoipa::path(tag = "lots", security(("bearer" = [])), responses((status = OK, body = Entry)))]
+#[utoipa::path(tag = "lots", security(("bearer" = [])), responses((status = OK, body = PurchaseLot)))]
 #[delete("/lots/{id}")]
 pub async fn delete_lot(
     user: SignedIn,
     services: Data<Services>,
     id: Path<Uuid>,
-) -> ApiResult<Json<UserRecord>> {
+) -> ApiResult<Json<PurchaseLot>> {
     change_lot(&services, user, *id, |stored| {
         let mut entry = stored.ok_or(CommonErrorCode::NotFound)?.clone();
         entry.deleted = true;
@@ -128,7 +137,7 @@ async fn change_lot(
     user: SignedIn,
     id: Uuid,
     plan: impl FnOnce(Option<&Entry>) -> ApiResult<Intent>,
-) -> ApiResult<Json<UserRecord>> {
+) -> ApiResult<Json<PurchaseLot>> {
     let changed = services.database.transaction(async |connection| {
         let mut writer = Writer::lock(connection, user.user_id).await?;
         let found = writer.storage.find([Key::Entry(id)].into_iter()).await?;
@@ -150,5 +159,5 @@ async fn change_lot(
         let outcome = writer.apply(vec![write]).await?.pop();
         outcome.ok_or(CommonErrorCode::Internal)?.into_record()
     });
-    changed.await.map(Json)
+    Ok(Json(PurchaseLot { user_id: user.user_id, entry: changed.await? }))
 }

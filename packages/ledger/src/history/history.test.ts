@@ -77,6 +77,10 @@ test('value, money put in and the same money in the index', () => {
   });
 });
 
+test('the index starts with the money paid, not with the first close', () => {
+  expect(rangeOf([buy(MON, 10, 120)]).index).toEqual(['1200', '1320', '1320', '1584']);
+});
+
 test('a range starts from the value of its first day', () => {
   expect(rangeOf([buy(MON, 10, 100)], { from: TUE })).toMatchObject({
     value: ['2000', '1000', '1500'],

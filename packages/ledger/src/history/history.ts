@@ -74,16 +74,16 @@ export function portfolioHistory(input: HistoryInput): History {
   return { days, estimated: daily.estimated, rateDoubt };
 }
 
-function benchmarkValues(days: readonly HistoryDay[]): (Decimal | null)[] {
+/** A range that starts with the first entry opens with the money paid, not with what it bought. */
+function benchmarkValues(days: readonly HistoryDay[], isFromStart: boolean): (Decimal | null)[] {
   let value: Decimal | null = null;
   return days.map(({ benchmarkLevel: level, flows, value: own }, index) => {
     const levelBefore = days[index - 1]?.benchmarkLevel;
-    if (index === 0) value = level === null ? null : own;
-    else if (value === null || level === null || !levelBefore) value = null;
-    else {
-      const net = subtractKnown(flows.inflow, flows.outflow);
-      value = net === null ? null : max(ZERO, add(prorate(value, level, levelBefore), net));
-    }
+    const net = subtractKnown(flows.inflow, flows.outflow);
+    if (level === null) value = null;
+    else if (index === 0) value = isFromStart ? net && max(ZERO, net) : own;
+    else if (value === null || net === null || !levelBefore) value = null;
+    else value = max(ZERO, add(prorate(value, level, levelBefore), net));
     return value;
   });
 }
@@ -117,7 +117,7 @@ export function historyRange(history: History, from: string | null): HistoryRang
   const before = from === null ? 0 : countThrough(allDays, dayOf(from));
   const days = history.days.slice(Math.max(0, before - 1));
   const [first] = days;
-  const benchmark = benchmarkValues(days);
+  const benchmark = benchmarkValues(days, before === 0);
   const lastLevel = days[days.length - 1]?.benchmarkLevel ?? null;
   return {
     points: days.map(({ day, value, putIn }, index) => ({

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { renderScreen, seedMarket, serve } from '../../testing';
@@ -29,8 +29,15 @@ test('a card opens its story', async () => {
   fireEvent(await screen.findByTestId('news-list'), 'layout', {
     nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } },
   });
-  fireEvent.press(await screen.findByText('반도체주 상승'));
-  expect(navigated).toMatchObject([{ name: 'NewsDetail', params: { id: 'one' } }]);
+  const headline = await screen.findByText('반도체주 상승');
+  // The list takes no touches until its rows are measured.
+  fireEvent(headline, 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 130 } },
+  });
+  await waitFor(() => {
+    fireEvent.press(headline);
+    expect(navigated).toMatchObject([{ name: 'NewsDetail', params: { id: 'one' } }]);
+  });
 });
 
 test('a story shows both languages and opens the original in the in-app browser', async () => {

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.xs,
   },
-  detail: { maxWidth: '55%' },
+  detail: { maxWidth: '64%' },
   switch: { height: 28 },
 });

@@ -7,6 +7,7 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useMessages } from '../../i18n';
 import { onlineAtom } from '../../state/network';
 import { EmptyState, ErrorState, IconButton, Screen, Stack } from '../../ui';
+import { MarketStatusBar } from '../../widgets';
 import { AboutSheet } from './AboutSheet';
 import { Composer } from './composer/Composer';
 import { ConnectionBar } from './ConnectionBar';
@@ -81,6 +82,7 @@ export function ChatScreen(): ReactElement {
       banner={
         <>
           <ConnectionBar isOnline={isOnline} isReconnecting={connection === 'reconnecting'} />
+          {isOnline && <MarketStatusBar />}
           {isModerator && <ReviewBanner onPress={show('moderation')} />}
         </>
       }

@@ -112,7 +112,9 @@ export function PreviewStep({
       lead={
         newest &&
         oldest &&
-        `${formatDate(oldest.purchased_on, language)} – ${formatDate(newest.purchased_on, language)}`
+        [...new Set([oldest.purchased_on, newest.purchased_on])]
+          .map((date) => formatDate(date, language))
+          .join(' – ')
       }
       footer={
         newest ? (

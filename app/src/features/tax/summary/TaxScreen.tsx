@@ -1,10 +1,16 @@
-import { dueDates, taxYears } from '@seohak/ledger';
+import { dueDates, taxYears, ZERO } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { currentYearAtom, koreaDateAtom, taxBookAtom, taxYearAtom } from '../../../state/ledger';
+import {
+  currentYearAtom,
+  koreaDateAtom,
+  taxBookAtom,
+  taxYearAtom,
+  typedAmountsAtom,
+} from '../../../state/ledger';
 import { Button, Screen, Text } from '../../../ui';
 import { LinkCard } from '../../../ui/LinkCard';
 import { MarketStatusBar } from '../../../widgets';
@@ -16,10 +22,11 @@ import { AccountsCard, BrokerQuestion } from './accounts';
 import { ProvisionalCard, UnknownTaxNotices } from './doubts';
 import { SummaryCard } from './SummaryCard';
 
-/** The year to be filed next if it has sales, else the latest that has. */
+/** The year to be filed next if it has sales or a typed gain, else the latest with sales. */
 const likelyYearAtom = atom((get) => {
   const current = get(currentYearAtom);
   const toFile = get(koreaDateAtom) <= dueDates(current - 1).national ? current - 1 : current;
+  if (get(typedAmountsAtom)(toFile, 'otherGain') !== ZERO) return toFile;
   const withSales = taxYears(get(taxBookAtom));
   return withSales.includes(toFile) ? toFile : (withSales[withSales.length - 1] ?? toFile);
 });

@@ -41,7 +41,7 @@ export function toWon(product: WonProduct | null): Decimal | null {
 }
 
 /** The rate at which the user's own money moved. */
-export function cashRate({ parsed, baseRate }: Movement): Rate | null {
+export function cashRate({ parsed, baseRate }: Pick<Movement, 'parsed' | 'baseRate'>): Rate | null {
   return parsed.paidRate ?? baseRate;
 }
 

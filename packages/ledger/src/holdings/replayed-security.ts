@@ -86,12 +86,13 @@ export class ReplayedSecurity implements Security {
       position.dividends = add(position.dividends, parsed.amount);
       position.withheld = add(position.withheld, parsed.withheld);
     } else {
-      const movement = this.startMovement(parsed, account);
       const pool = this.sides?.of(parsed, account.id) ?? position;
-      if (kind === 'buy' || kind === 'opening') this.acquire(pool, movement);
-      else this.giveUp(pool, movement, position);
+      const isAcquired = kind === 'buy' || kind === 'opening';
+      const units = isAcquired
+        ? this.acquire(pool, parsed, account)
+        : this.giveUp(pool, parsed, account);
       if (!this.sides && this.positions.size === 1) this.held = position.units;
-      else if (kind !== 'transfer') this.held += kind === 'sell' ? -movement.units : movement.units;
+      else if (kind !== 'transfer') this.held += isAcquired ? units : -units;
     }
     this.movementDays.push(parsed.day);
     this.heldAfter.push(this.held);
@@ -118,7 +119,7 @@ export class ReplayedSecurity implements Security {
       kind,
       day,
       settledOn: date,
-      baseRate: parsed.baseRate ?? rate,
+      baseRate: rate,
       units: kind === 'dividend' ? 0n : this.scale.unitsOf(parsed.millionths, parsed),
       missingUnits: 0n,
       carried: null,
@@ -130,27 +131,33 @@ export class ReplayedSecurity implements Security {
     this.kept.set(movement.parsed, movement);
   }
 
-  private acquire(pool: Position, movement: Movement): void {
-    const { kind, amount, sharesDay } = movement.parsed;
-    const rate = cashRate(movement);
-    const basis = { cost: amount, paid: rate && amount * rate.value };
-    putIn(pool, movement.units, basis, doubtOf(rate));
-    if (kind === 'opening') this.carry(movement, basis);
+  /** Gives the units that came in. */
+  private acquire(pool: Position, parsed: ParsedEntry, account: OpenAccount): bigint {
+    const { kind, amount, sharesDay } = parsed;
+    const units = this.scale.unitsOf(parsed.millionths, parsed);
+    const rate = cashRate({ parsed, baseRate: account.settle(parsed).rate });
+    const paid = rate && amount * rate.value;
+    putIn(pool, units, { cost: amount, paid }, doubtOf(rate));
+    if (kind === 'opening') this.carry(this.startMovement(parsed, account), { cost: amount, paid });
     if (sharesDay < this.firstSharesDay) this.firstSharesDay = sharesDay;
+    return units;
   }
 
-  private giveUp(pool: Position, movement: Movement, position: Position): void {
+  /** Gives the units that left, which are never more than were held. */
+  private giveUp(pool: Position, parsed: ParsedEntry, account: OpenAccount): bigint {
+    const movement = this.startMovement(parsed, account);
     this.limitToHeld(movement, pool.units);
-    if (movement.units === 0n) return;
+    if (movement.units === 0n) return 0n;
     const doubt = pool.rateDoubt;
     const basis = takeOut(pool, movement.units);
-    if (movement.kind === 'sell') realize(position, movement, basis);
+    if (movement.kind === 'sell') realize(account.position, movement, basis);
     else {
       const to = receivingAccountOf(movement);
-      const receiving = this.sides?.of(movement.parsed, to) ?? this.accountOf(to).position;
+      const receiving = this.sides?.of(parsed, to) ?? this.accountOf(to).position;
       putIn(receiving, movement.units, basis, doubt);
       this.carry(movement, basis);
     }
+    return movement.units;
   }
 
   /** A reverse split can leave a count that six decimals cannot name: the nearest takes it all. */

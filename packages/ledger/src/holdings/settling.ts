@@ -16,16 +16,18 @@ function settlingAt(rates: BaseRates, isForeign: boolean): Settle {
   const ofTrade = memoize((day: number) =>
     on(defaultSettlementDate('buy', dateOfDay(day), isForeign)),
   );
-  return ({ kind, day, statedSettlement }) => {
+  const usual: Settle = ({ kind, day, statedSettlement }) => {
     if (statedSettlement !== null) return on(statedSettlement);
     if (kind === 'buy' || kind === 'sell') return ofTrade(day);
     return on(defaultSettlementDate(kind, dateOfDay(day), isForeign));
   };
+  return (parsed) =>
+    parsed.baseRate ? { date: usual(parsed).date, rate: parsed.baseRate } : usual(parsed);
 }
 
 const byRates = new WeakMap<BaseRates, Record<'inKorea' | 'abroad', Settle>>();
 
-/** Gives an entry's settlement date and that day's rate. An edit leaves every day worked out. */
+/** Gives an entry's settlement date and base rate: its own, else that day's. An edit leaves every day worked out. */
 export function settling(rates: BaseRates, isForeign: boolean): Settle {
   const known = byRates.get(rates) ?? {
     inKorea: settlingAt(rates, false),

@@ -24,5 +24,7 @@ module.exports = {
   projects: [project('ios'), project('android')],
   // Most of a cold run is compiling React Native, which each further worker would do again.
   maxWorkers: 1,
+  // This also keeps the tests in a worker, which Jest ends despite the query cache's timers.
+  workerIdleMemoryLimit: '2GB',
   testTimeout: 600_000,
 };

@@ -1,6 +1,6 @@
-import { toPlain, type DatedValue } from '@seohak/ledger';
+import { isWonRate, toPlain, type DatedValue } from '@seohak/ledger';
 import { readDate } from './cells/dates';
-import { isWonRate, readNumber } from './cells/numbers';
+import { readNumber } from './cells/numbers';
 import { keyOf } from './cells/text';
 import { FileError } from './file-error';
 import type { Grid, Source } from './files/source';

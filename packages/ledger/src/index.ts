@@ -18,6 +18,7 @@ export * from './holdings/trades';
 export type * from './holdings/types';
 export * from './holdings/valuation';
 export * from './market/base-rates';
+export * from './market/won-rate';
 export { dayOf, yearOf } from './market/days';
 export {
   calendarSeries,

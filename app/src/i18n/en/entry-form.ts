@@ -83,6 +83,7 @@ export const entryForm: typeof ko = {
     required: 'This is required.',
     malformed: 'Check this value.',
     not_a_number: 'Enter a number, such as 1,250.5',
+    not_a_rate: 'Enter the won for one dollar, such as 1,380.5.',
     not_whole: 'Enter a whole number.',
     not_positive: 'Must be more than 0.',
     negative: 'Must be 0 or more.',

@@ -81,6 +81,7 @@ export const entryForm = {
     required: '입력해 주세요.',
     malformed: '올바른 값인지 확인해 주세요.',
     not_a_number: '숫자로 입력해 주세요. 예: 1,250.5',
+    not_a_rate: '1달러가 몇 원인지 입력해 주세요. 예: 1,380.5',
     not_whole: '정수로 입력해 주세요.',
     not_positive: '0보다 커야 해요.',
     negative: '0 이상이어야 해요.',

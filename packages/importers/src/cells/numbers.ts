@@ -44,10 +44,3 @@ export function readNumber(cell: string, mark: DecimalMark): Decimal | null {
   const value = parseTypedNumber(bracketed ?? text);
   return value !== null && bracketed ? negate(value) : value;
 }
-
-const [LOWEST_RATE, HIGHEST_RATE] = [decimal(100), decimal(10_000)];
-
-/** Whether a number can be won for a dollar. Anything else is another currency or a misread. */
-export function isWonRate(value: Decimal): boolean {
-  return value >= LOWEST_RATE && value <= HIGHEST_RATE;
-}

@@ -1,4 +1,5 @@
 import {
+  isWonRate,
   abs,
   add,
   decimal,
@@ -10,7 +11,6 @@ import {
   ZERO,
   type Decimal,
 } from '@seohak/ledger';
-import { isWonRate } from '../cells/numbers';
 import type { Action, Field, NumberField } from '../layouts/layout';
 import type { Activity, ProblemReason } from './activity';
 

@@ -61,6 +61,7 @@ test.each<[Partial<FormValues>, object]>([
     { unit_price_usd: 'not_positive' },
   ],
   [{ kind: 'dividend', amount_usd: '2', tax_usd: '3' }, { tax_usd: 'above_dividend' }],
+  [{ ...purchase, rate: '1.380' }, { rate: 'not_a_rate' }],
   [{ kind: 'split', ratio_old: '1', ratio_new: '1.5' }, { ratio_new: 'not_whole' }],
   [{ kind: 'split', ratio_old: '2', ratio_new: '2' }, { ratio_new: 'same' }],
   [{ kind: 'rename', to_symbol: 'AAPL' }, { to_symbol: 'same' }],

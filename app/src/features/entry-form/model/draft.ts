@@ -1,6 +1,7 @@
 import { checkEntry, type EntryDraft, type EntryFault, type EntryProblem } from '@seohak/contract';
 import {
   type Decimal,
+  isWonRate,
   parseDecimal,
   parseTypedNumber,
   quantityForAmount,
@@ -22,6 +23,7 @@ export type Problem =
   | EntryProblem
   | 'not_a_number'
   | 'not_whole'
+  | 'not_a_rate'
   | 'negative'
   | 'too_many_shares'
   | 'price_too_precise'
@@ -119,6 +121,10 @@ export function problemsOf(values: FormValues, base: EntryDraft, now: number): P
     }
   }
 
+  for (const field of ['rate', 'base_rate'] as const) {
+    const rate = shown.includes(field) ? numberOf(draft[field]) : null;
+    if (rate !== null && !isWonRate(rate)) problems[field] ??= 'not_a_rate';
+  }
   if (isByAmount(values) && numberOf(draft.unit_price_usd) === ZERO) {
     problems.unit_price_usd = 'not_positive';
   }

@@ -122,7 +122,7 @@ test('pasted rows are mapped and asked about once', async ({ page }) => {
   await page.getByTestId('spelling-dmy').click();
   await page.getByTestId('answer-ticker').fill('tiny');
   await page.getByTestId('import-next').click();
-  await expect(page.getByText('2025년 4월 3일', { exact: true })).toBeVisible();
+  await expect(page.getByText('2025년 4월 3일', { exact: true }).last()).toBeVisible();
   await confirm(page);
 
   await page.getByTestId('import-another').click();

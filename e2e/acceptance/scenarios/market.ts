@@ -26,6 +26,7 @@ export const marketScenarios: Scenario[] = [
       await seeWatchlist(device, ['AAPL', 'BA', 'C']);
 
       await reorderWatchlist(device, 'C', 'AAPL');
+      await seeWatchlist(device, ['C', 'AAPL', 'BA']);
       await device.restart();
 
       await device.tap('tab-Watchlist');
@@ -49,6 +50,7 @@ export const marketScenarios: Scenario[] = [
 
       await device.scrollTo(watchRow(c), 'watchlist');
       await reorderWatchlist(device, d, b);
+      await seeWatchlist(device, [a, d, b, c, e]);
       await device.restart();
 
       await device.tap('tab-Watchlist');

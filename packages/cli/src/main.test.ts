@@ -79,7 +79,7 @@ function spawn(...args: string[]) {
     execFile(
       process.execPath,
       ['--import', 'tsx', main, ...args],
-      { env: { ...process.env, INIT_CWD: folder } },
+      { env: { ...process.env, npm_lifecycle_event: 'report', INIT_CWD: folder } },
       (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
     );
   }) as Promise<{ code: unknown; stdout: string; stderr: string }>;

@@ -11,7 +11,8 @@ createCommand()
     const { output, warning } = await runReport(
       files,
       options,
-      process.env.INIT_CWD ?? process.cwd(),
+      // `npm run report` starts in the checkout, wherever it was typed.
+      (process.env.npm_lifecycle_event === 'report' && process.env.INIT_CWD) || process.cwd(),
     );
     process.stdout.write(output);
     process.stderr.write(warning);

@@ -1,18 +1,9 @@
 // Two server processes on one database, heard through the app's own room logic.
 import { randomUUID } from 'node:crypto';
-import { answerOf, createClient } from '@seohak/contract';
+import { createClient } from '@seohak/contract';
 import { expect, onTestFinished, test } from 'vitest';
-import { WebSocket } from 'ws';
-import { Room } from '../../app/src/features/chat/room/room';
-import {
-  chatSocketUrl,
-  decide,
-  listen,
-  readHistory,
-  say,
-  signInMany,
-  signInModerator,
-} from '../support/chat';
+import { decide, listen, readHistory, say, signInMany, signInModerator } from '../support/chat';
+import { enterRoom } from '../support/chat-room';
 import { startServer, type TestServer } from '../support/server';
 import { signIn } from '../support/sign-in';
 
@@ -27,24 +18,10 @@ async function startPair() {
 
 /** A client whose every new socket goes to the next server, as behind a load balancer. */
 async function enter(...servers: TestServer[]) {
-  let sockets = 0;
-  let server = servers[0]!;
-  const room = new Room({
-    fetchPage: (before) =>
-      answerOf(server.api.GET('/chat/messages', { params: { query: { before } } })),
-    openSocket({ onOpen, onEvent, onClose }) {
-      server = servers[sockets++ % servers.length]!;
-      const socket = new WebSocket(chatSocketUrl(server));
-      socket.on('open', onOpen).on('close', onClose).on('error', onClose);
-      socket.on('message', (frame) => onEvent(JSON.parse(String(frame))));
-      return () => socket.close();
-    },
-  });
-  room.setFollowing(false);
-  room.enter();
-  onTestFinished(() => room.leave());
+  const urls = servers.map(({ url }) => url);
+  const { room, sockets } = enterRoom(urls, { isFollowing: false });
   await expect.poll(() => room.getState().connection).toBe('live');
-  return { messages: () => room.getState().history?.messages, sockets: () => sockets };
+  return { messages: () => room.getState().history?.messages, sockets };
 }
 
 test('a message posted to one instance reaches the listeners of both', async () => {

@@ -5,9 +5,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { answerOf, createClient } from '@seohak/contract';
 import { purchase } from '@seohak/sync/testing';
 import { expect, onTestFinished } from 'vitest';
-import { WebSocket } from 'ws';
-import { Room } from '../../app/src/features/chat/room/room';
 import { readHistory, signInMany } from '../support/chat';
+import { enterRoom } from '../support/chat-room';
 import { openSyncDevice } from '../support/sync-device';
 import type { Cluster } from './cluster';
 
@@ -16,22 +15,6 @@ const succeeds = (work: Promise<unknown>) =>
     () => true,
     () => false,
   );
-
-function enterRoom(url: string) {
-  const api = createClient({ baseUrl: url });
-  const room = new Room({
-    fetchPage: (before) => answerOf(api.GET('/chat/messages', { params: { query: { before } } })),
-    openSocket({ onOpen, onEvent, onClose }) {
-      const socket = new WebSocket(`${url}/chat/ws`);
-      socket.on('open', onOpen).on('close', onClose).on('error', onClose);
-      socket.on('message', (frame) => onEvent(JSON.parse(String(frame))));
-      return () => socket.close();
-    },
-  });
-  room.enter();
-  onTestFinished(() => room.leave());
-  return room;
-}
 
 export async function startCrowd(cluster: Cluster, size: number) {
   const tally = { edits: 0, posts: 0, failedRequests: 0, quotes: 0, missedQuotes: [] as string[] };
@@ -57,7 +40,13 @@ export async function startCrowd(cluster: Cluster, size: number) {
     (await signInMany(cluster.instances[0], size)).map(async ({ token, profile }) => {
       const api = createClient({ baseUrl: cluster.url, token: () => token });
       const devices = [await openSyncDevice(api), await openSyncDevice(api)];
-      return { id: profile.id, api, devices, room: enterRoom(cluster.url), saved: [] as string[] };
+      return {
+        id: profile.id,
+        api,
+        devices,
+        room: enterRoom([cluster.url]).room,
+        saved: [] as string[],
+      };
     }),
   );
 

@@ -24,13 +24,9 @@ export async function contractFiles(binary: string): Promise<Map<string, string>
     'openapi.json': `${JSON.stringify(contract.openapi, null, 2)}\n`,
     'schema.ts':
       HEADER + astToString(await openapiTS(contract.openapi, { defaultNonNullable: false })),
-    'limits.ts': HEADER + (limits.join('') || 'export {};\n'),
+    'limits.ts': HEADER + limits.join(''),
     'calendar.json': `${JSON.stringify(contract.calendar)}\n`,
     'symbols.json': `${JSON.stringify(contract.symbols)}\n`,
   };
-  return new Map(
-    Object.entries(files)
-      .filter(([, content]) => content !== 'null\n')
-      .map(([name, content]) => [join(FOLDER, name), content]),
-  );
+  return new Map(Object.entries(files).map(([name, content]) => [join(FOLDER, name), content]));
 }

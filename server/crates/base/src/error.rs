@@ -101,10 +101,6 @@ impl ApiError {
     pub fn is(&self, refusal: impl Refusal) -> bool {
         self.body.code == refusal.parts().1
     }
-
-    pub fn code(&self) -> &'static str {
-        self.body.code
-    }
 }
 
 impl<R: Refusal> From<R> for ApiError {

@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 
 import { type Feature, FeaturesContext } from '../navigation';
 import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenFocus } from './ScreenFocus';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -52,7 +53,10 @@ function Tabs(): ReactElement {
 
 export function Navigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       {stackScreens(use(FeaturesContext)).map(([name, { component: Component }]) => (
         <Stack.Screen key={name} name={name}>

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useMessages } from '../i18n';
@@ -21,6 +21,8 @@ export function Header({ title, tab, children }: HeaderProps): ReactElement {
   const t = useMessages('common');
   const navigation = useAppNavigation();
   const goBack = useGoBack();
+  // A browser shows it in its tab and its history.
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <Row gap={0} wrap={tab} style={[styles.header, tab && styles.tab]}>
       {!tab && (

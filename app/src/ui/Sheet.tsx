@@ -1,9 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMessages } from '../i18n';
+import { holdFocus } from '../platform/focus';
 import { IconButton } from './Button';
 import { KeyboardSafe } from './KeyboardSafe';
 import { Row } from './layout';
@@ -11,7 +13,6 @@ import { Text } from './Text';
 import { COLUMN_WIDTH, makeStyles, space } from './theme';
 
 interface SheetProps {
-  visible: boolean;
   title: string;
   onClose: () => void;
   /** Takes the screen's height and leaves scrolling to its children. */
@@ -20,20 +21,29 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const RISE = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: 48 }] } },
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+} as const;
+
 /** A panel over the bottom of the screen. Android's back button and Escape close it. */
 export function Sheet({
   visible,
-  title,
-  onClose,
-  tall,
-  testID,
-  children,
-}: SheetProps): ReactElement | null {
+  ...props
+}: SheetProps & { visible: boolean }): ReactElement | null {
+  // Unmounted rather than faded out: iOS refuses a new modal while another is still leaving.
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, tall, testID, children }: SheetProps): ReactElement {
   const t = useMessages('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // Unmounted rather than faded out: iOS refuses a new modal while another is still leaving.
-  if (!visible) return null;
+  const isStill = useReducedMotion();
+  // Taken while rendering: by the time that Modal looks, a field in the sheet may have the focus.
+  const [returnFocus] = useState(holdFocus);
+  useEffect(() => returnFocus, [returnFocus]);
   return (
     <Modal
       transparent
@@ -43,9 +53,14 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardSafe style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-        <View
+        <Animated.View
           testID={testID}
-          style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            !isStill && RISE,
+            { paddingBottom: insets.bottom },
+          ]}
         >
           <Row style={styles.header}>
             <Text variant="heading" role="heading" aria-level={2} style={styles.tall}>
@@ -60,7 +75,7 @@ export function Sheet({
               {children}
             </ScrollView>
           )}
-        </View>
+        </Animated.View>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </KeyboardSafe>
     </Modal>

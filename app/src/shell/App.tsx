@@ -9,6 +9,7 @@ import { FeaturesContext } from '../navigation';
 import { applyAppearance } from '../platform/appearance';
 import { watchDevice } from '../state/network';
 import { COLUMN_WIDTH, makeStyles, Toasts, useFontsReady, useTheme } from '../ui';
+import { BackgroundBoundary } from './BackgroundBoundary';
 import { features } from './features';
 import { createLinking } from './linking';
 import { Navigator } from './Navigator';
@@ -35,10 +36,19 @@ function Column(): ReactElement {
         <NavigationContainer
           linking={linking}
           theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
-          documentTitle={{ formatter: () => appName }}
+          documentTitle={{
+            formatter: (options) => (options?.title ? `${options.title} · ${appName}` : appName),
+          }}
         >
           <Navigator />
-          {features.map(({ Background }, index) => Background && <Background key={index} />)}
+          {features.map(
+            ({ Background }, index) =>
+              Background && (
+                <BackgroundBoundary key={index}>
+                  <Background />
+                </BackgroundBoundary>
+              ),
+          )}
         </NavigationContainer>
       </ErrorBoundary>
       <Toasts />

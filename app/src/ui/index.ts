@@ -12,6 +12,7 @@ export { Field } from './Field';
 export { Figure, FigureRow } from './Figure';
 export { fonts, useFontsReady } from './fonts';
 export { Divider, Row, Stack } from './layout';
+export { lazyScreen } from './lazyScreen';
 export { ListRow, SwitchRow } from './ListRow';
 export { Notice } from './Notice';
 export { PickerField } from './PickerField';

@@ -2,13 +2,24 @@ import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 import canvasKit from 'canvaskit-wasm/package.json' with { type: 'json' };
-import { generateSW } from 'workbox-build';
+import { generateSW, type RuntimeCaching } from 'workbox-build';
+
+type Plugin = NonNullable<NonNullable<RuntimeCaching['options']>['plugins']>[number];
 
 const dist = fileURLToPath(new URL('../dist/', import.meta.url));
 const page = await readFile(`${dist}index.html`, 'utf8');
 const firstScripts = [...page.matchAll(/<script src="\/app\/([^"]+)"/g)].flatMap(
   ([, path]) => path ?? [],
 );
+
+// A weak signal hangs, and a proxy answers for a server that is down. Workbox copies these
+// functions into the worker as text, so they use nothing from this file.
+const giveUpOnBadNetwork: Plugin = {
+  requestWillFetch: async ({ request }) =>
+    new Request(request, { signal: AbortSignal.timeout(4000) }),
+  fetchDidSucceed: async ({ response }) =>
+    response.status < 500 ? response : Promise.reject(new Error(response.statusText)),
+};
 
 // Charts and importers are saved when first used, and all the rest at once.
 const { warnings } = await generateSW({
@@ -35,7 +46,7 @@ const { warnings } = await generateSW({
       // The server's page comes first, so that a new release shows on the next visit.
       urlPattern: ({ request }) => request.mode === 'navigate',
       handler: 'NetworkOnly',
-      options: { precacheFallback: { fallbackURL: 'index.html' } },
+      options: { plugins: [giveUpOnBadNetwork], precacheFallback: { fallbackURL: 'index.html' } },
     },
     {
       urlPattern: /\/app\/(_expo|assets)\//,

@@ -1,0 +1,41 @@
+// What a browser adds to the app: installing, addresses, and code that arrives late.
+import { expect, test } from '../support/browser-test';
+import { openApp } from '../support/open-app';
+import { recordPurchase } from '../acceptance/steps/portfolio';
+
+test('it can be installed, and opens when the server hangs or its proxy fails', async ({
+  page,
+  context,
+  server,
+}) => {
+  const app = await openApp(page);
+  await recordPurchase(app, 'AAPL', '10', '100');
+  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+  const session = await context.newCDPSession(page);
+  const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
+  // A test's window is private, which is the one reason left not to install.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+  process.kill(server.pid, 'SIGSTOP');
+  try {
+    await page.reload();
+    await app.see('holding-AAPL');
+  } finally {
+    process.kill(server.pid, 'SIGCONT');
+  }
+
+  await context.route('**/*', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
+  await page.reload();
+  await app.see('holding-AAPL');
+});
+
+test('each screen names the tab, and an address that leads nowhere opens Market', async ({
+  page,
+}) => {
+  await page.goto('tax');
+  await expect(page).toHaveTitle('양도소득세 · 서학');
+  await page.getByTestId('back').tap();
+  await expect(page).toHaveTitle('시장 · 서학');
+  await page.goto('no/such/screen');
+  await expect(page).toHaveTitle('시장 · 서학');
+});

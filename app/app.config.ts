@@ -9,6 +9,10 @@ if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('ht
 
 const config: ExpoConfig = {
   name: '서학',
+  locales: {
+    en: { ios: { CFBundleDisplayName: 'Seohak' }, android: { app_name: 'Seohak' } },
+    ko: { ios: { CFBundleDisplayName: '서학' }, android: { app_name: '서학' } },
+  },
   slug: 'seohak',
   // Google's sign-in returns to a scheme named after the app's id.
   scheme: ['seohak', APP_ID],

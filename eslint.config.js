@@ -6,7 +6,12 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import ts from 'typescript-eslint';
 
-const SOURCE = ['app/src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts', 'scripts/**/*.ts'];
+const SOURCE = [
+  'app/src/**/*.{ts,tsx}',
+  'app/tools/*.mts',
+  'packages/*/src/**/*.ts',
+  'scripts/**/*.ts',
+];
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
 
 /** A layer of the app may import only the layers before it. */

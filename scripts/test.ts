@@ -22,7 +22,7 @@ const CHECKS: Record<string, () => Promise<void>> = {
     await cargo('fmt', '--all', '--check');
   },
   async types() {
-    const projects = await glob('{app,scripts,packages/*}/tsconfig.json', { cwd: ROOT });
+    const projects = await glob('{app,app/tools,scripts,packages/*}/tsconfig.json', { cwd: ROOT });
     for (const project of projects) await run('tsc', ['-p', project]);
   },
   unit: () => run('vitest', ['run', '--project', 'unit']),

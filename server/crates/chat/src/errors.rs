@@ -3,7 +3,7 @@ base::refusals! {
         MessageEmpty = (BAD_REQUEST, "message_empty", "The message is empty."),
         MessageTooLong = (BAD_REQUEST, "message_too_long", "A message holds at most 300 characters."),
         MessageUnprintable = (BAD_REQUEST, "message_unprintable", "The message holds a control character."),
-        TipRoomInvitation = (BAD_REQUEST, "tip_room_invitation", "Open-chat links, messenger ids and phone numbers are not allowed."),
+        TipRoomInvitation = (BAD_REQUEST, "tip_room_invitation", "Open-chat and shortened links, messenger ids and phone numbers are not allowed."),
         MessageIdTaken = (CONFLICT, "message_id_taken", "Another message has this id."),
         PostingTooFast = (TOO_MANY_REQUESTS, "posting_too_fast", "You can send one message every 3 seconds."),
         Muted = (FORBIDDEN, "muted", "You are muted."),

@@ -23,7 +23,7 @@ impl Nickname {
         {
             return Err(AccountErrorCode::InvalidNickname);
         }
-        if is_reserved(&name) {
+        if is_reserved(&name) || is_phone_number(&name) {
             return Err(AccountErrorCode::ReservedNickname);
         }
         Ok(Self(name))
@@ -64,6 +64,12 @@ fn is_reserved(name: &str) -> bool {
     })
 }
 
+/// Chat refuses phone numbers, and a nickname stands beside every message.
+fn is_phone_number(name: &str) -> bool {
+    let digits = name.replace('_', "");
+    digits.split(|c: char| !c.is_ascii_digit()).any(|run| run.len() == 11 && run.starts_with("010"))
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;
@@ -94,7 +100,7 @@ mod tests {
     }
 
     #[test]
-    fn refuses_names_that_look_official() {
+    fn refuses_names_that_look_official_or_are_phone_numbers() {
         for name in [
             "운영자",
             "서학_관리자",
@@ -104,6 +110,7 @@ mod tests {
             "the_admin",
             "Deleted_user",
             "탈퇴한사용자",
+            "리딩010_0000_5678",
         ] {
             assert!(
                 matches!(Nickname::parse(name), Err(AccountErrorCode::ReservedNickname)),

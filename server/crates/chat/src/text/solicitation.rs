@@ -8,22 +8,29 @@ use unicode_normalization::UnicodeNormalization;
 
 use super::is_invisible;
 
+/// A shortened link hides where it leads. Links cannot be tapped, so honest posts lose little.
+const SHORTENERS: &str = "bit.ly bitly.com buly.kr c11.kr cutt.ly goo.gl han.gl is.gd kko.kr kko.to \
+    linktr.ee litt.ly lrl.kr m.site.naver.com me2.do me2.kr naver.me ow.ly rb.gy rebrand.ly \
+    shorturl.at t.co t.ly tiny.cc tinyurl.com url.kr vo.la zrr.kr";
+
 static CONTACTS: LazyLock<RegexSet> = LazyLock::new(|| {
     let dot = r"\s*(?:\.|。|점|닷|\(\.\)|\[\.\])\s*";
     let gap = r"[\s.,_~/)·‐-―−\x{1173}-]{0,3}";
     let start = r"(?:^|[^0-9.,$]|[^0-9][.,])";
+    let shorteners = SHORTENERS.replace(' ', "|").replace('.', dot);
     RegexSet::new([
         format!(r"(?:open|pf|qr|invite)(?:{dot}|\s+)kakao"),
         format!(r"(?:^|[^a-z0-9$])(?:t|telegram|line|wa){dot}me\s*/"),
         format!(r"(?:band{dot}us|discord{dot}gg|discord{dot}com\s*/\s*invite)\s*/"),
         format!(r"chat{dot}whatsapp"),
+        format!(r"(?:^|[^a-z0-9$])(?:{shorteners})\s*/\s*[a-z0-9가-힣]"),
         // A messenger's name followed by a handle.
         r"(?:카톡|카카오톡|텔레그램|텔레|telegram)\s*(?:(?:아이디|id)\s*[:@]?|:?\s*@)\s*[a-z0-9_]{4,}"
             .to_owned(),
         // Mobile and internet numbers, however their digits are spaced.
         format!(r"{start}(?:0|\+\s?82{gap}0?) ?(?:1 ?0|7 ?0)(?:{gap}[0-9]){{8}}(?:$|[^0-9])"),
-        // Any other Korean number, in its usual three groups.
-        format!(r"{start}0[1-6][0-9]?[-) ]\s?[0-9]{{3,4}}[- ][0-9]{{4}}(?:$|[^0-9])"),
+        // Any other Korean number, in its usual three groups. 050x numbers forward to a mobile.
+        format!(r"{start}0(?:50[0-9]|[1-6][0-9]?)[-) ]\s?[0-9]{{3,4}}[- ][0-9]{{4}}(?:$|[^0-9])"),
     ])
     .expect("the patterns are valid")
 });
@@ -61,7 +68,7 @@ mod tests {
     use super::*;
 
     #[test]
-    fn refuses_open_chat_links_handles_and_phone_numbers() {
+    fn refuses_open_chat_and_shortened_links_handles_and_phone_numbers() {
         for body in [
             "무료 리딩 https://open.kakao.com/o/gAbCdEf",
             "open . kakao . com/o/abc",
@@ -84,6 +91,11 @@ mod tests {
             "0️⃣1️⃣0️⃣ 0000 5678",
             "02-000-5678",
             "031)0000-5678",
+            "0507-0000-5678",
+            "무료 입장 https://bit.ly/3abcDEF",
+            "han점gl/abc",
+            "여기로naver.me/xAbC",
+            "vo . la / 급등주",
         ] {
             assert!(invites_elsewhere(body), "{body}");
         }
@@ -104,6 +116,8 @@ mod tests {
             "$T.me too",
             "https://www.sec.gov/Archives/edgar/data/1318605/000162828024002390",
             "https://about.me/profile",
+            "https://www.microsoft.com/investor https://rabbit.ly/a",
+            "bit.ly 링크는 누르지 마세요",
         ] {
             assert!(!invites_elsewhere(body), "{body}");
         }

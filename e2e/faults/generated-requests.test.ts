@@ -2,20 +2,13 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { say, signInModerator } from '../support/chat';
+import { operations } from '../support/operations';
 import { startServer } from '../support/server';
 import { signIn } from '../support/sign-in';
-import { document, perhapsSpoiled, valuesOf } from './schema-values';
+import { perhapsSpoiled, valuesOf } from './schema-values';
 
 const RUNS = Number(process.env.GENERATED_REQUESTS ?? 60);
 const SEED = Number(process.env.SEED ?? 1);
-
-const operations = Object.entries(document.paths).flatMap(([path, methods]) =>
-  Object.entries(methods).map(([method, operation]) => ({
-    method: method.toUpperCase(),
-    path,
-    ...operation,
-  })),
-);
 
 let server;
 beforeAll(async () => void (server = await startServer()));

@@ -7,8 +7,8 @@ import * as limits from '@seohak/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { megabytes } from '../../bench/src/process-usage';
 import { signInModerator } from '../support/chat';
+import { operations } from '../support/operations';
 import { startServer } from '../support/server';
-import { document } from './schema-values';
 
 const MEMORY_CAP_MB = 150;
 const TIME_CAP_MS = 20_000;
@@ -36,11 +36,9 @@ async function refusalOf(method, path, body?, headers = {}, ends = true) {
   return `${response.statusCode} ${code}`;
 }
 
-const withBodies = Object.entries(document.paths).flatMap(([path, methods]) =>
-  Object.entries(methods)
-    .filter(([, operation]) => operation.requestBody)
-    .map(([method]) => [method.toUpperCase(), path.replace(/\{\w+\}/, randomUUID())]),
-);
+const withBodies = operations
+  .filter(({ requestBody }) => requestBody)
+  .map(({ method, path }) => [method, path.replace(/\{\w+\}/, randomUUID())]);
 const bomb = gzipSync(Buffer.alloc(200 * 1024 * 1024, ' '));
 
 test.each(withBodies)(
@@ -89,6 +87,19 @@ test.each([
       ? refusalOf(method, path + input)
       : refusalOf(method, path, JSON.stringify(input));
   expect(await refusal).toMatch(/^4(00|09|22) \w+$/);
+});
+
+test('a push that would have one large record sent back many times is refused', async () => {
+  const change = (value, updated_at) => ({
+    operation_id: randomUUID(),
+    based_on: [],
+    record: { key: 'notes/large', value, updated_at, deleted: false },
+  });
+  const changes = [
+    change('x'.repeat(limits.DOCUMENT_BYTES - 2), '2024-03-05T00:00:00Z'),
+    ...Array.from({ length: limits.CHANGES_PER_PUSH - 1 }, () => change('', lot.updated_at)),
+  ];
+  expect(await refusalOf('POST', '/sync', JSON.stringify({ changes }))).toBe('413 too_large');
 });
 
 test('an unknown path or method is refused in the usual shape', async () => {

@@ -1,8 +1,6 @@
 // Values for an OpenAPI schema: ones that fit it, and ones that only nearly do.
 import fc from 'fast-check';
-import document from '../../packages/contract/src/generated/openapi.json';
-
-export { document };
+import { schemas } from '../support/operations';
 
 const AWKWARD_TEXTS = [
   ...[
@@ -66,7 +64,7 @@ const TEXT_BY_NAME: [RegExp, fc.Arbitrary<string>][] = [
 /** `ids` are records that exist, so that requests reach past "not found". */
 export function valuesOf(schema, name: string, ids: string[]): fc.Arbitrary<unknown> {
   const child = (each, childName = name) => valuesOf(each, childName, ids);
-  if (schema.$ref) return child(document.components.schemas[schema.$ref.split('/').pop()]);
+  if (schema.$ref) return child(schemas[schema.$ref.split('/').pop()]);
   if (schema.oneOf) return fc.oneof(...schema.oneOf.map((each) => child(each)));
   if (schema.allOf)
     return fc

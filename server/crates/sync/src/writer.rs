@@ -14,6 +14,7 @@ use crate::{
     SyncErrorCode,
     checkpoint::Checkpoint,
     conflict::{Verdict, Write},
+    limits::DOCUMENT_BYTES_PER_USER,
     record::{Instant, Key, UserRecord},
     storage::{Storage, Stored},
 };
@@ -74,9 +75,22 @@ impl<'a> Writer<'a> {
     /// Applies the writes in order and gives an outcome for each.
     pub async fn apply(&mut self, writes: Vec<Write>) -> ApiResult<Vec<ChangeOutcome>> {
         let found = self.storage.find(writes.iter().map(|write| write.record.key())).await?;
-        let mut held = found.into_iter().map(|stored| (stored.record.key(), stored)).collect();
+        let mut held: HashMap<_, _> =
+            found.into_iter().map(|stored| (stored.record.key(), stored)).collect();
         let (before, now) = (self.checkpoint.revision, Instant::now());
-        let outcomes = writes.into_iter().map(|write| self.decide(&mut held, write, now)).collect();
+        let (mut outcomes, mut echoed_bytes) = (Vec::new(), 0);
+        for write in writes {
+            // An outcome repeats the stored record. Only naming one many times can pass the limit.
+            if let Some(Stored { record: UserRecord::Document(document), .. }) =
+                held.get(&write.record.key())
+            {
+                echoed_bytes += document.stored_bytes();
+            }
+            if echoed_bytes > DOCUMENT_BYTES_PER_USER {
+                return Err(CommonErrorCode::TooLarge.into());
+            }
+            outcomes.push(self.decide(&mut held, write, now));
+        }
 
         if self.checkpoint.revision > before {
             self.storage.put(held.values().filter(|stored| stored.revision > before)).await?;

@@ -1,27 +1,11 @@
-// Walks the OpenAPI document, so that a route added to any feature is checked without being listed.
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { answerOf } from '@seohak/contract';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { ROOT } from '../../scripts/paths';
+import { operations } from '../support/operations';
 import { startServer, type TestServer } from '../support/server';
 import { signIn, type TestUser } from '../support/sign-in';
 
-interface Operation {
-  security?: unknown[];
-  requestBody?: unknown;
-}
-
-const openApi = readFileSync(join(ROOT, 'packages/contract/src/generated/openapi.json'), 'utf8');
-const operations = Object.entries<Record<string, Operation>>(JSON.parse(openApi).paths).flatMap(
-  ([path, methods]) =>
-    Object.entries(methods).map(([method, operation]) => ({
-      route: `${method.toUpperCase()} ${path}`,
-      ...operation,
-    })),
-);
 const secured = operations.filter(({ security }) => security?.length);
 const open = operations.filter(({ security }) => !security?.length);
 
@@ -167,7 +151,8 @@ describe('with somebody to take from', () => {
   test.each(secured)('$route refuses a dead token and changes nothing', async ({ route }) => {
     for (const [kind, token] of Object.entries(deadTokens)) {
       const { status, text } = await call(route, owner, token);
-      expect([kind, status, JSON.parse(text).code]).toEqual([kind, 401, 'unauthorized']);
+      const code = kind === 'deleted' ? 'account_deleted' : 'unauthorized';
+      expect([kind, status, JSON.parse(text).code]).toEqual([kind, 401, code]);
     }
     await expectOwnerUntouched();
   });

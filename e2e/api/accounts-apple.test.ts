@@ -52,7 +52,7 @@ describe("Apple's refresh token", () => {
     const user = await signInWithApple();
     apple.state.down = true;
     await answerOf(user.api.DELETE('/me'));
-    expect(await outcomeOf(user.api.GET('/me'))).toBe('401 unauthorized');
+    expect(await outcomeOf(user.api.GET('/me'))).toBe('401 account_deleted');
     expect(grantsOf(user.sub)).toHaveLength(1);
 
     apple.state.down = false;
@@ -99,12 +99,13 @@ describe('a notification from Apple', () => {
   test.each(['account-deleted', 'account-delete'])(
     'of %s deletes the account, and may be repeated',
     async (type) => {
-      const { sub, profile } = await signInWithApple();
+      const { sub, profile, api } = await signInWithApple();
       expect([
         await notify({ type, sub }, { exp: undefined }),
         await notify({ type, sub }),
       ]).toEqual(['200', '200']);
       expect(await server.sql('SELECT id FROM profiles WHERE id = $1', [profile.id])).toEqual([]);
+      expect(await outcomeOf(api.GET('/me'))).toBe('401 account_deleted');
       expect(await orphans()).toEqual([]);
     },
   );

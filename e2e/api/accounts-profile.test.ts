@@ -64,8 +64,8 @@ describe('a session', () => {
     expect(returned.identity).toBe(phone.identity);
     expect((await signIn(server)).identity).not.toBe(phone.identity);
     expect([await status(phone), await status(tablet)]).toEqual([
-      '401 unauthorized',
-      '401 unauthorized',
+      '401 account_deleted',
+      '401 account_deleted',
     ]);
   });
 

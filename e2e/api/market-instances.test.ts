@@ -51,25 +51,51 @@ test('a restart finds the last prices and charts, though the provider is down', 
   );
 });
 
-test('quotes are served from memory while Postgres is frozen or dead', async () => {
+test('an instance that starts knows every listed symbol at once, though the provider hangs', async () => {
+  const yahoo = await startScriptedMarket();
+  const directory = 'Symbol|Security Name|Test Issue\nRARE|Rare Holdings|N\n';
+  yahoo.intercept(({ url }) =>
+    url.pathname.endsWith('nasdaqlisted.txt') ? new Response(directory) : undefined,
+  );
+  const { server } = await yahoo.startInstance();
+  const saved = "SELECT FROM market_cache WHERE key LIKE 'listings/%'";
+  await expect.poll(() => server.sql(saved)).toHaveLength(1);
+
+  yahoo.intercept(() => new Promise(() => {}));
+  const later = await yahoo.startInstance({
+    databaseUrl: server.databaseUrl,
+    env: { START_TIME: '2027-01-08T15:00:00Z' },
+  });
+  expect(await later.search('RARE')).toMatchObject([{ symbol: 'RARE' }]);
+});
+
+test('prices go on while Postgres is frozen or dead, and afterwards one instance polls again', async () => {
   const postgres = await startScratchPostgres();
   onTestFinished(() => postgres.remove());
   const yahoo = await startScriptedMarket();
   const databaseUrl = await createDatabase(postgres.url);
-  const both = [
-    await yahoo.startInstance({ databaseUrl }),
-    await yahoo.startInstance({ databaseUrl }),
-  ];
-  const shown = () => Promise.all(both.map((instance) => instance.shown('AAPL')));
-  await expect.poll(shown).toEqual(['200', '200']);
+  const first = await yahoo.startInstance({ databaseUrl, env: { YAHOO_USER_AGENT: 'first' } });
+  const second = await yahoo.startInstance({ databaseUrl, env: { YAHOO_USER_AGENT: 'second' } });
+  // Each is asked for a symbol of its own, so the one that polls must hear of the other's.
+  async function showNewPrices() {
+    const prices = [String(++yahoo.prices.AAPL), String(++yahoo.prices.TSLA)];
+    await expect
+      .poll(() => Promise.all([first.shown('AAPL'), second.shown('TSLA')]))
+      .toEqual(prices);
+  }
+  await showNewPrices();
 
   await postgres.freeze();
-  await expect.poll(() => both[1]?.shown('AAPL')).toBe('200 stale');
-  expect((await both[1]?.candles('AAPL'))?.candles).toHaveLength(1);
+  await showNewPrices();
+  expect((await second.candles('AAPL')).candles).toHaveLength(1);
   await postgres.kill();
-  expect(await shown()).toEqual([expect.stringMatching(/^200/), '200 stale']);
+  await showNewPrices();
 
+  // The crash has emptied the table of symbols in demand.
   await postgres.restart();
-  yahoo.prices.AAPL = 201;
-  await expect.poll(shown).toEqual(['201', '201']);
+  const latestPolls = () => yahoo.callsTo('/v7/finance/quote').slice(-10);
+  await expect
+    .poll(() => new Set(latestPolls().map(({ headers }) => headers['user-agent'])).size)
+    .toBe(1);
+  await showNewPrices();
 });

@@ -1,4 +1,6 @@
 // Live mode against a stand-in for the providers, written from their documented answers.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { bundledSymbols } from '@seohak/contract/symbols';
 import { describe, expect, test } from 'vitest';
 import { startScriptedMarket } from '../upstream/scripted-market';
 import { invalidCrumb } from '../upstream/yahoo';
@@ -79,6 +81,20 @@ test('the budget caps calls, however many symbols are in demand', async () => {
   const market = await yahoo.startInstance({ env: { YAHOO_CALLS_PER_MINUTE: '1' } });
   await expect.poll(() => market.server.log()).toContain('budget is spent');
   expect(yahoo.callsTo(QUOTE)).toHaveLength(1);
+});
+
+test('a stream of new symbols shares calls, so that it cannot spend the budget', async () => {
+  const yahoo = await startScriptedMarket();
+  const market = await yahoo.startInstance({ env: NO_MORE_POLLS });
+  await expect.poll(() => market.shown('KRW=X')).toBe('1450.2');
+  const [began, before] = [Date.now(), yahoo.callsTo(QUOTE).length];
+  const answers = [];
+  for (const { symbol } of bundledSymbols.slice(0, 30)) {
+    answers.push(market.quotes(symbol));
+    await sleep(40);
+  }
+  await Promise.all(answers);
+  expect(yahoo.callsTo(QUOTE).length - before).toBeLessThanOrEqual(1 + (Date.now() - began) / 600);
 });
 
 test('an absurd tick is held back, and a jump that later polls confirm is accepted', async () => {

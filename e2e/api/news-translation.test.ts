@@ -79,7 +79,8 @@ async function startTranslating(vendor, count, reply, env = {}) {
     ...live,
     calls: () => live.callsTo(new URL(vendor.url).host),
     shown: async () => (await allNews(live.server)).map((item) => [item.title_ko, item.summary_ko]),
-    makeDue: () => live.server.sql('UPDATE news_items SET retry_at = now()'),
+    makeDue: () =>
+      live.server.sql(`UPDATE news_items SET retry_at = now(); NOTIFY seohak, 'news:'`),
   };
 }
 

@@ -1,3 +1,4 @@
+import getPort from 'get-port';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { feedOf, recordedFeeds, recordedItems } from '../support/feeds';
 import { allNews, startLiveNews } from '../support/live-news';
@@ -81,6 +82,16 @@ test("symbols' feeds are read within the budget, by one instance, however often 
   await new Promise((resolve) => setTimeout(resolve, 2500));
   expect(callsTo('market.example')).toHaveLength(1);
   expect(callsTo('feeds.finance.yahoo.com').length).toBeLessThan(5);
+});
+
+test("a feed that cannot be read is logged without its address's key", async () => {
+  const NEWS_FEEDS = 'https://market.example/hush/rss?key=hush';
+  const { server } = await startLiveNews(() => undefined, {
+    NEWS_FEEDS,
+    UPSTREAM_URL: `http://127.0.0.1:${await getPort()}`,
+  });
+  await expect.poll(() => server.log()).toContain('a news feed failed');
+  expect(server.log()).not.toContain('hush');
 });
 
 test('a story that no feed has listed for two weeks is pruned', async () => {

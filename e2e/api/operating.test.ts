@@ -37,6 +37,7 @@ describe('production, the default mode', () => {
     ['SMTP_URL', undefined],
     ['DATABASE_URL', undefined],
     ['SECRET_KEY', 'secret'],
+    ['OPERATOR_NAME', ''],
     ['MARKET_PROVIDER', 'sample'],
     ['START_TIME', '2026-03-09T14:00:00Z'],
     ['UPSTREAM_URL', 'http://127.0.0.1:9'],
@@ -44,6 +45,23 @@ describe('production, the default mode', () => {
     const { exitCode, stderr } = await seohak([], { ...sound, [name]: value });
     expect(exitCode).toBe(1);
     expect(stderr).toContain(`refusing to start in production:\n- ${name}`);
+  });
+
+  test('takes a blank setting as unset', async () => {
+    const blanks = { APPLE_BUNDLE_ID: '', METRICS_ADDRESS: '', TRUSTED_PROXIES: '', PORT: '' };
+    expect(await seohak(['check'], { ...sound, ...blanks })).toMatchObject({ exitCode: 0 });
+  });
+
+  test.each([
+    ['TRANSLATOR', 'deepl', 'DEEPL_KEY'],
+    ['APPLE_BUNDLE_ID', 'com.example.app', 'APPLE_PRIVATE_KEY'],
+    ['DATABASE_URL', 'mysql://127.0.0.1/seohak', 'DATABASE_URL'],
+    ['DATABASE_POOL_SIZE', '0', 'DATABASE_POOL_SIZE'],
+    ['ALLOWED_ORIGINS', '*', 'ALLOWED_ORIGINS'],
+    ['LOG_LEVEL', 'chat=loud', 'LOG_LEVEL'],
+  ])('the check finds that %s=%s cannot start, and names %s', async (name, value, named) => {
+    const { failed, stderr } = await seohak(['check'], { ...sound, [name]: value });
+    expect({ failed, stderr }).toEqual({ failed: true, stderr: expect.stringContaining(named) });
   });
 });
 

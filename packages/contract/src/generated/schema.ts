@@ -729,7 +729,7 @@ export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
         /** @enum {string} */
-        AccountErrorCode: "invalid_email" | "code_just_sent" | "too_many_codes" | "mail_failed" | "wrong_code" | "code_expired" | "too_many_guesses" | "provider_not_configured" | "identity_rejected" | "invalid_nickname" | "reserved_nickname" | "nickname_taken";
+        AccountErrorCode: "invalid_email" | "code_just_sent" | "too_many_codes" | "mail_failed" | "wrong_code" | "code_expired" | "too_many_guesses" | "provider_not_configured" | "identity_rejected" | "account_deleted" | "invalid_nickname" | "reserved_nickname" | "nickname_taken";
         /**
          * @description A decimal that is not negative, in plain digits.
          * @example 12.5

@@ -8,7 +8,7 @@ use diesel::dsl::IntervalDsl;
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 
-use crate::schema::{sessions, sign_in_codes, spent_nonces};
+use crate::schema::{deleted_sessions, sessions, sign_in_codes, spent_nonces};
 use crate::{apple, limits::SESSION_LIFETIME_DAYS, provider::Providers, sql::now};
 
 const PAUSE: Duration = Duration::from_secs(10 * 60);
@@ -29,8 +29,10 @@ async fn prune(connection: &mut Connection) -> ApiResult<()> {
     diesel::delete(codes).execute(connection).await?;
     let nonces = spent_nonces::table.filter(spent_nonces::expires_at.lt(now()));
     diesel::delete(nonces).execute(connection).await?;
-    let expired = sessions::table
-        .filter(sessions::created_at.lt(now() - (SESSION_LIFETIME_DAYS as i32).days()));
+    let oldest = now() - (SESSION_LIFETIME_DAYS as i32).days();
+    let expired = sessions::table.filter(sessions::created_at.lt(oldest));
+    diesel::delete(expired).execute(connection).await?;
+    let expired = deleted_sessions::table.filter(deleted_sessions::created_at.lt(oldest));
     diesel::delete(expired).execute(connection).await?;
     Ok(())
 }

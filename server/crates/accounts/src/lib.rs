@@ -42,11 +42,16 @@ pub struct Accounts {
 }
 
 impl Accounts {
-    pub async fn start(services: &Services, settings: &Settings) -> anyhow::Result<Self> {
+    pub fn start(services: &Services, settings: &Settings) -> anyhow::Result<Self> {
+        let accounts = Self::new(services, settings)?;
+        housekeeping::start(services, accounts.providers.clone());
+        Ok(accounts)
+    }
+
+    fn new(services: &Services, settings: &Settings) -> anyhow::Result<Self> {
         let secret = settings.secret_key.as_deref().context("SECRET_KEY is not set")?;
         let keys = Arc::new(Keys::derive(secret)?);
         let providers = Data::new(Providers::new(services, settings, &keys)?);
-        housekeeping::start(services, providers.clone());
         Ok(Self {
             keys,
             email: Data::new(EmailSignIn::new(settings)?),

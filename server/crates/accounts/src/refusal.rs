@@ -9,6 +9,7 @@ base::refusals! {
         TooManyGuesses = (TOO_MANY_REQUESTS, "too_many_guesses", "Too many wrong codes for this address today."),
         ProviderNotConfigured = (NOT_FOUND, "provider_not_configured", "This server does not offer that sign-in."),
         IdentityRejected = (UNAUTHORIZED, "identity_rejected", "The identity token is not valid."),
+        AccountDeleted = (UNAUTHORIZED, "account_deleted", "This account has been deleted."),
         InvalidNickname = (BAD_REQUEST, "invalid_nickname", "A nickname is 2 to 16 Hangul syllables, ASCII letters, digits or underscores."),
         ReservedNickname = (BAD_REQUEST, "reserved_nickname", "That nickname is reserved."),
         NicknameTaken = (CONFLICT, "nickname_taken", "That nickname, or one that looks like it, is taken."),

@@ -1,4 +1,4 @@
-//! The tables of `V3__accounts.sql`.
+//! The tables of `V3__accounts.sql` and `V7__deleted_sessions.sql`.
 
 diesel::table! {
     profiles (id) {
@@ -25,6 +25,13 @@ diesel::table! {
     sessions (id) {
         id -> Uuid,
         user_id -> Uuid,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    deleted_sessions (id) {
+        id -> Uuid,
         created_at -> Timestamptz,
     }
 }

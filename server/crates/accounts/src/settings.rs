@@ -1,10 +1,11 @@
 use std::collections::HashSet;
 use std::net::IpAddr;
 
+use base::Services;
 use lettre::message::Mailbox;
 use url::Url;
 
-use crate::{apple, legal, provider::google};
+use crate::{Accounts, apple, legal, provider::google};
 
 const SECRET_MIN_BYTES: usize = 32;
 /// Random hexadecimal of that length has more; a repeated word or character has fewer.
@@ -38,6 +39,11 @@ pub struct Settings {
 }
 
 impl Settings {
+    /// Fails where a start would.
+    pub fn check(&self, services: &Services) -> anyhow::Result<()> {
+        Accounts::new(services, self).map(drop)
+    }
+
     pub fn production_faults(&self) -> Vec<&'static str> {
         let faults = [
             (!self.secret_key.as_deref().is_some_and(is_strong))

@@ -18,13 +18,21 @@ const RENEWAL: Duration = Duration::from_secs(2);
 
 #[derive(Clone)]
 pub struct Lease {
-    held_until: Arc<watch::Sender<Instant>>,
+    last_claim: Arc<watch::Sender<Claim>>,
+}
+
+/// What the database last said, and until when that can be relied on.
+#[derive(Clone, Copy)]
+struct Claim {
+    won: bool,
+    until: Instant,
 }
 
 impl Lease {
     /// Competes for `name` once, then keeps competing until the instance stops.
     pub async fn compete(services: &Services, name: &'static str) -> Self {
-        let lease = Self { held_until: Arc::new(watch::Sender::new(Instant::now())) };
+        let unknown = Claim { won: false, until: Instant::now() };
+        let lease = Self { last_claim: Arc::new(watch::Sender::new(unknown)) };
         let holder = Uuid::new_v4();
         lease.claim(&services.database, name, holder, TERM).await;
 
@@ -41,7 +49,16 @@ impl Lease {
     }
 
     pub fn is_held(&self) -> bool {
-        Instant::now() < *self.held_until.borrow()
+        self.current().is_some_and(|claim| claim.won)
+    }
+
+    /// Neither this nor [`is_held`](Self::is_held) is true while the database is out of reach.
+    pub fn is_held_elsewhere(&self) -> bool {
+        self.current().is_some_and(|claim| !claim.won)
+    }
+
+    fn current(&self) -> Option<Claim> {
+        Some(*self.last_claim.borrow()).filter(|claim| Instant::now() < claim.until)
     }
 
     async fn claim(&self, database: &Database, name: &str, holder: Uuid, term: Duration) {
@@ -59,7 +76,7 @@ impl Lease {
             Ok(query.bind::<Double, _>(term.as_secs_f64()).execute(connection).await? == 1)
         });
         if let Ok(won) = claimed.await {
-            self.held_until.send_replace(if won { asked_at + term } else { asked_at });
+            self.last_claim.send_replace(Claim { won, until: asked_at + term });
         }
     }
 }

@@ -20,5 +20,5 @@ pub use lease::Lease;
 pub use limits::Limits;
 pub use services::Services;
 pub use settings::{Mode, Settings};
-pub use upstream::{Upstream, UpstreamError, read_body};
+pub use upstream::{Upstream, UpstreamError, fetch, read_body, send};
 pub use valid::{MAX_BODY_BYTES, Valid, ValidQuery, no_nul};

@@ -1,4 +1,4 @@
-use std::path::PathBuf;
+use std::{num::NonZeroUsize, path::PathBuf};
 
 use ipnet::IpNet;
 use jiff::Timestamp;
@@ -26,8 +26,8 @@ pub struct Settings {
     pub database_ca_file: Option<PathBuf>,
 
     /// Connections that this instance keeps to the database.
-    #[arg(long, env, default_value_t = 16)]
-    pub database_pool_size: usize,
+    #[arg(long, env, default_value = "16")]
+    pub database_pool_size: NonZeroUsize,
 
     /// Networks of the load balancers whose `X-Forwarded-For` is believed, such as 10.0.0.0/8.
     #[arg(long, env, value_delimiter = ',')]

@@ -3,7 +3,7 @@
 use std::time::Duration;
 
 use bytes::{Bytes, BytesMut};
-use reqwest::{Client, RequestBuilder, Response, redirect};
+use reqwest::{Client, RequestBuilder, Response, StatusCode, redirect};
 use url::Url;
 
 const TIMEOUT: Duration = Duration::from_secs(10);
@@ -12,6 +12,8 @@ const TIMEOUT: Duration = Duration::from_secs(10);
 pub enum UpstreamError {
     #[error("{0}")]
     Transport(reqwest::Error),
+    #[error("the answer was {0}")]
+    Status(StatusCode),
     #[error("the answer is larger than {0} bytes")]
     TooLarge(usize),
 }
@@ -54,6 +56,21 @@ impl Upstream {
             (Some(base), Some(rest)) => format!("{}/{rest}", base.as_str().trim_end_matches('/')),
             _ => url.to_owned(),
         }
+    }
+}
+
+/// Sends `request`. Unlike the library's own, the error does not hold its URL.
+#[expect(clippy::disallowed_methods, reason = "this is the one place")]
+pub async fn send(request: RequestBuilder) -> Result<Response, UpstreamError> {
+    Ok(request.send().await?)
+}
+
+/// The body of a successful answer, of at most `limit` bytes.
+pub async fn fetch(request: RequestBuilder, limit: usize) -> Result<Bytes, UpstreamError> {
+    let response = send(request).await?;
+    match response.status() {
+        status if status.is_success() => read_body(response, limit).await,
+        status => Err(UpstreamError::Status(status)),
     }
 }
 

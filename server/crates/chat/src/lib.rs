@@ -42,12 +42,6 @@ pub struct Settings {
     chat_sockets_per_address: usize,
 }
 
-impl Settings {
-    pub fn production_faults(&self) -> Vec<&'static str> {
-        Vec::new()
-    }
-}
-
 /// Schemas that no route names.
 #[derive(utoipa::OpenApi)]
 #[openapi(components(schemas(events::ChatEvent, errors::ChatErrorCode)))]
@@ -60,13 +54,8 @@ pub struct Chat {
 }
 
 impl Chat {
-    pub async fn start(
-        services: &Services,
-        settings: &Settings,
-        market: &Market,
-    ) -> anyhow::Result<Self> {
-        let live = live::Live::start(services, settings);
-        Ok(Self { market: market.clone(), live })
+    pub fn start(services: &Services, settings: &Settings, market: &Market) -> Self {
+        Self { market: market.clone(), live: live::Live::start(services, settings) }
     }
 
     /// Hands each worker what the handlers extract.

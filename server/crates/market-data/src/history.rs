@@ -1,9 +1,12 @@
 //! Daily closes, corporate actions and base rates.
 
-use jiff::civil::Date;
+use jiff::{SignedDuration, civil::Date};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+
+/// Sources date a split by its ex-date or by the day of its payment.
+const SAME_SPLIT: SignedDuration = SignedDuration::from_hours(10 * 24);
 
 /// One value a day, oldest first.
 pub type DailyValues = Vec<(Date, Decimal)>;
@@ -46,6 +49,19 @@ pub struct History {
     pub closes: DailyValues,
     pub splits: Vec<Split>,
     pub dividends: Vec<Dividend>,
+}
+
+impl History {
+    /// Adds those of `others` that it does not list already, under that date or one near it.
+    pub fn add_splits(&mut self, others: impl IntoIterator<Item = Split>) {
+        for other in others {
+            let is_near = |split: &Split| split.date.duration_since(other.date).abs() <= SAME_SPLIT;
+            if !self.splits.iter().any(is_near) {
+                self.splits.push(other);
+            }
+        }
+        self.splits.sort_by_key(|split| split.date);
+    }
 }
 
 /// Only `ecos` is the base rate (기준환율) itself; `ecb` is an estimate of it.

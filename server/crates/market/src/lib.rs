@@ -1,11 +1,12 @@
 //! Polls the provider and serves its cache to every client.
 
+mod catalogue;
 mod documents;
+mod housekeeping;
 mod prices;
 mod routes;
 mod settings;
 mod shared_cache;
-mod upkeep;
 
 use std::sync::Arc;
 
@@ -60,7 +61,8 @@ impl Market {
             )),
         };
         let cache = SharedCache::new(services.database.clone(), provider.name());
-        let catalogue = Arc::new(ArcSwap::from_pointee(Catalogue::new([])));
+        let documents = Arc::new(Documents::new(provider.clone(), calendar.clone(), clock, &cache));
+        let catalogue = catalogue::start(services, documents.clone()).await?;
         let prices = Arc::new(Prices::new(interval));
         let poller = Arc::new(Poller {
             prices: prices.clone(),
@@ -72,7 +74,6 @@ impl Market {
             turn: tokio::sync::Mutex::default(),
         });
         let market = Self {
-            documents: Arc::new(Documents::new(provider.clone(), calendar.clone(), clock, &cache)),
             extra_closures: settings.extra_market_closures.clone(),
             poller: poller.clone(),
             provider,
@@ -81,12 +82,13 @@ impl Market {
             calendar,
             clock,
             prices,
+            documents,
         };
 
         let lease = Lease::compete(services, "market").await;
         share_between_instances(services, &market.prices, &cache, &lease).await;
         services.spawn(async move { poller.run(lease).await });
-        upkeep::start(services, market.clone(), cache);
+        housekeeping::start(services, cache);
         Ok(market)
     }
 

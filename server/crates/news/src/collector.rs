@@ -9,7 +9,7 @@ use base::{Lease, Services};
 use futures_util::{StreamExt, stream::FuturesUnordered};
 use governor::{DefaultDirectRateLimiter, Quota, RateLimiter};
 use market::Market;
-use market_data::{AssetKind, news::Topic};
+use market_data::news::{Headline, Topic};
 
 use crate::{Settings, mentions::Mentions, stories};
 
@@ -58,7 +58,6 @@ impl Collector {
     /// Market-wide feeds first, then the symbols that have waited longest, within the budget.
     fn due_topics(&self) -> Vec<Topic> {
         let stocks = self.market.symbols_in_demand().into_iter();
-        let stocks = stocks.filter(|symbol| AssetKind::of(symbol) == AssetKind::Stock);
         let mut symbols: Vec<_> = stocks.map(Topic::Symbol).collect();
         symbols.sort_by_key(|topic| self.due_at.get(topic).copied());
         (self.feeds.iter().cloned().chain(symbols))
@@ -73,20 +72,7 @@ impl Collector {
         let mut fetches: FuturesUnordered<_> = self.due_topics().into_iter().map(fetch).collect();
         // Stored one feed at a time, so that a story in two feeds finds its first copy.
         while let Some((fetched, topic)) = fetches.next().await {
-            let stored = async {
-                let (mut headlines, catalogue) = (fetched?, self.market.catalogue());
-                for headline in &mut headlines {
-                    headline.tickers = self.mentions.tickers_of(headline, &catalogue);
-                }
-                let (name, now) = (provider.name(), self.services.clock.now());
-                let database = &self.services.database;
-                anyhow::Ok(
-                    database
-                        .transaction(async |db| stories::store(db, name, headlines, now).await)
-                        .await?,
-                )
-            };
-            let pause = match (stored.await, &topic) {
+            let pause = match (self.store(fetched).await, &topic) {
                 (Ok(()), Topic::Market(_)) => MARKET_REFRESH,
                 (Ok(()), Topic::Symbol(_)) => SYMBOL_REFRESH,
                 (Err(error), _) => {
@@ -96,5 +82,15 @@ impl Collector {
             };
             self.due_at.insert(topic, Instant::now() + pause);
         }
+    }
+
+    async fn store(&self, fetched: anyhow::Result<Vec<Headline>>) -> anyhow::Result<()> {
+        let (mut headlines, catalogue) = (fetched?, self.market.catalogue());
+        for headline in &mut headlines {
+            headline.tickers = self.mentions.tickers_of(headline, &catalogue);
+        }
+        let (provider, now) = (self.market.provider().name(), self.services.clock.now());
+        let store = async |db: &mut _| stories::store(db, provider, headlines, now).await;
+        Ok(self.services.database.transaction(store).await?)
     }
 }

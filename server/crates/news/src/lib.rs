@@ -40,6 +40,13 @@ pub struct Settings {
     translation: translation::Settings,
 }
 
+impl Settings {
+    /// Fails where a start would.
+    pub fn check(&self, services: &Services) -> anyhow::Result<()> {
+        translation::choose(&self.translation, &services.upstream).map(drop)
+    }
+}
+
 pub const LIMITS: Limits = &[("MAX_NEWS_SYMBOLS", routes::MAX_SYMBOLS)];
 
 #[derive(Clone)]

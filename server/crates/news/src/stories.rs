@@ -1,6 +1,6 @@
 //! Keeps one row for each story, however many feeds carry it.
 
-use base::{ApiResult, Connection};
+use base::{ApiResult, Connection, notify};
 use diesel::{
     ExpressionMethods, QueryDsl,
     sql_types::{Array, Text, Timestamptz},
@@ -11,6 +11,9 @@ use jiff_diesel::ToDiesel;
 use market_data::{Provider, news::Headline};
 
 use crate::schema::news_items;
+
+/// Told when a feed's stories are stored.
+pub const TOPIC: &str = "news";
 
 /// Counted from when a feed last listed a story, so that one still listed is not translated anew.
 const KEPT_FOR: SignedDuration = SignedDuration::from_hours(14 * 24);
@@ -55,7 +58,7 @@ pub async fn store(
             .execute(connection)
             .await?;
     }
-    Ok(())
+    Ok(notify(connection, TOPIC, "").await?)
 }
 
 pub async fn prune(

@@ -18,8 +18,8 @@ impl Features {
     pub async fn start(services: &Services, settings: &Settings) -> anyhow::Result<Self> {
         let market = market::Market::start(services, &settings.market).await?;
         Ok(Self {
-            accounts: accounts::Accounts::start(services, &settings.accounts).await?,
-            chat: chat::Chat::start(services, &settings.chat, &market).await?,
+            accounts: accounts::Accounts::start(services, &settings.accounts)?,
+            chat: chat::Chat::start(services, &settings.chat, &market),
             news: news::News::start(services, &settings.news, &market).await?,
             market,
         })

@@ -9,7 +9,7 @@ mod settings;
 mod telemetry;
 
 use base::Services;
-use clap::Parser;
+use clap::{Arg, CommandFactory, FromArgMatches, Parser};
 
 use crate::settings::Settings;
 
@@ -38,11 +38,18 @@ enum Command {
 
 #[actix_web::main]
 async fn main() -> anyhow::Result<()> {
-    let Arguments { settings, command } = Arguments::parse();
+    let matches = Arguments::command().mut_args(unset_if_blank).get_matches();
+    let Arguments { settings, command } = Arguments::from_arg_matches(&matches)?;
     match command {
         None => serve::run(settings).await,
-        Some(Command::Check) => settings.check(),
+        Some(Command::Check) => serve::prepare(&settings).map(drop),
         Some(Command::Contract) => contract::print(),
         Some(Command::Chat(command)) => command.run(&Services::new(&settings.base)?).await,
     }
+}
+
+/// A file of settings holds `NAME=` for one that was not filled in.
+fn unset_if_blank(setting: Arg) -> Arg {
+    let is_blank = setting.get_env().and_then(std::env::var_os).is_some_and(|it| it.is_empty());
+    if is_blank { setting.env(None) } else { setting }
 }

@@ -26,10 +26,18 @@ const SHUTDOWN_SECONDS: u64 = 10;
 const KEEP_ALIVE: Duration = Duration::from_secs(75);
 const CONNECTIONS_PER_WORKER: usize = 100_000;
 
-pub async fn run(settings: Settings) -> anyhow::Result<()> {
-    settings.check()?;
-    telemetry::start_logging(&settings)?;
+/// Finds every fault in the settings that shows without reaching another service.
+pub fn prepare(settings: &Settings) -> anyhow::Result<Services> {
+    settings.check_for_production()?;
+    telemetry::start_logging(settings)?;
     let services = Services::new(&settings.base)?;
+    settings.accounts.check(&services)?;
+    settings.news.check(&services)?;
+    Ok(services)
+}
+
+pub async fn run(settings: Settings) -> anyhow::Result<()> {
+    let services = prepare(&settings)?;
     if let Some(address) = settings.metrics_address {
         telemetry::serve_metrics(&services, address)?;
     }

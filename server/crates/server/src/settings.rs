@@ -4,8 +4,9 @@ use std::{
     path::PathBuf,
 };
 
-use anyhow::ensure;
+use anyhow::{Context, ensure};
 use base::Mode;
+use url::{Origin, Url};
 
 #[derive(Clone, Copy, clap::ValueEnum)]
 pub enum LogFormat {
@@ -37,7 +38,7 @@ pub struct Settings {
     pub metrics_address: Option<SocketAddr>,
 
     /// Other origins whose pages may call the API, such as https://app.example.
-    #[arg(long, env, value_delimiter = ',')]
+    #[arg(long, env, value_delimiter = ',', value_parser = origin)]
     pub allowed_origins: Vec<String>,
 
     /// Requests a second that one address may make of one instance.
@@ -66,12 +67,11 @@ pub struct Settings {
 
 impl Settings {
     /// In production, fails with every setting that is unsafe there.
-    pub fn check(&self) -> anyhow::Result<()> {
+    pub fn check_for_production(&self) -> anyhow::Result<()> {
         let faults = [
             self.base.production_faults(),
             self.market.production_faults(),
             self.accounts.production_faults(),
-            self.chat.production_faults(),
         ]
         .concat();
         ensure!(
@@ -81,4 +81,10 @@ impl Settings {
         );
         Ok(())
     }
+}
+
+/// In the form that browsers send.
+fn origin(text: &str) -> anyhow::Result<String> {
+    let origin = Url::parse(text).ok().map(|url| url.origin()).filter(Origin::is_tuple);
+    Ok(origin.context("expected an origin such as https://app.example")?.ascii_serialization())
 }

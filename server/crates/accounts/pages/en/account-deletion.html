@@ -18,5 +18,6 @@
 <h2>What stays</h2>
 <p>
   Your chat messages stay without their author, shown as from “Deleted user”. Copies in a backup go
-  when that backup expires.
+  when that backup expires. So that your other devices learn of the deletion, the random number and
+  time of each sign-in are kept for up to a year, linked to no account.
 </p>

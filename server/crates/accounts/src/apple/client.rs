@@ -3,7 +3,7 @@
 use std::sync::Arc;
 
 use anyhow::Context;
-use base::{ApiError, ApiResult, Upstream, read_body};
+use base::{ApiError, ApiResult, Upstream, read_body, send};
 use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use reqwest::Response;
 use serde::Deserialize;
@@ -116,7 +116,7 @@ impl Apple {
     ) -> anyhow::Result<Response> {
         let secret = self.client_secret(client_id)?;
         let form = [&[("client_id", client_id), ("client_secret", &secret)], fields].concat();
-        Ok(self.upstream.post(&format!("{ORIGIN}/auth/{endpoint}")).form(&form).send().await?)
+        Ok(send(self.upstream.post(&format!("{ORIGIN}/auth/{endpoint}")).form(&form)).await?)
     }
 
     fn client_secret(&self, client_id: &str) -> jsonwebtoken::errors::Result<String> {

@@ -13,6 +13,7 @@ use uuid::Uuid;
 
 use crate::identity::{Identity, SignInMethod};
 use crate::schema::{identities, profiles, sign_in_codes};
+use crate::session;
 use nickname::Nickname;
 pub use routes::routes;
 
@@ -128,6 +129,7 @@ pub async fn create(connection: &mut Connection) -> QueryResult<Uuid> {
 pub async fn delete(connection: &mut Connection, user_id: Uuid) -> ApiResult<()> {
     let Row { method, subject, .. } = Row::load(connection, user_id).await?;
     Identity { method, subject: &subject }.lock_account(connection).await?;
+    session::remember_as_deleted(connection, user_id).await?;
     diesel::delete(profiles::table.find(user_id)).execute(connection).await?;
     if method == SignInMethod::Email {
         diesel::delete(sign_in_codes::table.filter(sign_in_codes::email.eq(subject)))

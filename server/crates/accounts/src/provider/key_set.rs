@@ -4,7 +4,7 @@ use std::collections::HashMap;
 use std::time::{Duration, Instant};
 
 use arc_swap::ArcSwap;
-use base::{ApiError, ApiResult, Upstream, read_body};
+use base::{ApiError, ApiResult, Upstream, read_body, send};
 use jsonwebtoken::{DecodingKey, jwk::JwkSet};
 use reqwest::header::{CACHE_CONTROL, HeaderMap};
 use tokio::sync::Mutex;
@@ -73,7 +73,7 @@ impl KeySet {
     }
 
     async fn fetch(&self) -> anyhow::Result<Fetched> {
-        let response = self.upstream.get(self.url).send().await?.error_for_status()?;
+        let response = send(self.upstream.get(self.url)).await?.error_for_status()?;
         let fresh_until = Instant::now() + lifetime(response.headers());
         let set: JwkSet = serde_json::from_slice(&read_body(response, MAX_BYTES).await?)?;
         let usable = set

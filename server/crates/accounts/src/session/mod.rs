@@ -12,7 +12,11 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    identity::Identity, keys::Keys, limits::SESSIONS_PER_USER, profile::Profile, schema::sessions,
+    identity::Identity,
+    keys::Keys,
+    limits::SESSIONS_PER_USER,
+    profile::Profile,
+    schema::{deleted_sessions, sessions},
 };
 pub use signed_in::SignedIn;
 
@@ -44,6 +48,17 @@ pub async fn open(
         profile: Profile::load(connection, user_id).await?,
         identity: hex::encode(keys.digest(&identity.name())),
     })
+}
+
+/// Lets the user's devices tell a deletion from an account that a restore has lost.
+pub async fn remember_as_deleted(connection: &mut Connection, user_id: Uuid) -> QueryResult<()> {
+    let own = sessions::table.filter(sessions::user_id.eq(user_id));
+    diesel::insert_into(deleted_sessions::table)
+        .values(own.select((sessions::id, sessions::created_at)))
+        .into_columns((deleted_sessions::id, deleted_sessions::created_at))
+        .execute(connection)
+        .await
+        .map(drop)
 }
 
 /// Makes room for one more session.

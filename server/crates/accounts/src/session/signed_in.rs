@@ -1,13 +1,17 @@
 use std::pin::Pin;
 
 use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header, web::Data};
-use base::{ApiError, ApiResult, CommonErrorCode, Services};
-use diesel::prelude::*;
+use base::{ApiError, ApiResult, CommonErrorCode, Connection, Services};
+use diesel::{dsl::exists, prelude::*, select};
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
-use super::token;
-use crate::{keys::Keys, schema::sessions};
+use super::token::{self, Claims};
+use crate::{
+    keys::Keys,
+    refusal::AccountErrorCode,
+    schema::{deleted_sessions, sessions},
+};
 
 /// The caller of a route that needs an account. Its session is looked up on every request, so a
 /// token dies the moment the user signs out or is deleted.
@@ -25,16 +29,22 @@ impl SignedIn {
         let claims = bearer_token(&request)
             .and_then(|token| token::read(keys, token))
             .ok_or(CommonErrorCode::Unauthorized)?;
-        let session = sessions::table.find(claims.sid).filter(sessions::user_id.eq(claims.sub));
-        let exists = diesel::select(diesel::dsl::exists(session));
-        let live: bool = services
-            .database
-            .run(async |connection| Ok(exists.get_result(connection).await?))
-            .await?;
-        if !live {
-            return Err(CommonErrorCode::Unauthorized.into());
-        }
+        services.database.run(async |connection| must_be_live(connection, &claims).await).await?;
         Ok(Self { user_id: claims.sub, session_id: claims.sid })
+    }
+}
+
+async fn must_be_live(connection: &mut Connection, claims: &Claims) -> ApiResult<()> {
+    let session = sessions::table.find(claims.sid).filter(sessions::user_id.eq(claims.sub));
+    if select(exists(session)).get_result(connection).await? {
+        Ok(())
+    } else if select(exists(deleted_sessions::table.find(claims.sid)))
+        .get_result(connection)
+        .await?
+    {
+        Err(AccountErrorCode::AccountDeleted.into())
+    } else {
+        Err(CommonErrorCode::Unauthorized.into())
     }
 }
 

@@ -37,7 +37,7 @@ impl Database {
         let pooled = connector.clone();
         config.custom_setup = Box::new(move |_| Box::pin(pooled.clone().connect_for_pool()));
         let manager = AsyncDieselConnectionManager::new_with_config("", config);
-        let pool = Pool::builder(manager).max_size(settings.database_pool_size).build()?;
+        let pool = Pool::builder(manager).max_size(settings.database_pool_size.get()).build()?;
         Ok(Self { pool, connector, listener: Listener::default() })
     }
 

@@ -52,6 +52,14 @@ impl Subscription {
         }
         Signal::Missed
     }
+
+    /// For a job that then reads the current state, which answers every signal so far. It returns
+    /// after `longest` without one.
+    pub async fn changed(&mut self, longest: Duration) {
+        if timeout(longest, self.next()).await.is_ok() {
+            self.signals = self.signals.resubscribe();
+        }
+    }
 }
 
 #[derive(Clone)]

@@ -3,7 +3,6 @@
 use std::io::{Cursor, Read};
 
 use anyhow::{Context, ensure};
-use base::read_body;
 use bytes::Bytes;
 use reqwest::RequestBuilder;
 use serde::de::DeserializeOwned;
@@ -12,9 +11,7 @@ use serde::de::DeserializeOwned;
 pub const LARGEST_ANSWER: usize = 16 << 20;
 
 pub async fn fetch(request: RequestBuilder) -> anyhow::Result<Bytes> {
-    let response = request.send().await.map_err(base::UpstreamError::from)?;
-    ensure!(response.status().is_success(), "the answer was {}", response.status());
-    Ok(read_body(response, LARGEST_ANSWER).await?)
+    Ok(base::fetch(request, LARGEST_ANSWER).await?)
 }
 
 pub async fn fetch_json<T: DeserializeOwned>(request: RequestBuilder) -> anyhow::Result<T> {

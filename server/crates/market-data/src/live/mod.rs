@@ -74,8 +74,7 @@ impl LiveMarket {
         clock: MarketClock,
         poll_interval: Duration,
     ) -> Self {
-        let given = |setting: &Option<String>| setting.clone().filter(|value| !value.is_empty());
-        let alpaca_keys = given(&settings.alpaca_key_id).zip(given(&settings.alpaca_secret_key));
+        let alpaca_keys = settings.alpaca_key_id.clone().zip(settings.alpaca_secret_key.clone());
         Self {
             yahoo: Yahoo::new(upstream.clone(), settings, calendar.clone(), clock, poll_interval),
             alpaca: alpaca_keys.map(|keys| {
@@ -87,7 +86,7 @@ impl LiveMarket {
                     clock,
                 )
             }),
-            ecos_key: given(&settings.ecos_key),
+            ecos_key: settings.ecos_key.clone(),
             upstream: upstream.clone(),
             clock,
         }

@@ -4,8 +4,7 @@ mod feed;
 mod plain_text;
 mod sample;
 
-use anyhow::ensure;
-use base::{Upstream, read_body};
+use base::Upstream;
 use jiff::Timestamp;
 use reqwest::header::USER_AGENT;
 use url::Url;
@@ -62,9 +61,8 @@ pub async fn fetch_headlines(
             ("lang", "en-US"),
         ]),
     };
-    let response = request.header(USER_AGENT, user_agent).send().await?;
-    ensure!(response.status().is_success(), "the feed answered {}", response.status());
-    let mut headlines = feed::read(&read_body(response, MAX_FEED_BYTES).await?)?;
+    let xml = base::fetch(request.header(USER_AGENT, user_agent), MAX_FEED_BYTES).await?;
+    let mut headlines = feed::read(&xml)?;
     if let Topic::Symbol(symbol) = topic {
         // Yahoo's items name no ticker.
         headlines.iter_mut().for_each(|headline| headline.tickers.insert(0, symbol.clone()));

@@ -12,8 +12,7 @@ use market_data::{
     MarketData, Provider,
 };
 
-pub use self::shelf::Served;
-use self::shelf::Shelf;
+use self::shelf::{Document, Served, Shelf};
 use crate::shared_cache::SharedCache;
 
 /// About 8 KB each.
@@ -27,6 +26,8 @@ const HOUR: SignedDuration = SignedDuration::from_hours(1);
 const DAY: SignedDuration = SignedDuration::from_hours(24);
 /// How long after a bell the provider's figures may still be catching up with it.
 const SETTLING: SignedDuration = SignedDuration::from_mins(20);
+
+pub type Listings = Arc<Document<Vec<Listing>>>;
 
 pub struct Documents {
     provider: Arc<dyn MarketData>,
@@ -106,10 +107,19 @@ impl Documents {
         self.base_rates.get(key, self.clock.now() - HOUR, 2 * PATIENCE, fetch).await
     }
 
-    pub async fn listings(&self, file: ListingFile) -> Option<Served<Vec<Listing>>> {
+    pub async fn listings(&self, file: ListingFile) -> Option<Listings> {
         let provider = self.provider.clone();
         let fetch = async move { provider.listings(file).await };
         let not_before = self.clock.now() - DAY;
-        self.listings.get(format!("listings/{file:?}"), not_before, LISTINGS_PATIENCE, fetch).await
+        let served = self.listings.get(listings_key(file), not_before, LISTINGS_PATIENCE, fetch);
+        Some(served.await?.document)
     }
+
+    pub async fn shared_listings(&self, file: ListingFile) -> Option<Listings> {
+        self.listings.shared_copy(&listings_key(file)).await
+    }
+}
+
+fn listings_key(file: ListingFile) -> String {
+    format!("listings/{file:?}")
 }

@@ -94,6 +94,11 @@ impl<T: Renewal + Serialize + DeserializeOwned + 'static> Shelf<T> {
         state.document.clone().map(|document| Served { document, stale })
     }
 
+    /// The shared copy, however old, without asking the provider.
+    pub async fn shared_copy(&self, key: &str) -> Option<Arc<Document<T>>> {
+        self.shared.as_ref()?.read(key, 0).await.ok()?.map(Arc::new)
+    }
+
     fn place(&self, key: &str) -> Place<T> {
         let empty = || Place::new(State { document: None, refreshing: false, failed_at: None });
         let mut places = self.places.lock().unwrap_or_else(PoisonError::into_inner);

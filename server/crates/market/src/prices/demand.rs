@@ -59,8 +59,9 @@ impl Demand {
         state.asked_anywhere.iter().chain(newer.into_iter().map(|it| it.0)).cloned().collect()
     }
 
-    /// Adds this instance's demand to the table and reads everyone's back.
-    pub async fn exchange(&self, database: &Database) -> anyhow::Result<()> {
+    /// Adds this instance's demand to the table and reads everyone's back. Returns whether some
+    /// is still to be added, as after a crash of Postgres has emptied the table.
+    pub async fn exchange(&self, database: &Database) -> anyhow::Result<bool> {
         let mut unshared: Vec<_> = (self.state().asked_here.iter())
             .filter(|(_, asked)| !asked.shared)
             .map(|(symbol, _)| symbol.clone())
@@ -88,11 +89,13 @@ impl Demand {
         let rows = rows.await?;
 
         let mut state = self.state();
-        state.asked_anywhere = rows.into_iter().map(|row| row.symbol).collect();
-        for symbol in unshared {
-            state.asked_here.entry(symbol).and_modify(|asked| asked.shared = true);
+        let listed: HashSet<_> = rows.iter().map(|row| &row.symbol).collect();
+        for (symbol, asked) in &mut state.asked_here {
+            let is_sent = asked.shared || unshared.binary_search(symbol).is_ok();
+            asked.shared = is_sent && listed.contains(symbol);
         }
-        Ok(())
+        state.asked_anywhere = rows.into_iter().map(|row| row.symbol).collect();
+        Ok(state.asked_here.values().any(|asked| !asked.shared))
     }
 
     fn state(&self) -> MutexGuard<'_, State> {

@@ -1,4 +1,6 @@
-//! Asks the provider for the symbols in demand, while this instance holds the lease.
+//! Asks the provider for the symbols in demand, unless another instance does so for all.
+//!
+//! Without the database no board can be shared, so each instance then polls for its own clients.
 
 use std::{sync::Arc, time::Duration};
 
@@ -12,7 +14,7 @@ use market_data::{
 };
 use tokio::{
     sync::Mutex,
-    time::{Instant, sleep, timeout_at},
+    time::{Instant, sleep, sleep_until, timeout_at},
 };
 
 use super::{
@@ -20,8 +22,10 @@ use super::{
     entry::{Entry, Report},
 };
 
-/// The least time between two polls, so that a stream of new symbols shares calls.
 const BREATHER: Duration = Duration::from_millis(100);
+/// Lets a stream of new symbols share calls: at most 100 a minute, which leaves enough of the
+/// default budget for the regular polls.
+const PAUSE_AFTER_NEW_SYMBOLS: Duration = Duration::from_millis(600);
 /// The last price of a symbol that nobody asks for is kept in case the provider is down later.
 const UNWANTED_KEPT_FOR: SignedDuration = SignedDuration::from_hours(4 * 24);
 
@@ -49,17 +53,17 @@ impl Poller {
     pub async fn run(&self, lease: Lease) {
         let mut due = Instant::now();
         loop {
-            if lease.is_held() {
+            if !lease.is_held_elsewhere() {
                 // Waking early means that there is new demand.
                 drop(timeout_at(due, self.prices.demand_to_poll.notified()).await);
             }
-            if !lease.is_held() {
+            if lease.is_held_elsewhere() {
                 due = Instant::now();
             } else if Instant::now() >= due {
                 due = Instant::now() + self.prices.poll_interval;
                 self.poll(Scope::Due).await;
-            } else {
-                self.poll(Scope::New).await;
+            } else if self.poll(Scope::New).await && self.is_live() {
+                sleep_until(due.min(Instant::now() + PAUSE_AFTER_NEW_SYMBOLS - BREATHER)).await;
             }
             sleep(BREATHER).await;
         }
@@ -69,18 +73,24 @@ impl Poller {
         self.poll(Scope::All).await;
     }
 
-    async fn poll(&self, scope: Scope) {
+    fn is_live(&self) -> bool {
+        self.provider.name() != Provider::Sample
+    }
+
+    /// False if there was nothing to ask for.
+    async fn poll(&self, scope: Scope) -> bool {
         let _turn = self.turn.lock().await;
         let wanted = self.wanted();
         let symbols = self.choose(&wanted, scope);
         if symbols.is_empty() {
-            return;
+            return false;
         }
         let poll = self.provider.quotes(&symbols).await;
         let outcome = if poll.unanswered.is_empty() { "answered" } else { "failed" };
         metrics::counter!("market_polls_total", "outcome" => outcome).increment(1);
         metrics::gauge!("market_polled_symbols").set(wanted.len() as f64);
         self.prices.install(self.next_board(&wanted, reports(symbols, poll), scope));
+        true
     }
 
     /// Past the limit, the instruments, well-known symbols and older demand keep their places.
@@ -125,7 +135,7 @@ impl Poller {
         let wanted: HashSet<_> = wanted.iter().collect();
         let mut entries: HashMap<String, Entry> =
             board.slots.iter().map(|(symbol, slot)| (symbol.clone(), slot.entry.clone())).collect();
-        let is_live = self.provider.name() != Provider::Sample;
+        let is_live = self.is_live();
         for (symbol, report) in reports {
             let entry = entries.entry(symbol).or_default();
             entry.polled = true;

@@ -5,7 +5,6 @@
 use std::{sync::Arc, time::Duration};
 
 use base::{Lease, Services};
-use tokio::time::timeout;
 
 use super::{Board, Prices, demand::DEMAND_TOPIC};
 use crate::shared_cache::SharedCache;
@@ -49,7 +48,7 @@ fn publish_board(services: &Services, prices: Arc<Prices>, cache: SharedCache, l
 fn follow_board(services: &Services, prices: Arc<Prices>, cache: SharedCache) {
     let mut published = services.database.subscribe(BOARD_TOPIC);
     services.repeat("follow quotes", Duration::ZERO, async move || {
-        drop(timeout(LONGEST_WAIT, published.next()).await);
+        published.changed(LONGEST_WAIT).await;
         let revision = prices.board().revision;
         if let Some(board) = cache.read(BOARD_KEY, revision).await? {
             prices.install(board);
@@ -64,11 +63,11 @@ fn exchange_demand(services: &Services, prices: Arc<Prices>) {
     services.repeat("exchange demand", PAUSE, async move || {
         tokio::select! {
             () = prices.demand_to_share.notified() => {}
-            _ = timeout(LONGEST_WAIT, asked_elsewhere.next()) => {}
+            () = asked_elsewhere.changed(LONGEST_WAIT) => {}
         }
-        // One read answers every signal so far.
-        while timeout(Duration::ZERO, asked_elsewhere.next()).await.is_ok() {}
-        prices.demand.exchange(&database).await?;
+        if prices.demand.exchange(&database).await? {
+            prices.demand_to_share.notify_one();
+        }
         prices.demand_to_poll.notify_one();
         Ok(())
     });

@@ -9,7 +9,7 @@ mod worker;
 
 use anyhow::Context;
 use async_trait::async_trait;
-use base::{Upstream, UpstreamError, read_body};
+use base::{Upstream, UpstreamError, fetch};
 use reqwest::{RequestBuilder, StatusCode};
 use serde::{Deserialize, Serialize, de::DeserializeOwned};
 use url::Url;
@@ -118,21 +118,19 @@ pub fn choose(settings: &Settings, upstream: &Upstream) -> anyhow::Result<Box<dy
     })
 }
 
+/// All three services blame the text with 400 or 413, and themselves or the account otherwise.
 impl From<UpstreamError> for Failure {
     fn from(error: UpstreamError) -> Self {
-        Self::Service(error.to_string())
+        match error {
+            UpstreamError::Status(StatusCode::BAD_REQUEST | StatusCode::PAYLOAD_TOO_LARGE) => {
+                Self::Story("the service refused the text")
+            }
+            error => Self::Service(error.to_string()),
+        }
     }
 }
 
-/// All three services blame the text with 400 or 413, and themselves or the account otherwise.
 async fn ask<T: DeserializeOwned>(request: RequestBuilder) -> Result<T, Failure> {
-    let response = request.send().await.map_err(UpstreamError::from)?;
-    match response.status() {
-        StatusCode::OK => serde_json::from_slice(&read_body(response, MAX_ANSWER_BYTES).await?)
-            .map_err(|_| Failure::Service("the answer has another shape".into())),
-        StatusCode::BAD_REQUEST | StatusCode::PAYLOAD_TOO_LARGE => {
-            Err(Failure::Story("the service refused the text"))
-        }
-        status => Err(Failure::Service(format!("the service answered {}", status.as_u16()))),
-    }
+    serde_json::from_slice(&fetch(request, MAX_ANSWER_BYTES).await?)
+        .map_err(|_| Failure::Service("the answer has another shape".into()))
 }

@@ -9,7 +9,10 @@ use super::{
     Failure, Settings, Story, Translator,
     queue::{self, Claim},
 };
+use crate::stories;
 
+/// How soon a story that is due for another try is noticed.
+const IDLE_WAIT: Duration = Duration::from_secs(15);
 const FIRST_PAUSE: Duration = Duration::from_secs(2);
 const LONGEST_PAUSE: Duration = Duration::from_mins(30);
 const BUDGET_PAUSE: Duration = Duration::from_mins(10);
@@ -35,7 +38,9 @@ pub fn start(
     let (database, budget) = (services.database.clone(), settings.translation_characters_per_day);
     let mut worker =
         Worker { database, translator, provider, budget: budget.into(), pause: FIRST_PAUSE };
-    services.repeat("translate news", Duration::from_millis(250), async move || {
+    let mut stored = services.database.subscribe(stories::TOPIC);
+    services.repeat("translate news", Duration::ZERO, async move || {
+        stored.changed(IDLE_WAIT).await;
         while lease.is_held() && worker.translate_next().await? {}
         Ok(())
     });

@@ -114,14 +114,12 @@ impl Alpaca {
         ];
         let next = |page: &ActionsPage| page.next_page_token.clone();
         for page in self.pages("/v1/corporate-actions", &query, next).await? {
-            history.splits.extend(page.corporate_actions.splits(symbol));
+            history.add_splits(page.corporate_actions.splits(symbol));
             history.dividends.extend(page.corporate_actions.dividends(symbol));
         }
         // Alpaca's records of splits begin later than many users' holdings.
-        history.splits.extend(bundled_splits(symbol));
+        history.add_splits(bundled_splits(symbol).iter().copied());
         history.splits.retain(|split| split.date <= today);
-        history.splits.sort_by_key(|split| split.date);
-        history.splits.dedup_by_key(|split| split.date);
         history.dividends.sort_by_key(|dividend| dividend.date);
         Ok(history)
     }

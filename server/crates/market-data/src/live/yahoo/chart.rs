@@ -183,10 +183,8 @@ fn fold_closing_price(candle: &mut Candle, calendar: &Calendar) {
     }
 }
 
-/// Yahoo also reports a spin-off as a split, of some ratio like 1281:1000. It moves the price
-/// but leaves the number of shares alone.
+/// Yahoo also reports a spin-off as a split, of some ratio like 1281:1000 or 2376:1000. It moves
+/// the price but leaves the number of shares alone.
 fn is_split(split: &Split) -> bool {
-    let (smaller, larger) =
-        (split.ratio_new.min(split.ratio_old), split.ratio_new.max(split.ratio_old));
-    smaller <= 10 || larger / smaller >= 2 || split.ratio_new < split.ratio_old
+    split.ratio_old <= 10 || split.ratio_new < split.ratio_old
 }

@@ -51,8 +51,7 @@ impl Crumb {
 
 async fn obtain(browser: &Browser) -> anyhow::Result<Pass> {
     // The page is an error, but it sets the cookie.
-    let page = browser.get(COOKIE_PAGE).timeout(browser.quote_timeout).send().await;
-    let page = page.map_err(base::UpstreamError::from)?;
+    let page = base::send(browser.get(COOKIE_PAGE).timeout(browser.quote_timeout)).await?;
     let cookies = page.headers().get_all(header::SET_COOKIE).iter();
     let pairs = cookies.filter_map(|cookie| cookie.to_str().ok()?.split(';').next());
     let cookie = pairs.collect::<Vec<_>>().join("; ");

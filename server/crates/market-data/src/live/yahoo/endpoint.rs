@@ -3,7 +3,7 @@
 use std::{num::NonZeroU32, time::Duration};
 
 use anyhow::{Context, bail};
-use base::{UpstreamError, read_body};
+use base::{read_body, send};
 use bytes::Bytes;
 use governor::{DefaultDirectRateLimiter, Quota, RateLimiter};
 use reqwest::{RequestBuilder, StatusCode};
@@ -31,7 +31,7 @@ impl Endpoint {
         let turn = tokio::time::timeout(self.patience, self.budget.until_ready());
         turn.await.ok().context("the request budget is spent")?;
         self.backoff.check()?;
-        let response = request.send().await.map_err(UpstreamError::from)?;
+        let response = send(request).await?;
         let status = response.status();
         if matches!(status, StatusCode::TOO_MANY_REQUESTS | StatusCode::SERVICE_UNAVAILABLE) {
             self.backoff.refused();

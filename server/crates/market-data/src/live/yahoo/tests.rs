@@ -94,3 +94,15 @@ fn a_spin_off_is_no_split_and_dividends_are_as_paid() {
     let closes: Vec<_> = history.closes.iter().map(|(_, close)| *close).collect();
     assert_eq!(closes, [dec!(128.1), dec!(100), dec!(100)]);
 }
+
+#[test]
+fn a_spin_off_that_halves_the_price_is_no_split_either() {
+    for (numerator, denominator, is_split) in
+        [(2376, 1000, false), (2002, 1000, false), (25, 1, true), (25, 10, true), (4, 25, true)]
+    {
+        let event =
+            json!({"date": 1_799_073_000, "numerator": numerator, "denominator": denominator});
+        let history = chart_of(json!({"meta": {}, "events": {"splits": {"a": event}}})).history();
+        assert_eq!(history.splits.len(), usize::from(is_split), "{numerator}:{denominator}");
+    }
+}

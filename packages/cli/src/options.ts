@@ -8,7 +8,7 @@ import {
   type ColumnMapping,
   type SpellingAnswers,
 } from '@seohak/importers';
-import { COST_METHODS, parseTypedNumber, ZERO, type CostMethod } from '@seohak/ledger';
+import { COST_METHODS, isWonRate, parseTypedNumber, ZERO, type CostMethod } from '@seohak/ledger';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
 /** Answers by the `keyOf` of what they are about. */
@@ -46,7 +46,7 @@ function answerOption(
 
 function readCost(text: string): Answer | null {
   const [price = null, rate] = text.split('@').map(parseTypedNumber);
-  if (price === null || price < ZERO || rate === null || (rate !== undefined && rate <= ZERO))
+  if (price === null || price < ZERO || rate === null || (rate !== undefined && !isWonRate(rate)))
     return null;
   return { cost: { price, rate: rate ?? null } };
 }

@@ -18,7 +18,8 @@ export const FILE_FAULTS: Record<FileFault, string> = {
   'no-rows': 'the file has a header but no rows of data.',
   'cut-off': 'the file is cut off or damaged. Download it again.',
   encrypted: 'the file is encrypted. Open it with its password and save a copy without one.',
-  'old-office': 'this is a binary Excel 97–2003 or other old Office file. Save it as xlsx or CSV.',
+  'old-office':
+    'this is an Office file, but no workbook of Excel 97 or later. Save it as xlsx or CSV.',
   unrelated: 'the format is not recognised: the file holds no table of trades.',
   'too-large': `the file is too large: the limit is ${megabytes(FILE_LIMITS.bytes)}.`,
   'too-large-unpacked': `the workbook is too large once unpacked: the limit is ${megabytes(FILE_LIMITS.unpackedBytes)}.`,
@@ -120,6 +121,10 @@ export function describePlan(plan: Plan): string[] {
         ({ symbol, date, stated, counted }) =>
           `the file's balance of ${symbol} on ${date} is ${toPlain(stated)}, but its rows come to ${toPlain(counted, 6)}.`,
       ),
+    ...plan.impossibleRates.map(
+      ({ row, value }) =>
+        `row ${row}: ${value} cannot be a dollar's price in won, so it is not counted.`,
+    ),
     ...plan.overlappedOpenings.map(
       (symbol) => `${symbol} has an opening position that may count these shares a second time.`,
     ),

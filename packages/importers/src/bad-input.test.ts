@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { read, write } from '@e965/xlsx';
+import { CFB, read, write } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -10,6 +10,7 @@ const bytes = (text: string) => new TextEncoder().encode(text);
 const half = (name: string) =>
   fixture(`brokers/${name}`).subarray(0, fixture(`brokers/${name}`).length / 2);
 const SHEET = 'xl/worksheets/sheet1.xml';
+const BINARY = 'a binary workbook';
 const HEADER = 'date,type,symbol,quantity,price,amount';
 
 /** A small archive whose directory says that its one entry unpacks to more than the limit. */
@@ -17,6 +18,18 @@ function oversizedWorkbook() {
   const archive = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': randomBytes(300_000) }));
   archive.writeUInt32LE(FILE_LIMITS.unpackedBytes + 1, archive.indexOf('PK\x01\x02') + 24);
   return archive;
+}
+
+function binaryWorkbook(bookType: 'biff5' | 'biff8' = 'biff8') {
+  const book = read(fixture('brokers/samsung-history.xlsx'));
+  return Buffer.from(write(book, { type: 'array', bookType, bookSST: true }));
+}
+
+/** The record after the 20 bytes of the first becomes the one that announces a password. */
+function lockedBinaryWorkbook() {
+  const book = binaryWorkbook();
+  book.writeUInt16LE(0x2f, book.indexOf('0908100000060500', 0, 'hex') + 20);
+  return book;
 }
 
 it.each<[string, string, () => Uint8Array]>([
@@ -35,14 +48,8 @@ it.each<[string, string, () => Uint8Array]>([
   ['half of JSON', 'cut-off', () => bytes('{"activities":[{"type":"BUY"')],
   ['a locked workbook', 'encrypted', () => fixture('locked/history.xlsx')],
   ['a locked PDF', 'encrypted', () => fixture('locked/statement.pdf')],
-  [
-    'a binary workbook',
-    'old-office',
-    () =>
-      new Uint8Array(
-        write(read(fixture('brokers/samsung-history.xlsx')), { type: 'array', bookType: 'xls' }),
-      ),
-  ],
+  ['a workbook of Excel 95', 'old-office', () => binaryWorkbook('biff5')],
+  ['a locked binary workbook', 'encrypted', lockedBinaryWorkbook],
   ['a letter', 'unrelated', () => bytes('Dear all,\nthe meeting moves to 3 pm.\n')],
   [
     'a picture',
@@ -76,6 +83,17 @@ it.each<[string, string, () => Uint8Array]>([
   ],
 ])('refuses %s as %s', async (_, fault, content) => {
   await expect(new Device().plan(content())).rejects.toMatchObject({ fault });
+});
+
+// Past 7 MB, the header no longer lists all of the container's table.
+it.each([0, 7_500_000])('refuses a cut binary workbook with %i more bytes', async (padding) => {
+  const container = CFB.read(binaryWorkbook(), { type: 'buffer' });
+  CFB.utils.cfb_add(container, 'Pictures and more', Buffer.alloc(padding));
+  const book = CFB.write(container, { type: 'buffer' });
+  expect(await openFile(book)).toHaveProperty('layout.id', 'samsung');
+  for (const end of [100, 1024, book.length / 2, book.length - 1024]) {
+    await expect(openFile(book.subarray(0, end))).rejects.toMatchObject({ fault: 'cut-off' });
+  }
 });
 
 it('says so where there is no PDF reader', async () => {
@@ -118,7 +136,23 @@ it('counts a fee once where the amount includes it', async () => {
   expect(plan.entries).toMatchObject([{ amount_usd: null, fee_usd: '5' }]);
 });
 
+it("keeps a ledger file's impossible rate, and names its row", async () => {
+  const { plan } = await imported(
+    `${HEADER},rate,base_rate\n2025-01-02,buy,ZZZ,1,50,,1400,1350\n2025-01-03,buy,ZZZ,1,50,,,1.35\n`,
+  );
+  expect(plan.entries.map(({ base_rate }) => base_rate)).toEqual(['1350', '1.35']);
+  expect(plan.impossibleRates).toEqual([{ row: 3, value: '1.35' }]);
+});
+
 describe('what a file leaves open', () => {
+  it("is asked for a tracker's ticker that ends in .V, which in the ledger file is a class", async () => {
+    expect((await imported(`${HEADER}\n2025-01-02,buy,MKC.V,1,50,\n`)).device.shares).toEqual({
+      'MKC.V': '1',
+    });
+    const typed = '날짜,티커,수량,단가\n2025-01-02,MKC.V,1,50\n';
+    expect(await new Device().questions(typed)).toMatchObject([{ security: { symbol: 'MKC.V' } }]);
+  });
+
   it('is asked for the order of a date', async () => {
     const file = `${HEADER}\n03/04/2025,buy,ZZZ,1,50,\n`;
     expect(await new Device().plan(file)).toEqual({
@@ -160,10 +194,13 @@ it.each([
   'ibkr-activity-statement.csv',
   '../release-1/ledger.csv',
   SHEET,
+  BINARY,
 ])('never crashes on a mutation of %s', async (name) => {
   // A change to compressed bytes seldom gets past the archive, so the sheet inside is mutated too.
   const parts = unzipSync(fixture('brokers/samsung-history.xlsx'));
-  const original = [...(parts[name] ?? fixture(`brokers/${name}`))];
+  const original = [
+    ...(name === BINARY ? binaryWorkbook() : (parts[name] ?? fixture(`brokers/${name}`))),
+  ];
   const packed = (content: Uint8Array) =>
     name === SHEET ? zipSync({ ...parts, [SHEET]: content }) : content;
   const insertion = fc.oneof(

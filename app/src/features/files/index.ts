@@ -1,6 +1,5 @@
-import { lazy } from 'react';
-
 import type { Feature } from '../../navigation';
+import { lazyScreen } from '../../ui';
 
 // One chunk for both: what two lazy chunks share, Metro moves into the first screen's bundle.
 const load = (): Promise<typeof import('./screens')> => import('./screens');
@@ -9,11 +8,11 @@ export const files: Feature = {
   screens: {
     Import: {
       path: 'import',
-      component: lazy(async () => ({ default: (await load()).ImportScreen })),
+      component: lazyScreen(async () => (await load()).ImportScreen),
     },
     Export: {
       path: 'export',
-      component: lazy(async () => ({ default: (await load()).ExportScreen })),
+      component: lazyScreen(async () => (await load()).ExportScreen),
     },
   },
 };

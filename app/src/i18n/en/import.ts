@@ -40,7 +40,7 @@ export const importing: typeof ko = {
     'no-rows': 'The file has a header but no rows. Check the period that you exported.',
     'cut-off': 'The file is cut off or damaged. Download it again.',
     encrypted: 'The file is encrypted. Save a copy without a password.',
-    'old-office': 'The old Excel 97–2003 format is not read. Save the file as xlsx or CSV.',
+    'old-office': 'This is no workbook of Excel 97 or later. Save it as xlsx or CSV.',
     unrelated: 'The file holds no table of trades. Check that it is the right one.',
     'too-large': `The file is larger than ${limits.megabytes} MB. Export shorter periods.`,
     'too-large-unpacked': `The workbook unpacks to more than ${limits.unpackedMegabytes} MB. Save it as CSV, or export shorter periods.`,
@@ -131,15 +131,6 @@ export const importing: typeof ko = {
       'older-snapshot': 'Older holdings, skipped',
       'left-out': 'Left out by you',
     },
-    kinds: {
-      buy: 'purchase',
-      sell: 'sale',
-      dividend: 'dividend',
-      split: 'split',
-      rename: 'rename',
-      transfer: 'transfer',
-      opening: 'opening position',
-    },
     holdings: 'Holdings afterwards, in all accounts',
     shares: (quantity) => `${quantity} ${quantity === '1' ? 'share' : 'shares'}`,
     cost: (amount) => `cost ${amount}`,
@@ -152,6 +143,9 @@ export const importing: typeof ko = {
       `${symbol}'s split of ${date} is missing from the file, and is recorded with it.`,
     overlap: (symbols) =>
       `${symbols}: an opening position may already count these shares. If so, delete it after importing.`,
+    impossibleRates: 'Rates to check',
+    impossibleRate: (row, value) =>
+      `Row ${row}: ${value} cannot be a dollar’s price in won, so the day’s base rate counts instead.`,
     changeMapping: 'Change the columns',
     answerAgain: 'Answer the questions again',
   },
@@ -168,6 +162,7 @@ export const importing: typeof ko = {
     settings: 'Accounts and settings to add',
     watchlistFull: (symbols) => `The watchlist has no room for ${symbols}.`,
     confirm: 'Restore',
+    restored: 'Backup restored',
   },
   done: {
     heading: (count) => `Imported ${entries(count)}`,

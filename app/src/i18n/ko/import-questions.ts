@@ -10,7 +10,7 @@ export const questions = {
   skipAll: '모두 건너뛰기',
   security: (name: string): Wording => ({
     heading: '어떤 종목인가요?',
-    lead: `파일에는 ‘${name}’(으)로 적혀 있어요. 한 번 알려 주시면 기억할게요. 미국 주식이 아니면 건너뛰세요.`,
+    lead: `파일의 ‘${name}’ 종목을 찾지 못했어요. 한 번 알려 주시면 기억할게요. 미국 주식이 아니면 건너뛰세요.`,
   }),
   opening: (name: string, date: string, quantity: string): Wording => ({
     heading: `${name} ${quantity}주는 얼마에 샀나요?`,

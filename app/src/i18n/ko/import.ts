@@ -1,4 +1,3 @@
-import type { EntryKind } from '@seohak/contract';
 import type {
   DateOrder,
   FileFault,
@@ -52,8 +51,7 @@ export const importing = {
     'no-rows': '제목 줄만 있고 거래가 없어요. 조회 기간을 확인해 주세요.',
     'cut-off': '파일이 중간에 잘렸거나 손상됐어요. 다시 내려받아 주세요.',
     encrypted: '암호가 걸린 파일이에요. 암호 없이 다시 저장해 주세요.',
-    'old-office':
-      '예전 엑셀(97–2003) 형식은 읽지 못해요. 엑셀에서 xlsx나 CSV로 다시 저장해 주세요.',
+    'old-office': '엑셀 파일이 아니거나 너무 오래된 형식이에요. xlsx나 CSV로 다시 저장해 주세요.',
     unrelated: '거래내역 표를 찾지 못했어요. 맞는 파일인지 확인해 주세요.',
     'too-large': `파일이 ${limits.megabytes}MB보다 커요. 기간을 나눠 받아 주세요.`,
     'too-large-unpacked': `압축을 풀면 ${limits.unpackedMegabytes}MB가 넘어요. CSV로 저장하거나 기간을 나눠 주세요.`,
@@ -90,7 +88,7 @@ export const importing = {
     example: (value: string): string => `예: ${value}`,
     missing: (fields: string): string => `${fields} 열을 골라 주세요.`,
     withoutType: '매수·매도 열이 없으면 모두 매수로, 음수 수량은 매도로 읽어요.',
-    withoutDate: '날짜 열이 없으면 오늘의 기초 잔고로 기록해요.',
+    withoutDate: '날짜 열이 없으면 오늘 기준의 ‘기존 보유’로 기록해요.',
     whichDate: '국내 증권사 거래내역의 ‘거래일자’는 보통 결제일이에요.',
     fields: {
       date: '거래일 (미국)',
@@ -147,15 +145,6 @@ export const importing = {
       'older-snapshot': '지난 날짜의 잔고 (제외)',
       'left-out': '건너뛴 행',
     } satisfies Record<SkipReason, string>,
-    kinds: {
-      buy: '매수',
-      sell: '매도',
-      dividend: '배당',
-      split: '분할',
-      rename: '티커 변경',
-      transfer: '이체',
-      opening: '기초 잔고',
-    } satisfies Record<EntryKind, string>,
     holdings: '가져온 뒤 보유 수량 (전체 계좌)',
     shares: (quantity: string): string => `${quantity}주`,
     cost: (amount: string): string => `매입 ${amount}`,
@@ -167,7 +156,10 @@ export const importing = {
     splitAdded: (symbol: string, date: string): string =>
       `파일에 빠진 ${symbol} 분할(${date})을 함께 기록해요.`,
     overlap: (symbols: string): string =>
-      `${symbols}: 이미 기록한 기초 잔고와 겹칠 수 있어요. 같은 주식이라면 가져온 뒤 기초 잔고를 지워 주세요.`,
+      `${symbols}: ‘기존 보유’로 적어 둔 수량과 겹칠 수 있어요. 같은 주식이라면 가져온 뒤 그 기록을 지워 주세요.`,
+    impossibleRates: '확인이 필요한 환율',
+    impossibleRate: (row: string, value: string): string =>
+      `${row}행의 환율 ‘${value}’ 대신 그날의 기준환율로 계산해요. 1달러의 원화 가격으로 보기 어려워요.`,
     changeMapping: '열 연결 바꾸기',
     answerAgain: '질문에 다시 답하기',
   },
@@ -184,6 +176,7 @@ export const importing = {
     settings: '추가할 계좌와 설정',
     watchlistFull: (symbols: string): string => `관심종목이 가득 차서 넣지 못해요: ${symbols}`,
     confirm: '복원하기',
+    restored: '백업을 복원했어요',
   },
   done: {
     heading: (count: string): string => `${count}건을 가져왔어요`,

@@ -1,6 +1,6 @@
-import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 import { FileError } from '../file-error';
 import { FILE_LIMITS } from '../limits';
+import { readBinaryWorkbook } from './binary-workbook';
 import { decodeText } from './decode';
 import { readDelimited } from './delimited';
 import { readHtml } from './html';
@@ -10,14 +10,6 @@ import type { Source } from './source';
 const ZIP = 'PK\x03\x04';
 const COMPOUND_FILE = '\xd0\xcf\x11\xe0';
 const PDF = '%PDF';
-
-/**
- * Office wraps a locked xlsx in its old container, under this stream name. The container itself is
- * never parsed, since a damaged one can make SheetJS run out of memory.
- */
-function isLockedWorkbook(bytes: Uint8Array): boolean {
-  return isomorphicDecode(bytes).includes([...'EncryptedPackage'].join('\0'));
-}
 
 function parseJson(text: string): unknown {
   try {
@@ -39,8 +31,7 @@ export function unpackText(text: string): Source {
 export async function unpackFile(bytes: Uint8Array, pdfReader?: PdfReader): Promise<Source> {
   if (bytes.length > FILE_LIMITS.bytes) throw new FileError('too-large');
   const magic = String.fromCharCode(...bytes.subarray(0, 4));
-  if (magic === COMPOUND_FILE)
-    throw new FileError(isLockedWorkbook(bytes) ? 'encrypted' : 'old-office');
+  if (magic === COMPOUND_FILE) return { grids: readBinaryWorkbook(bytes) };
   if (magic === ZIP) {
     const { readWorkbook } = await import('./workbook');
     return { grids: readWorkbook(bytes) };

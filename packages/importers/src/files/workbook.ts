@@ -2,6 +2,7 @@ import { read, SSF, utils, write, type CellObject, type WorkBook } from '@e965/x
 import { unzipSync, zipSync } from 'fflate';
 import { FileError } from '../file-error';
 import { FILE_LIMITS, MAX_GRID_ROWS } from '../limits';
+import { numberText } from './cell-text';
 import type { Grid } from './source';
 
 interface DateFormats {
@@ -50,8 +51,7 @@ function cellText(cell: CellObject | undefined, date1904: boolean): string {
   if (cell.z && cell.z !== 'General' && formats.is_date(cell.z)) {
     return formats.format('yyyy-mm-dd hh:mm:ss', cell.v, { date1904 });
   }
-  // A spreadsheet shows 15 digits; the rest is the noise of binary fractions.
-  return String(Number.isInteger(cell.v) ? cell.v : Number(cell.v.toPrecision(15)));
+  return numberText(cell.v);
 }
 
 export function readWorkbook(bytes: Uint8Array): Grid[] {

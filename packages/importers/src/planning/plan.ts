@@ -12,6 +12,7 @@ import type { Placed, Workspace } from './draft';
 import { Duplicates } from './duplicates';
 import { sellOutExactly } from './dust';
 import { GrowingLedger } from './growing-ledger';
+import { impossibleRates, type RowValue } from './impossible-rates';
 import { markRestated, missingSplits, splitLookUp, type SplitsBySymbol } from './known-splits';
 import { buyBeforeSelling, openingDrafts, overlappedOpenings } from './openings';
 import { place } from './place';
@@ -48,6 +49,8 @@ export interface Plan {
   holdings: Holding[];
   balances: BalanceCheck[];
   overlappedOpenings: string[];
+  /** Rates among `entries` that cannot be a dollar's price in won. They are kept, but not counted. */
+  impossibleRates: RowValue[];
 }
 
 export interface OpenQuestions {
@@ -109,7 +112,12 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
   const asking = (): OpenQuestions => ({ questions: interview.open, problems: problems() });
   const accountId = work.accounts.idOf(options.account);
   const named = new Set(activities.map(({ security }) => security));
-  const securities = new SecurityResolver(named, rememberedSecurities(documents), interview);
+  const securities = new SecurityResolver(
+    named,
+    rememberedSecurities(documents),
+    interview,
+    layout.handKept ?? false,
+  );
   const placed = place(activities, { securities, accountId, firstSequence }, work);
   if (interview.open.length > 0) return asking();
 
@@ -163,6 +171,7 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
       holdings: [...open, ...closed].filter(({ symbol }) => current.has(symbol)),
       balances: checkBalances(ledger.whole, work.balances),
       overlappedOpenings: overlappedOpenings(ledger.added, work),
+      impossibleRates: impossibleRates(ledger.added),
     },
   };
 }

@@ -7,9 +7,11 @@ import type { Interview } from './questions';
 const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 const CUSIP = /^\d{3}[A-Z0-9]{5}\d$/;
 const OPTION = /\d{6}[CP]\d{8}$|\d\d\/\d\d\/\d{4} [\d.]+ [CP]$/;
-/** A Korean code, a coin, or Yahoo's suffix for an exchange abroad. Class shares end in A, B or C. */
+/** A Korean code, a coin, or Yahoo's suffix for an exchange abroad. */
 const FOREIGN =
-  /^A?\d{6}$|^KR\w{10}$|[-.]USD$|\.(KS|KQ|TO|V|L|T|HK|SS|SZ|SW|DE|F|PA|AS|MI|AX|TW|NS|SI)$/;
+  /^A?\d{6}$|^KR\w{10}$|[-.]USD$|\.(KS|KQ|TO|L|T|HK|SS|SZ|SW|DE|F|PA|AS|MI|AX|TW|NS|SI)$/;
+/** Voting shares in New York (MKC.V), but also Yahoo's suffix for Canada's venture exchange. */
+const CLASS_OR_FOREIGN = /\.V$/;
 /** Brokers cut long names short. A shorter name than this is whole. */
 const CUT_NAME_LENGTH = 16;
 
@@ -44,6 +46,8 @@ export class SecurityResolver {
     named: Iterable<SecurityName>,
     private readonly remembered: ReadonlyMap<string, string>,
     private readonly interview: Interview,
+    /** The file is a tracker's or typed, so its tickers may be spelled as Yahoo spells them. */
+    private readonly mayUseSuffixes: boolean,
   ) {
     // A row that gives a ticker beside its ISIN or name explains the rows that give only those.
     for (const security of named) {
@@ -66,7 +70,10 @@ export class SecurityResolver {
     const code = security.symbol.toUpperCase();
     if (OPTION.test(code)) return { skip: 'not-shares' };
     if (FOREIGN.test(code)) return { skip: 'foreign' };
-    const symbol = this.byCode(security) ?? this.byAnswerOrName(security);
+    const isAmbiguous = this.mayUseSuffixes && CLASS_OR_FOREIGN.test(code);
+    const symbol = isAmbiguous
+      ? this.byAnswer(security)
+      : (this.byCode(security) ?? this.byAnswerOrName(security));
     return symbol ? { symbol } : { skip: 'left-out' };
   }
 
@@ -79,12 +86,16 @@ export class SecurityResolver {
   }
 
   private byAnswerOrName(security: SecurityName): string | undefined {
-    const key = securityKey(security);
-    const earlier = this.remembered.get(key);
-    if (earlier !== undefined) return earlier;
     const isCode = isinOf(security) !== undefined || CUSIP.test(security.symbol);
     const named = this.named(security.name) ?? (isCode ? undefined : this.named(security.symbol));
-    if (named) return named;
+    return this.byAnswer(security, named);
+  }
+
+  /** An earlier answer comes before the guess, and the user is asked where there is neither. */
+  private byAnswer(security: SecurityName, guess?: string): string | undefined {
+    const key = securityKey(security);
+    const known = this.remembered.get(key) ?? guess;
+    if (known) return known;
     const { symbol } = this.interview.ask({ kind: 'security', key: `security/${key}`, security });
     if (symbol) this.learned.set(key, symbol);
     return symbol;

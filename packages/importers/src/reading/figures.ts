@@ -54,7 +54,7 @@ function required(value: Decimal | null, field: Field): Decimal {
   return value;
 }
 
-/** Trackers write 1 for "not converted", and a rate's column can hold a price. The app's own rates stand. */
+/** Trackers write 1 for "not converted", and a rate's column can hold a price. The ledger file's are kept. */
 function wonRate(value: Decimal | null, isExact: boolean): Decimal | null {
   const rate = size(value);
   return rate !== null && (isExact || isWonRate(rate)) ? rate : null;

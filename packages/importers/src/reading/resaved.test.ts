@@ -23,7 +23,7 @@ const numbers = (grid: Grid, spell: (value: number) => string) =>
       : cell,
   );
 
-function workbook(grid: Grid) {
+function workbook(grid: Grid, bookType: 'xlsx' | 'biff8') {
   const typed = grid.map((cells) =>
     cells.map((cell) => {
       if (DATE.test(cell)) return new Date(cell.replace(DATE, '$1-$2-$3T00:00:00Z'));
@@ -32,7 +32,7 @@ function workbook(grid: Grid) {
   );
   const book = utils.book_new(utils.aoa_to_sheet([['메모']]), 'notes');
   utils.book_append_sheet(book, utils.aoa_to_sheet(typed, { UTC: true }), 'data');
-  return new Uint8Array(write(book, { type: 'array' }));
+  return new Uint8Array(write(book, { type: 'array', bookType }));
 }
 
 const WAYS: Record<string, (grid: Grid) => Uint8Array | string> = {
@@ -76,7 +76,8 @@ const WAYS: Record<string, (grid: Grid) => Uint8Array | string> = {
   'reversed rows': ([header = [], ...rows]) => csv([header, ...rows.reverse()]),
   'reversed columns and one more': (grid) =>
     csv(grid.map((cells, row) => [row === 0 ? '확인' : 'x', ...cells].reverse())),
-  'a workbook': workbook,
+  'a workbook': (grid) => workbook(grid, 'xlsx'),
+  'a workbook of Excel 97–2003': (grid) => workbook(grid, 'biff8'),
 };
 
 const parse = (name: string) => Papa.parse<string[]>(fixtureText(`brokers/${name}`).trim()).data;

@@ -31,7 +31,11 @@ export function DoneStep({
       <Card>
         <EmptyState
           icon={CircleCheck}
-          title={t.done.heading(counted(batch.entryCount))}
+          title={
+            batch.layout === 'backup'
+              ? t.backup.restored
+              : t.done.heading(counted(batch.entryCount))
+          }
           message={t.done.lead}
         />
       </Card>

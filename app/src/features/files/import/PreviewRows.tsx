@@ -35,6 +35,7 @@ function Figures({
 
 export function EntryRow({ entry }: { entry: Entry }): ReactElement {
   const t = useMessages('importing').preview;
+  const { kinds } = useMessages('entryForm');
   const money = useMoney();
   const amount = entryAmount(entry);
   const shares =
@@ -44,7 +45,7 @@ export function EntryRow({ entry }: { entry: Entry }): ReactElement {
     (entry.ratio_new === null ? shares : `${entry.ratio_new}:${entry.ratio_old}`);
   return (
     <ListRow
-      title={`${useSymbolName(entry.symbol)} ${t.kinds[entry.kind as EntryKind]}`}
+      title={`${useSymbolName(entry.symbol)} ${kinds[entry.kind as EntryKind]}`}
       subtitle={formatDate(entry.purchased_on, useLanguage())}
       trailing={
         amount === null ? (

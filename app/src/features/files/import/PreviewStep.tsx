@@ -131,6 +131,18 @@ export function PreviewStep({
       <TargetAccount job={job} onChange={flow.resume} />
       <Tally plan={plan} />
       <Problems problems={plan.problems} />
+      <ListCard
+        title={t.preview.impossibleRates}
+        items={plan.impossibleRates}
+        testID="import-impossible-rates"
+        renderItem={({ row, value }, index) => (
+          <Notice
+            key={index}
+            tone="warning"
+            message={t.preview.impossibleRate(counted(row), value)}
+          />
+        )}
+      />
       {plan.overlappedOpenings.length > 0 && (
         <Notice tone="warning" message={t.preview.overlap(plan.overlappedOpenings.join(', '))} />
       )}

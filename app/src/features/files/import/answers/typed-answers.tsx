@@ -1,6 +1,6 @@
 import { BLANK_ENTRY, checkEntry, type EntryDraft } from '@seohak/contract';
 import { readRatio, tickerOf, type Answer } from '@seohak/importers';
-import { parseTypedNumber, toPlain, ZERO } from '@seohak/ledger';
+import { isWonRate, parseTypedNumber, toPlain, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
 
 import { useMessages } from '../../../../i18n';
@@ -20,13 +20,13 @@ const AN_OPENING: EntryDraft = {
   sequence: 0,
 };
 
-/** Whether an opening position could hold this number. */
-function fits(field: 'unit_price_usd' | 'rate', text: string): boolean {
-  const value = parseTypedNumber(text);
+/** Whether an opening position could hold this price. */
+function isPrice(text: string): boolean {
+  const price = parseTypedNumber(text);
   return (
-    value !== null &&
-    checkEntry({ ...AN_OPENING, [field]: toPlain(value, 4) }, 0).every(
-      (fault) => fault.field !== field,
+    price !== null &&
+    checkEntry({ ...AN_OPENING, unit_price_usd: toPlain(price, 4) }, 0).every(
+      ({ field }) => field !== 'unit_price_usd',
     )
   );
 }
@@ -42,7 +42,7 @@ export function CostAnswer({ onAnswer }: AnswerProps): ReactElement {
           prefix: '$',
           inputMode: 'decimal',
           error: t.priceError,
-          accepts: (text) => fits('unit_price_usd', text),
+          accepts: isPrice,
         },
         {
           name: 'rate',
@@ -51,7 +51,7 @@ export function CostAnswer({ onAnswer }: AnswerProps): ReactElement {
           hint: t.rateHint,
           inputMode: 'decimal',
           error: t.rateError,
-          accepts: (text) => text === '' || fits('rate', text),
+          accepts: (text) => text === '' || isWonRate(parseTypedNumber(text) ?? ZERO),
         },
       ]}
       toAnswer={({ price = '', rate = '' }) => ({

@@ -11,7 +11,7 @@ export const settingsStorage = {
   },
 };
 
-/** Large JSON values that can be fetched again if they are lost. */
+/** Large JSON values that can be fetched again if they are lost. Their keys start with `cache/`. */
 export const cacheStorage = {
   async read(key: string): Promise<unknown> {
     const text = await Storage.getItemAsync(key);
@@ -19,4 +19,8 @@ export const cacheStorage = {
   },
   write: (key: string, value: unknown): Promise<void> =>
     Storage.setItemAsync(key, JSON.stringify(value)),
+  async clear(): Promise<void> {
+    const keys = await Storage.getAllKeysAsync();
+    await Storage.multiRemove(keys.filter((key) => key.startsWith('cache/')));
+  },
 };

@@ -21,4 +21,5 @@ export const cacheStorage: typeof phone.cacheStorage = {
   async write(key, value) {
     await (await database()).put(TABLE, value, key);
   },
+  clear: async () => (await database()).clear(TABLE),
 };

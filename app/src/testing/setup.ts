@@ -31,6 +31,8 @@ jest.mock('expo-sqlite/kv-store', () => {
     getItemSync: (key: string) => values.get(key) ?? null,
     setItemSync: (key: string, value: string) => values.set(key, value),
     removeItemSync: (key: string) => values.delete(key),
+    getAllKeysAsync: () => Promise.resolve([...values.keys()]),
+    multiRemove: (keys: string[]) => Promise.resolve(keys.forEach((key) => values.delete(key))),
     getItemAsync: (key: string) => Promise.resolve(values.get(key) ?? null),
     setItemAsync: (key: string, value: string) => Promise.resolve(void values.set(key, value)),
   };

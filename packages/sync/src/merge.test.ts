@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { hasUnmergedData, mergeGuest, previewMerge } from './merge';
+import { clearMergedGuest, hasUnmergedData, mergeGuest, previewMerge } from './merge';
+import { State } from './state';
 import { openEditor, purchase } from './testing';
 
 async function guestAndAccount() {
@@ -57,4 +58,21 @@ test('a merge is offered only while the guest holds something new', async () => 
   await merge(false);
   expect(isOffered()).toBe(false);
   expect(guest.view().entries).toHaveLength(1);
+});
+
+test("a lost account's store passes on its differing and set-aside versions, by way of the guest", async () => {
+  const { guest, account, merge } = await guestAndAccount();
+  const setting = (value: string) => ({ key: 'tax/2024', value, deleted: false, updated_at: '' });
+  const lost = new State();
+  lost.apply({
+    slots: [['tax/2024', { confirmed: { version: 'synced', record: setting('fifo') } }]],
+    setAside: [['refused', { id: 'refused', reason: 'documents_full', record: setting('none') }]],
+  });
+  await guest.editor.save({ documents: [{ key: 'tax/2024', value: 'average' }] });
+  await mergeGuest(lost, guest.replica, guest.device, { skipDuplicates: false });
+  await merge(false);
+  await account.replica.transact(() => ({ slots: [['tax/2024', null]] }));
+  await clearMergedGuest(account.replica, async () => guest.replica);
+  expect(account.view().setAside.map(({ id }) => id)).toEqual(['refused', 'synced']);
+  expect(guest.view().setAside).toEqual([]);
 });

@@ -59,6 +59,7 @@ function compare(guest: State, account: State): MergePreview & { incoming: Entry
 /** Whether the guest holds anything that has not been merged into this account already. */
 export function hasUnmergedData(guest: State, account: State): boolean {
   const merged = new Set(account.bookmarks.merged);
+  if ([...guest.setAside.keys()].some((id) => !merged.has(id))) return true;
   return [...guest.slots].some(
     ([key, { pending }]) =>
       key !== ORDER_KEY && pending && !pending.record.deleted && !merged.has(pending.operation_id),
@@ -74,8 +75,9 @@ export function previewMerge(guest: State, account: State): MergePreview {
 function differing(guest: State, account: State): NonNullable<Patch['setAside']> {
   const { entries, documents } = viewOf(guest);
   return [...entries.map(({ id }) => id), ...documents.keys()].flatMap((key) => {
-    const { operation_id: id, record } = guest.slots.get(key)?.pending ?? {};
-    const held = account.live(key);
+    const { pending, confirmed } = guest.slots.get(key) ?? {};
+    const id = pending?.operation_id ?? confirmed?.version;
+    const [record, held] = [guest.live(key), account.live(key)];
     if (!id || !record || !held) return [];
     // One file imported on both sides gives the same entries, numbered and stamped differently.
     const incidental = { sequence: 0, import_id: 0, created_at: 0, updated_at: 0 };
@@ -107,8 +109,8 @@ export async function mergeGuest(
     );
     return {
       ...stage(state, device, edits),
-      setAside: differing(guest, state),
-      bookmarks: { merged },
+      setAside: [...guest.setAside, ...differing(guest, state)],
+      bookmarks: { merged: [...merged, ...guest.setAside.keys()] },
     };
   });
 }
@@ -124,6 +126,7 @@ export async function clearMergedGuest(
   await guest.keepOnly((state) => ({
     ...state.asPatch(),
     slots: [...state.slots].filter(([, { pending }]) => !merged.has(pending?.operation_id ?? '')),
+    setAside: [...state.setAside].filter(([id]) => !merged.has(id)),
   }));
   await account.transact(() => ({ bookmarks: { merged: [] } }));
 }

@@ -61,7 +61,7 @@ test('a wipe leaves no trace, in this tab or another', async () => {
   const [first, second] = [await openEditor(journal), await openEditor(journal)];
   second.replica.subscribe(() => undefined);
   await second.editor.save({ entries: [purchase(1)] });
-  await first.replica.wipe();
+  await first.replica.keepOnly(() => ({}));
   expect(JSON.stringify(journal.pages)).not.toContain('AAPL');
   await expect.poll(() => second.view().entries).toEqual([]);
 });
@@ -81,4 +81,19 @@ test('a save fails, rather than waits for ever, if the storage was cleared meanw
   await editor.addSymbol('AAPL');
   journal.pages = [];
   await expect(editor.addSymbol('MSFT')).rejects.toMatchObject({ code: 'store_failed' });
+});
+
+test('what is unsent, set-aside versions included, outlasts the rest of a store', async () => {
+  const { replica, editor, view } = await openEditor();
+  await editor.save({ entries: [purchase(1), purchase(2)] });
+  const [synced] = view().entries;
+  await replica.transact(() => ({
+    slots: [[synced.id, { confirmed: { version: 'synced', record: synced } }]],
+    setAside: [['lost', { id: 'lost', reason: 'superseded', record: synced }]],
+    bookmarks: { checkpoint: 'seen', cursor: 7 },
+  }));
+  await replica.keepOnly((state) => state.unsent());
+  expect(view()).toMatchObject({ entries: [purchase(2)], setAside: [{ id: 'lost' }] });
+  expect(replica.state.unsentCount).toBe(2);
+  expect(replica.state.bookmarks).toMatchObject({ checkpoint: null, cursor: 0 });
 });

@@ -67,11 +67,6 @@ export class Replica {
     });
   }
 
-  /** Erases everything, unsent edits included. */
-  wipe(): Promise<void> {
-    return this.keepOnly(() => ({}));
-  }
-
   /** Replaces the whole store by what `plan` keeps of it, leaving no old page with the rest. */
   keepOnly(plan: (state: State) => Patch): Promise<void> {
     return this.inTurn(async () => {

@@ -48,10 +48,18 @@ export class State {
     return record?.deleted ? undefined : record;
   }
 
-  /** Edits that exist only here: those that wait, and those that the server refused. */
+  /** Edits that exist only here: those that wait, and those that were set aside. */
   get unsentCount(): number {
-    const refused = [...this.setAside.values()].filter(({ reason }) => reason !== 'superseded');
-    return this.pendingKeys.size + refused.length;
+    return this.pendingKeys.size + this.setAside.size;
+  }
+
+  /** Those edits alone, as a store that has yet to pull everything else. */
+  unsent(): Patch {
+    return {
+      slots: [...this.pendingKeys].map((key) => [key, { pending: this.slots.get(key)?.pending }]),
+      setAside: [...this.setAside],
+      bookmarks: this.unsentCount > 0 ? { ...this.bookmarks, checkpoint: null, cursor: 0 } : {},
+    };
   }
 
   apply(patch: Patch): void {

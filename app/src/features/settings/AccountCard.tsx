@@ -1,20 +1,22 @@
 import type { Schemas } from '@seohak/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { useAccountData } from '../../state/user-data';
+import { credentialsAtom } from '../../state/session';
+import { guestHasData } from '../../state/user-data';
 import { Card, Divider, ListRow, Stack, Text } from '../../ui';
 
 export function AccountCard({ profile }: { profile: Schemas['Profile'] }): ReactElement {
   const t = useMessages('settings');
   const navigation = useAppNavigation();
-  const account = useAccountData();
-  const { data: guestHasData } = useQuery({
+  const account = useAtomValue(credentialsAtom);
+  const { data: canMerge } = useQuery({
     queryKey: ['guest-has-data', profile.id],
-    queryFn: () => account.guestHasData(),
+    queryFn: account ? () => guestHasData(account) : skipToken,
     // Asked again on each return to the screen.
     enabled: useIsFocused(),
   });
@@ -33,7 +35,7 @@ export function AccountCard({ profile }: { profile: Schemas['Profile'] }): React
       <Divider />
       <Stack gap={0}>
         <ListRow title={t.changeNickname} onPress={to('Nickname')} />
-        {guestHasData && (
+        {canMerge && (
           <ListRow
             title={t.mergeGuestData}
             testID="settings-merge"

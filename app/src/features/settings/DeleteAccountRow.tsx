@@ -1,19 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
+import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useMessages } from '../../i18n';
-import { deleteAccount } from '../../state/session';
-import { useAccountData } from '../../state/user-data';
+import { deleteAccount, deletedAccountAtom } from '../../state/session';
+import { eraseCopy } from '../../state/user-data';
 import { ListRow, toast, useConfirm } from '../../ui';
 
-export function DeleteAccountRow(): ReactElement {
+export function DeleteAccountRow({ userId }: { userId: string }): ReactElement {
   const t = useMessages('settings');
   const confirm = useConfirm();
-  const account = useAccountData();
+  const setDeletedAccount = useSetAtom(deletedAccountAtom);
+  const erasure = useMutation({
+    mutationFn: () => eraseCopy(userId, 'discard'),
+    onSuccess() {
+      setDeletedAccount(null);
+      toast(t.deleted);
+    },
+    onError: () => void toast.error(t.copyNotErased),
+  });
   const deletion = useMutation({
-    mutationFn: () => deleteAccount(() => account.wipe()),
-    onSuccess: () => void toast(t.deleted),
+    mutationFn: () => deleteAccount(userId),
+    onSuccess: () => erasure.mutate(),
     onError: () => void toast.error(t.deleteFailed),
   });
 

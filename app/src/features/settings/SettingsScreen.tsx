@@ -80,8 +80,8 @@ export function SettingsScreen(): ReactElement {
       </Card>
       {profile && (
         <Card style={{ gap: 0, paddingVertical: space.sm }}>
-          <SignOutRow />
-          <DeleteAccountRow />
+          <SignOutRow userId={profile.id} />
+          <DeleteAccountRow userId={profile.id} />
         </Card>
       )}
       {profile && (

@@ -11,7 +11,8 @@ import {
   useLanguage,
   useMessages,
 } from '../../i18n';
-import { useAccountData } from '../../state/user-data';
+import type { Credentials } from '../../state/session';
+import { mergeGuestData } from '../../state/user-data';
 import {
   Button,
   Card,
@@ -30,21 +31,21 @@ import { useAttempt } from './useAttempt';
 const DUPLICATES_LISTED = 5;
 
 interface MergeOfferProps {
+  account: Credentials;
   preview: MergePreview;
   onDone: () => void;
 }
 
-export function MergeOffer({ preview, onDone }: MergeOfferProps): ReactElement {
+export function MergeOffer({ account, preview, onDone }: MergeOfferProps): ReactElement {
   const t = useMessages('signIn');
   const language = useLanguage();
-  const account = useAccountData();
   const attempt = useAttempt();
   const [skipDuplicates, setSkipDuplicates] = useState(true);
   const { symbols, overflow, entries, duplicates } = preview;
   const count = (value: number): string => formatCount(value, language);
   const merge = (): void =>
     void attempt.run(async () => {
-      await account.merge({ skipDuplicates });
+      await mergeGuestData(account, { skipDuplicates });
       toast(t.merged);
       onDone();
     });

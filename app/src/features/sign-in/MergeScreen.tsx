@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
 
 import { useMessages } from '../../i18n';
 import { useGoBack } from '../../navigation';
 import { credentialsAtom } from '../../state/session';
-import { useAccountData } from '../../state/user-data';
+import { previewGuestData } from '../../state/user-data';
 import { Button, ErrorState, Screen, SkeletonRows } from '../../ui';
 import { MergeOffer } from './MergeOffer';
 import { SignInFirst } from './SignInFirst';
@@ -14,12 +14,10 @@ import { SignInFirst } from './SignInFirst';
 export function MergeScreen(): ReactElement {
   const t = useMessages('signIn');
   const goBack = useGoBack();
-  const account = useAccountData();
-  const userId = useAtomValue(credentialsAtom)?.userId;
+  const account = useAtomValue(credentialsAtom);
   const preview = useQuery({
-    queryKey: ['merge-preview', userId],
-    queryFn: () => account.previewMerge(),
-    enabled: userId !== undefined,
+    queryKey: ['merge-preview', account?.userId],
+    queryFn: account ? () => previewGuestData(account) : skipToken,
     gcTime: 0,
   });
 
@@ -27,10 +25,11 @@ export function MergeScreen(): ReactElement {
     if (preview.data === null) goBack();
   }, [preview.data, goBack]);
 
-  if (userId === undefined) return <SignInFirst />;
-  if (preview.data) return <MergeOffer preview={preview.data} onDone={goBack} />;
+  if (!account) return <SignInFirst />;
+  if (preview.data) return <MergeOffer account={account} preview={preview.data} onDone={goBack} />;
   return (
     <Screen
+      title={t.mergeTitle}
       footer={preview.isError && <Button variant="secondary" label={t.notNow} onPress={goBack} />}
     >
       {preview.isError ? (

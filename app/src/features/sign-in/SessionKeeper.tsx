@@ -8,10 +8,11 @@ import {
   syncProfile,
   tokensToEndAtom,
 } from '../../state/session';
+import { useErasedAccount } from './useErasedAccount';
 
 const REFRESH_MS = 15_000;
 
-/** Keeps the profile and the currency in step with the server, and delivers sign-outs made offline. */
+/** Keeps the profile in step with the server, and finishes sign-outs and deletions. */
 export function SessionKeeper(): null {
   const userId = useAtomValue(credentialsAtom)?.userId;
   const currency = useAtomValue(currencyAtom);
@@ -30,5 +31,6 @@ export function SessionKeeper(): null {
     refetchInterval: REFRESH_MS,
     gcTime: 0,
   });
+  useErasedAccount();
   return null;
 }

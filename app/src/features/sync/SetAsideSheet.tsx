@@ -3,14 +3,9 @@ import { useAtomValue } from 'jotai';
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { MISSING, useMessages } from '../../i18n';
-import {
-  entriesAtom,
-  setAsideAtom,
-  UserDataError,
-  useUserDataActions,
-} from '../../state/user-data';
+import { setAsideAtom, UserDataError, useUserDataActions } from '../../state/user-data';
 import { Button, Divider, FigureRow, Notice, Row, Sheet, space, Stack, Text } from '../../ui';
-import { describeSetAside } from './describe-set-aside';
+import { useSetAsideWording } from './useSetAsideWording';
 
 const SHOWN_AT_ONCE = 20;
 
@@ -37,7 +32,7 @@ export function SetAsideSheet({ onClose }: { onClose: () => void }): ReactElemen
 }
 
 /** A toast would lie under the sheet, so a failure is shown in place. */
-function useAttempt(): [ReactElement | false, (work: Promise<void>) => void] {
+function useFailureInPlace(): [ReactElement | false, (work: Promise<void>) => void] {
   const t = useMessages('sync');
   const [failure, setFailure] = useState<string | null>(null);
   const attempt = (work: Promise<void>): void => {
@@ -52,8 +47,8 @@ function useAttempt(): [ReactElement | false, (work: Promise<void>) => void] {
 function SetAsideItem({ item }: { item: SetAside }): ReactElement {
   const t = useMessages('sync');
   const { restoreSetAside, discardSetAside } = useUserDataActions();
-  const { title, reason, fields } = describeSetAside(item, useAtomValue(entriesAtom), t);
-  const [failure, attempt] = useAttempt();
+  const { title, reason, fields } = useSetAsideWording(item);
+  const [failure, attempt] = useFailureInPlace();
   return (
     <Stack gap={space.sm}>
       <Text variant="row" role="heading" aria-level={3}>
@@ -103,7 +98,7 @@ function DiscardAll({ ids }: { ids: string[] }): ReactElement {
   const { cancel } = useMessages('common');
   const { discardSetAside } = useUserDataActions();
   const [isAsking, setAsking] = useState(false);
-  const [failure, attempt] = useAttempt();
+  const [failure, attempt] = useFailureInPlace();
   if (!isAsking)
     return (
       <Button

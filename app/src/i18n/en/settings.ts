@@ -42,7 +42,7 @@ export const settings: typeof ko = {
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your records stay in your account, and are back when you sign in again.',
   signedOut: 'Signed out',
-  signOutFailed: 'Could not sign out. Try again.',
+  copyNotErased: 'You are signed out, but the records on this device could not be erased.',
   unsentTitle: (count) => `Changes not saved to your account: ${count}`,
   unsentMessage: 'Keep them on this device, and they can be saved when you next sign in.',
   keepAndSignOut: 'Keep them and sign out',

@@ -48,6 +48,10 @@ export const signIn: typeof ko = {
   signInFirst: 'Sign in first',
   signedIn: 'Signed in',
   expired: 'You were signed out. Sign in again to see your account’s records.',
+  accountDeleted: 'Your account was deleted',
+  copyErased: 'Its records were erased from this device too.',
+  editsKept: (count) =>
+    `This device kept only the edits that were never saved to it (${count}). Sign in the same way to merge them into a new account.`,
   unreachable: 'Could not reach the server',
   failed: 'Something went wrong. Try again.',
   refusals: {

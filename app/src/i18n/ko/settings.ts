@@ -32,7 +32,7 @@ export const settings = {
   signOutTitle: '로그아웃할까요?',
   signOutMessage: '기록은 계정에 남아 있어서, 다시 로그인하면 그대로 볼 수 있어요.',
   signedOut: '로그아웃했어요',
-  signOutFailed: '로그아웃하지 못했어요. 다시 시도해 주세요.',
+  copyNotErased: '로그아웃했지만, 이 기기에 저장된 기록은 지우지 못했어요.',
   unsentTitle: (count: string): string => `계정에 저장되지 않은 변경이 ${count}건 있어요`,
   unsentMessage: '이 기기에 남겨 두면 다음에 로그인할 때 이어서 저장할 수 있어요.',
   keepAndSignOut: '기기에 남기고 로그아웃',

@@ -63,6 +63,10 @@ export const signIn = {
   signInFirst: '로그인이 필요해요',
   signedIn: '로그인했어요',
   expired: '로그인이 풀렸어요. 다시 로그인하면 계정의 기록을 볼 수 있어요.',
+  accountDeleted: '계정이 삭제됐어요',
+  copyErased: '이 기기에 있던 계정의 기록도 지웠어요.',
+  editsKept: (count: string): string =>
+    `이 기기에는 계정에 저장되지 않은 변경 ${count}건만 남겼어요. 같은 방법으로 다시 로그인하면 새 계정에 합칠 수 있어요.`,
   unreachable: '서버에 연결하지 못했어요',
   failed: '문제가 생겼어요. 다시 시도해 주세요.',
   refusals,

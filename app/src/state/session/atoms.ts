@@ -8,13 +8,20 @@ import { currencyAtom, storedAtom } from '../preferences';
 
 export type Session = Schemas['NewSession'];
 
+export interface Credentials {
+  userId: string;
+  token: string;
+  /** The same whenever this person signs in this way, even to a new account. */
+  identity: string;
+}
+
 /** Only the user, or the server's 401, clears it. A failed request never does. */
 export const storedSessionAtom = storedAtom<Session | null>('session', null, secretStorage);
 
 /** Null for a guest. Its identity changes only with the token. */
 export const credentialsAtom = selectAtom(
   storedSessionAtom,
-  (session) =>
+  (session): Credentials | null =>
     session && { userId: session.profile.id, token: session.token, identity: session.identity },
   (before, after) => before?.token === after?.token,
 );
@@ -25,20 +32,15 @@ export const profileAtom = atom((get) => get(storedSessionAtom)?.profile ?? null
 /** True once the server has ended the session, until the user has acted on it. */
 export const signedOutByServerAtom = storedAtom('signedOutByServer', false);
 
-export const deletingAccountAtom = atom(false);
+/** The id of an account that is gone from the server, until its copy here is erased and the user told. */
+export const deletedAccountAtom = storedAtom<string | null>('deletedAccount', null);
 
 export const startSessionAtom = atom(null, (_get, set, session: Session) => {
   // A new account takes the device's currency instead, at the next profile sync.
   if (session.profile.nickname_chosen) set(currencyAtom, session.profile.default_currency);
   set(signedOutByServerAtom, false);
+  set(deletedAccountAtom, null);
   set(storedSessionAtom, session);
-});
-
-/** Call it with the token that got a 401. The account's data stays on the device. */
-export const sessionExpiredAtom = atom(null, (get, set, token: string) => {
-  if (get(storedSessionAtom)?.token !== token || get(deletingAccountAtom)) return;
-  set(storedSessionAtom, null);
-  set(signedOutByServerAtom, true);
 });
 
 const store = getDefaultStore();

@@ -1,10 +1,17 @@
 export {
+  type Credentials,
   credentialsAtom,
+  deletedAccountAtom,
   profileAtom,
   type Session,
-  sessionExpiredAtom,
   signedOutByServerAtom,
   startSessionAtom,
 } from './atoms';
+export {
+  deleteAccount,
+  endSession,
+  endSessionIfRefused,
+  endTokenOnServer,
+  tokensToEndAtom,
+} from './ending';
 export { changeNickname, refreshProfileAtom, syncProfile } from './profile';
-export { deleteAccount, endSession, endTokenOnServer, tokensToEndAtom } from './sign-out';

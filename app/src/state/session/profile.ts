@@ -1,9 +1,10 @@
-import { answerOf, ApiError, type Schemas } from '@seohak/contract';
+import { answerOf, type Schemas } from '@seohak/contract';
 import { atom, getDefaultStore } from 'jotai';
 
 import { api } from '../api';
 import { currencyAtom } from '../preferences';
-import { sessionExpiredAtom, storedSessionAtom } from './atoms';
+import { storedSessionAtom } from './atoms';
+import { endSessionIfRefused } from './ending';
 
 const store = getDefaultStore();
 
@@ -24,8 +25,7 @@ async function exchange(nickname?: string): Promise<void> {
         : api.PATCH('/me', { body: { nickname, default_currency } }),
     );
   } catch (error) {
-    if (error instanceof ApiError && error.status === 401)
-      store.set(sessionExpiredAtom, before.token);
+    endSessionIfRefused(error, before.token);
     throw error;
   }
   const now = store.get(storedSessionAtom);

@@ -1,7 +1,7 @@
 import { Editor, isStoreFailure, type Edits } from '@seohak/sync';
 import { getDefaultStore } from 'jotai';
-import { syncNow } from './account';
 import { openStoreAtom, storeFailuresAtom } from './atoms';
+import { syncNow } from './link';
 import { device } from './replicas';
 
 const atoms = getDefaultStore();

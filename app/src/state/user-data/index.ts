@@ -1,5 +1,4 @@
 export { UserDataError } from '@seohak/sync';
-export { syncNow, useAccountData } from './account';
 export { useUserDataActions } from './actions';
 export {
   documentsAtom,
@@ -12,3 +11,6 @@ export {
   userDataStatusAtom,
   watchlistAtom,
 } from './atoms';
+export { eraseCopy, sendUnsentEdits } from './erasing';
+export { syncNow } from './link';
+export { guestHasData, mergeGuestData, previewGuestData } from './merging';

@@ -3,13 +3,16 @@
 use std::time::Duration;
 
 use actix_web::web::Data;
-use base::{ApiResult, Connection, Services};
-use diesel::dsl::IntervalDsl;
-use diesel::prelude::*;
+use base::{ApiResult, Connection, Services, sql::now};
+use diesel::{dsl::IntervalDsl, prelude::*};
 use diesel_async::RunQueryDsl;
 
-use crate::schema::{deleted_sessions, sessions, sign_in_codes, spent_nonces};
-use crate::{apple, limits::SESSION_LIFETIME_DAYS, provider::Providers, sql::now};
+use crate::{
+    apple,
+    limits::SESSION_LIFETIME_DAYS,
+    provider::Providers,
+    schema::{deleted_sessions, sessions, sign_in_codes, spent_nonces},
+};
 
 const PAUSE: Duration = Duration::from_secs(10 * 60);
 

@@ -1,42 +1,22 @@
 //! Who someone has proved to be. An account has one identity, and identities are never linked.
 
-use base::{ApiResult, Connection};
+use base::{ApiResult, Connection, sql};
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use serde::Serialize;
+use strum::{AsRefStr, EnumString};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::schema::identities;
-use crate::{profile, sql};
+use crate::{profile, schema::identities};
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema, EnumString, AsRefStr)]
 #[serde(rename_all = "lowercase")]
+#[strum(serialize_all = "lowercase")]
 pub enum SignInMethod {
     Email,
     Apple,
     Google,
-}
-
-impl SignInMethod {
-    fn stored(self) -> &'static str {
-        match self {
-            Self::Email => "email",
-            Self::Apple => "apple",
-            Self::Google => "google",
-        }
-    }
-}
-
-impl TryFrom<String> for SignInMethod {
-    type Error = &'static str;
-
-    fn try_from(stored: String) -> Result<Self, Self::Error> {
-        [Self::Email, Self::Apple, Self::Google]
-            .into_iter()
-            .find(|method| method.stored() == stored)
-            .ok_or("unknown sign-in method")
-    }
 }
 
 #[derive(Clone, Copy)]
@@ -47,14 +27,14 @@ pub struct Identity<'a> {
 
 impl Identity<'_> {
     pub fn name(self) -> String {
-        format!("identity {} {}", self.method.stored(), self.subject)
+        format!("identity {} {}", self.method.as_ref(), self.subject)
     }
 
     /// Finds the account, and keeps other sign-ins and deletions of it waiting until the transaction ends.
     pub async fn lock_account(self, connection: &mut Connection) -> QueryResult<Option<Uuid>> {
         sql::lock(connection, &self.name()).await?;
         identities::table
-            .find((self.method.stored(), self.subject))
+            .find((self.method.as_ref(), self.subject))
             .select(identities::user_id)
             .first(connection)
             .await
@@ -68,7 +48,7 @@ impl Identity<'_> {
         let user_id = profile::create(connection).await?;
         diesel::insert_into(identities::table)
             .values((
-                identities::provider.eq(self.method.stored()),
+                identities::provider.eq(self.method.as_ref()),
                 identities::subject.eq(self.subject),
                 identities::user_id.eq(user_id),
             ))

@@ -1,37 +1,15 @@
 //! The terms, privacy and account-deletion pages that the app stores ask for.
 
-use actix_web::get;
-use actix_web::web::{Data, Html, Path};
+use actix_web::{
+    get,
+    web::{Data, Html, Path},
+};
 use base::ValidQuery;
 use garde::Validate;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 
-#[derive(Clone, clap::Args)]
-#[group(id = "operator")]
-pub struct Operator {
-    /// Who runs this service, as named in the terms and privacy pages.
-    #[arg(long, env)]
-    operator_name: Option<String>,
-
-    /// Where users write about their data or about abuse.
-    #[arg(long, env)]
-    operator_email: Option<lettre::Address>,
-
-    /// The hosting and mail companies that the privacy page names, with their countries.
-    #[arg(long, env)]
-    data_processors: Option<String>,
-}
-
-impl Operator {
-    pub fn email(&self) -> Option<&str> {
-        self.operator_email.as_ref().map(AsRef::as_ref)
-    }
-
-    pub(crate) fn is_named(&self) -> bool {
-        self.operator_name.is_some() && self.operator_email.is_some()
-    }
-}
+use crate::Operator;
 
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(rename_all = "kebab-case")]
@@ -58,7 +36,8 @@ pub struct PageQuery {
 }
 
 fn title_and_content(page: LegalPage, language: PageLanguage) -> (&'static str, &'static str) {
-    use {LegalPage::*, PageLanguage::*};
+    use LegalPage::*;
+    use PageLanguage::*;
     match (page, language) {
         (Terms, Ko) => ("서학 이용약관", include_str!("../pages/ko/terms.html")),
         (Terms, En) => ("Seohak terms of use", include_str!("../pages/en/terms.html")),
@@ -77,7 +56,7 @@ fn title_and_content(page: LegalPage, language: PageLanguage) -> (&'static str, 
 #[utoipa::path(
     tag = "accounts",
     params(("page" = LegalPage, Path), PageQuery),
-    responses((status = 200, content_type = "text/html", body = String))
+    responses((status = OK, content_type = "text/html", body = String))
 )]
 #[get("/legal/{page}")]
 pub async fn legal_page(

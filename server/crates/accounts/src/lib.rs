@@ -2,18 +2,18 @@
 
 mod apple;
 mod email;
+mod errors;
 mod housekeeping;
 mod identity;
 mod keys;
 mod legal;
 mod limits;
+mod operator;
 mod profile;
 mod provider;
-mod refusal;
 pub mod schema;
 mod session;
 mod settings;
-mod sql;
 
 use std::sync::Arc;
 
@@ -22,15 +22,12 @@ use anyhow::Context;
 use base::Services;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{email::EmailSignIn, keys::Keys, provider::Providers};
-pub use legal::Operator;
-pub use limits::LIMITS;
-pub use session::SignedIn;
-pub use settings::Settings;
+use self::{email::EmailSignIn, keys::Keys, provider::Providers};
+pub use self::{limits::LIMITS, operator::Operator, session::SignedIn, settings::Settings};
 
 /// Schemas that no route names.
 #[derive(utoipa::OpenApi)]
-#[openapi(components(schemas(refusal::AccountErrorCode, legal::LegalPage, legal::PageLanguage)))]
+#[openapi(components(schemas(errors::AccountErrorCode, legal::LegalPage, legal::PageLanguage)))]
 pub struct ApiDoc;
 
 #[derive(Clone)]
@@ -75,5 +72,6 @@ pub fn routes(config: &mut ServiceConfig) {
     email::routes(config);
     provider::routes(config);
     apple::routes(config);
-    config.service(session::sign_out).service(legal::legal_page);
+    session::routes(config);
+    config.service(legal::legal_page);
 }

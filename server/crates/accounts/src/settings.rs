@@ -1,11 +1,10 @@
-use std::collections::HashSet;
-use std::net::IpAddr;
+use std::{collections::HashSet, net::IpAddr};
 
 use base::Services;
 use lettre::message::Mailbox;
 use url::Url;
 
-use crate::{Accounts, apple, legal, provider::google};
+use crate::{Accounts, Operator, apple, provider::google};
 
 const SECRET_MIN_BYTES: usize = 32;
 /// Random hexadecimal of that length has more; a repeated word or character has fewer.
@@ -35,7 +34,7 @@ pub struct Settings {
     #[command(flatten)]
     pub google: google::Settings,
     #[command(flatten)]
-    pub operator: legal::Operator,
+    pub operator: Operator,
 }
 
 impl Settings {

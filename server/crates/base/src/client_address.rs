@@ -3,15 +3,12 @@
 use std::{
     future::{Ready, ready},
     net::{IpAddr, Ipv4Addr, Ipv6Addr},
-    sync::Arc,
-    time::Duration,
 };
 
 use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header, web::Data};
-use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter};
 use ipnet::IpNet;
 
-use crate::{ApiError, ApiResult, CommonErrorCode, Mode, Services};
+use crate::{ApiError, ApiResult, Mode, Services};
 
 #[derive(Debug, Clone, Copy)]
 pub struct ClientAddress {
@@ -62,31 +59,6 @@ impl FromRequest for ClientAddress {
         let services = request.app_data::<Data<Services>>();
         let address = services.map(|services| Self::of(request, services));
         ready(address.ok_or_else(|| ApiError::internal("services are not shared")))
-    }
-}
-
-/// A coarse rate limit per address, counted in this instance's memory.
-#[derive(Clone)]
-pub struct AddressLimit(Arc<DefaultKeyedRateLimiter<IpAddr>>);
-
-impl AddressLimit {
-    pub fn new(services: &Services, quota: Quota) -> Self {
-        let limiter = Arc::new(RateLimiter::keyed(quota));
-        let swept = Arc::clone(&limiter);
-        services.repeat("forget addresses", Duration::from_secs(60), async move || {
-            swept.retain_recent();
-            swept.shrink_to_fit();
-            Ok(())
-        });
-        Self(limiter)
-    }
-
-    pub fn check(&self, address: ClientAddress) -> ApiResult<()> {
-        if self.0.check_key(&address.ip).is_ok() || address.exempt {
-            Ok(())
-        } else {
-            Err(CommonErrorCode::RateLimited.into())
-        }
     }
 }
 

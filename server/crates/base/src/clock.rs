@@ -1,4 +1,9 @@
-use jiff::{SignedDuration, Timestamp};
+use jiff::{SignedDuration, Timestamp, civil::Date, tz};
+
+/// Korea's date, which is never behind New York's.
+pub fn korean_date(instant: Timestamp) -> Date {
+    tz::offset(9).to_datetime(instant).date()
+}
 
 /// The time as the market sees it. `START_TIME` moves this clock alone: tokens, mutes and sync
 /// keep real time.

@@ -29,8 +29,14 @@ pub struct Valid<T, const LIMIT: usize = MAX_BODY_BYTES>(pub T);
 /// A query string that passed its rules.
 pub struct ValidQuery<T>(pub T);
 
+impl From<garde::Report> for ApiError {
+    fn from(report: garde::Report) -> Self {
+        Self::invalid(report.to_string().trim_end())
+    }
+}
+
 fn checked<T: Validate<Context = ()>>(value: T) -> ApiResult<T> {
-    value.validate().map_err(|report| ApiError::invalid(report.to_string().trim_end()))?;
+    value.validate()?;
     Ok(value)
 }
 
@@ -68,7 +74,12 @@ impl<T: DeserializeOwned + Validate<Context = ()>> FromRequest for ValidQuery<T>
     }
 }
 
+/// The body of a `garde` rule.
+pub fn ensure(holds: bool, fault: &'static str) -> garde::Result {
+    if holds { Ok(()) } else { Err(garde::Error::new(fault)) }
+}
+
 /// A `garde` rule for text that reaches Postgres, which refuses NUL.
-pub fn no_nul(text: &str, (): &()) -> garde::Result {
-    if text.contains('\0') { Err(garde::Error::new("holds a NUL character")) } else { Ok(()) }
+pub fn no_nul<Context>(text: &str, _: &Context) -> garde::Result {
+    ensure(!text.contains('\0'), "holds a NUL character")
 }

@@ -2,7 +2,7 @@ use actix_web::{
     get,
     web::{Data, Json},
 };
-use base::{ApiError, ApiResult, Connection, Services, ValidQuery};
+use base::{ApiError, ApiResult, Connection, Services, ValidQuery, cut_to_page};
 use diesel::{
     OptionalExtension, QueryDsl, SelectableHelper,
     dsl::sql,
@@ -60,15 +60,8 @@ pub async fn list_chat_messages(
         }
         Ok(page.load(connection).await?)
     });
-    let (items, has_older) = cut_to_page(load.await?);
+    let (items, has_older) = cut_to_page(load.await?, PAGE_SIZE);
     Ok(Json(ChatPage { items, has_older }))
-}
-
-/// Takes rows loaded with a limit of one more than a page, and says whether more follow.
-pub fn cut_to_page<T>(mut rows: Vec<T>) -> (Vec<T>, bool) {
-    let has_more = rows.len() > PAGE_SIZE;
-    rows.truncate(PAGE_SIZE);
-    (rows, has_more)
 }
 
 async fn position(

@@ -1,5 +1,6 @@
 //! The market room and its moderation.
 
+mod contact;
 mod errors;
 mod events;
 mod history;
@@ -10,37 +11,21 @@ mod message;
 mod moderation;
 mod posting;
 mod schema;
+mod settings;
 mod standing;
 mod text;
 
-use accounts::Operator;
-use actix_web::{
-    get,
-    web::{Data, Json},
-};
+use actix_web::web::Data;
 use base::Services;
 use market::Market;
-use serde::Serialize;
-use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use crate::{
+pub use self::{
     limits::LIMITS,
     live::{FLUSH_BYTES, limit_unsent_data},
     moderation::Command,
+    settings::Settings,
 };
-
-#[derive(Clone, clap::Args)]
-#[group(id = "chat")]
-pub struct Settings {
-    /// Chat sockets that this instance takes.
-    #[arg(long, env, default_value_t = 50_000)]
-    chat_sockets: usize,
-
-    /// Chat sockets that this instance takes from one address.
-    #[arg(long, env, default_value_t = 2000)]
-    chat_sockets_per_address: usize,
-}
 
 /// Schemas that no route names.
 #[derive(utoipa::OpenApi)]
@@ -69,22 +54,9 @@ pub fn routes(config: &mut ServiceConfig) {
         .service(history::list_chat_messages)
         .service(posting::post_chat_message)
         .service(live::listen_to_chat)
-        .service(get_chat_contact)
+        .service(contact::get_chat_contact)
         .service(standing::get_chat_standing)
         .service(standing::block_author)
         .service(standing::unblock_author)
         .configure(moderation::routes);
-}
-
-#[derive(Serialize, ToSchema)]
-struct ChatContact {
-    #[schema(required)]
-    contact: Option<String>,
-}
-
-/// How users reach the moderators.
-#[utoipa::path(tag = "chat", responses((status = OK, body = ChatContact)))]
-#[get("/chat/contact")]
-async fn get_chat_contact(operator: Data<Operator>) -> Json<ChatContact> {
-    Json(ChatContact { contact: operator.email().map(str::to_owned) })
 }

@@ -3,11 +3,9 @@ use actix_web::{
     post,
     web::{Data, Json},
 };
-use base::{ApiError, ApiResult, Connection, Services, Valid};
+use base::{ApiError, ApiResult, Connection, Services, Valid, sql};
 use diesel::{
-    BoolExpressionMethods, ExpressionMethods, IntoSql, QueryDsl,
-    dsl::{IntervalDsl, now},
-    sql_types::{Nullable, Timestamptz},
+    BoolExpressionMethods, ExpressionMethods, NullableExpressionMethods, QueryDsl, dsl::IntervalDsl,
 };
 use diesel_async::RunQueryDsl;
 use garde::Validate;
@@ -83,10 +81,10 @@ async fn take_turn(connection: &mut Connection, author: &Member) -> ApiResult<()
         return Err(refusal.saying(format!("You are muted until {until:.0}.")));
     }
     let last = chat_authors::last_message_at;
-    let cutoff = now.into_sql::<Nullable<Timestamptz>>() - (POST_GAP_SECONDS as i32).seconds();
+    let cutoff = sql::now().nullable() - (POST_GAP_SECONDS as i32).seconds();
     let rested = last.is_null().or(last.le(cutoff));
     let turn = diesel::update(chat_authors::table.find(author.id).filter(rested));
-    match turn.set(last.eq(now)).execute(connection).await? {
+    match turn.set(last.eq(sql::now().nullable())).execute(connection).await? {
         0 => Err(ChatErrorCode::PostingTooFast.into()),
         _ => Ok(()),
     }

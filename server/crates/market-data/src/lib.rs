@@ -13,12 +13,14 @@ mod provider;
 mod recordings;
 mod sample;
 
-pub use calendar::{Calendar, MarketSession, TradingDay, calendar_json, new_york_date};
-pub use candles::{Candle, CandleInterval, ChartRange, fold_minutes};
-pub use catalogue::{Catalogue, Listing, ListingFile, symbols_json};
-pub use history::{BaseRateSource, DailyValues, Dividend, History, Split};
-pub use instruments::{AssetKind, INDICES, INSTRUMENTS, IndexCode, USD_KRW, is_plausible_usd_krw};
-pub use live::{LiveMarket, LiveSettings, SYMBOLS_A_CALL};
-pub use price::{ExtendedPrice, ExtendedSession, Poll, Price, rounded};
-pub use provider::{MarketData, Provider};
-pub use sample::{Pin, SampleMarket, Script};
+pub use self::{
+    calendar::{Calendar, MarketSession, TradingDay, calendar_json, new_york_date},
+    candles::{Candle, CandleInterval, ChartRange, fold_minutes},
+    catalogue::{Catalogue, Listing, ListingFile, symbols_json},
+    history::{BaseRateSource, DailyValues, Dividend, History, Split},
+    instruments::{AssetKind, INDICES, INSTRUMENTS, IndexCode, USD_KRW, is_plausible_usd_krw},
+    live::{LiveMarket, LiveSettings, SYMBOLS_A_CALL},
+    price::{ExtendedPrice, ExtendedSession, Poll, Price, rounded},
+    provider::{MarketData, Provider},
+    sample::{Pin, SampleMarket, Script},
+};

@@ -2,9 +2,12 @@
 
 mod catalogue;
 mod documents;
+mod errors;
 mod housekeeping;
+mod limits;
 mod prices;
 mod routes;
+mod schema;
 mod settings;
 mod shared_cache;
 
@@ -24,10 +27,12 @@ use self::{
     settings::ProviderChoice,
     shared_cache::SharedCache,
 };
-pub use self::{
-    routes::{ApiDoc, LIMITS, routes},
-    settings::Settings,
-};
+pub use self::{limits::LIMITS, routes::routes, settings::Settings};
+
+/// Schemas that no route names.
+#[derive(utoipa::OpenApi)]
+#[openapi(components(schemas(errors::MarketErrorCode, market_data::ChartRange)))]
+pub struct ApiDoc;
 
 #[derive(Clone)]
 pub struct Market {

@@ -9,16 +9,9 @@ use jiff::Timestamp;
 use market_data::Provider;
 use serde::{Serialize, de::DeserializeOwned};
 
-diesel::table! {
-    market_cache (provider, key) {
-        provider -> Text,
-        key -> Text,
-        revision -> BigInt,
-        body -> Text,
-    }
-}
+use crate::schema::market_cache;
 
-const KEPT_FOR: Duration = Duration::from_secs(7 * 24 * 3600);
+const KEPT_FOR: Duration = Duration::from_hours(7 * 24);
 
 #[derive(Clone)]
 pub struct SharedCache {

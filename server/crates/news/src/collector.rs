@@ -49,7 +49,9 @@ pub fn start(
     let (database, clock, provider) =
         (services.database.clone(), services.clock, market.provider().name());
     services.repeat("prune news", Duration::from_hours(1), async move || {
-        Ok(database.run(async |db| stories::prune(db, provider, clock.now()).await).await?)
+        Ok(database
+            .run(async |connection| stories::prune(connection, provider, clock.now()).await)
+            .await?)
     });
     Ok(())
 }
@@ -90,7 +92,8 @@ impl Collector {
             headline.tickers = self.mentions.tickers_of(headline, &catalogue);
         }
         let (provider, now) = (self.market.provider().name(), self.services.clock.now());
-        let store = async |db: &mut _| stories::store(db, provider, headlines, now).await;
+        let store =
+            async |connection: &mut _| stories::store(connection, provider, headlines, now).await;
         Ok(self.services.database.transaction(store).await?)
     }
 }

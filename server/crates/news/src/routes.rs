@@ -2,7 +2,7 @@ use actix_web::{
     get,
     web::{Data, Json, Path},
 };
-use base::{ApiError, ApiResult, CommonErrorCode, Services, ValidQuery, no_nul};
+use base::{ApiError, ApiResult, CommonErrorCode, Services, ValidQuery, cut_to_page, no_nul};
 use diesel::{
     BoolExpressionMethods, ExpressionMethods, OptionalExtension, PgArrayExpressionMethods,
     QueryDsl, Queryable, Selectable, SelectableHelper,
@@ -16,10 +16,11 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::{News, schema::news_items};
-
-pub const MAX_SYMBOLS: usize = 600;
-const PAGE_SIZE: usize = 20;
+use crate::{
+    News,
+    limits::{MAX_SYMBOLS, PAGE_SIZE},
+    schema::news_items,
+};
 
 #[derive(Queryable, Selectable)]
 #[diesel(table_name = news_items)]
@@ -130,9 +131,8 @@ async fn list_news(
         let earlier = published_at.lt(at.to_diesel()).or(id.lt(last));
         page = page.filter(published_at.le(at.to_diesel()).and(earlier));
     }
-    let mut rows = services.database.run(async |db| Ok(page.load(db).await?)).await?;
-    let has_more = rows.len() > PAGE_SIZE;
-    rows.truncate(PAGE_SIZE);
+    let rows = services.database.run(async |connection| Ok(page.load(connection).await?)).await?;
+    let (rows, has_more) = cut_to_page(rows, PAGE_SIZE);
     let last = rows.last().filter(|_| has_more);
     let next = last.map(|row| format!("{}.{}", row.published_at.as_microsecond(), row.id));
     let items = rows.into_iter().map(|row| NewsItem::new(row, news.provider)).collect();
@@ -150,6 +150,9 @@ async fn get_news_item(
     no_nul(&id, &()).map_err(ApiError::invalid)?;
     let item = news_items::table.find((news.provider.as_str(), id.as_str()));
     let item = item.select(Row::as_select());
-    let row = services.database.run(async |db| Ok(item.first(db).await.optional()?)).await?;
+    let row = services
+        .database
+        .run(async |connection| Ok(item.first(connection).await.optional()?))
+        .await?;
     Ok(Json(NewsItem::new(row.ok_or(CommonErrorCode::NotFound)?, news.provider)))
 }

@@ -1,3 +1,5 @@
+//! What queries built with diesel use of `V6__news.sql`.
+
 diesel::table! {
     news_items (provider, id) {
         provider -> Text,

@@ -6,7 +6,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use crate::{
-    SyncErrorCode,
+    errors::SyncErrorCode,
     limits::{DOCUMENT_BYTES_PER_USER, ENTRIES_PER_USER, WATCHLIST_SYMBOLS},
     record::{UserRecord, watchlist},
     schema::checkpoints,

@@ -2,6 +2,7 @@
 
 mod checkpoint;
 mod conflict;
+mod errors;
 mod limits;
 mod record;
 mod routes;
@@ -9,21 +10,9 @@ mod schema;
 mod storage;
 mod writer;
 
-pub use limits::LIMITS;
-pub use routes::routes;
-
-base::refusals! {
-    pub enum SyncErrorCode {
-        HistoryChanged = (CONFLICT, "history_changed", "The server does not know this checkpoint."),
-        StaleWatchlist = (CONFLICT, "stale_watchlist", "The watchlist has changed since base_rev."),
-        InvalidRecord = (BAD_REQUEST, "invalid_record", "The record is not valid."),
-        WatchlistFull = (BAD_REQUEST, "watchlist_full", "The watchlist is full."),
-        LedgerFull = (BAD_REQUEST, "ledger_full", "The ledger is full."),
-        DocumentsFull = (BAD_REQUEST, "documents_full", "There is no room for more documents."),
-    }
-}
+pub use self::{limits::LIMITS, routes::routes};
 
 /// Schemas that no route names.
 #[derive(utoipa::OpenApi)]
-#[openapi(components(schemas(SyncErrorCode, record::EntryKind)))]
+#[openapi(components(schemas(errors::SyncErrorCode, record::EntryKind)))]
 pub struct ApiDoc;

@@ -11,9 +11,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    SyncErrorCode,
     checkpoint::Checkpoint,
     conflict::{Verdict, Write},
+    errors::SyncErrorCode,
     limits::DOCUMENT_BYTES_PER_USER,
     record::{Instant, Key, UserRecord},
     storage::{Storage, Stored},

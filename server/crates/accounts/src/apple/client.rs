@@ -10,8 +10,11 @@ use serde::Deserialize;
 use serde_json::json;
 
 use super::Settings;
-use crate::provider::{Issuer, KeySet};
-use crate::{keys::Keys, refusal::AccountErrorCode::IdentityRejected};
+use crate::{
+    errors::AccountErrorCode::IdentityRejected,
+    keys::Keys,
+    provider::{Issuer, KeySet},
+};
 
 const ORIGIN: &str = "https://appleid.apple.com";
 const KEYS_URL: &str = "https://appleid.apple.com/auth/keys";

@@ -13,9 +13,11 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::grants;
-use crate::identity::{Identity, SignInMethod};
 use crate::{
-    profile, provider::Providers, refusal::AccountErrorCode::ProviderNotConfigured,
+    errors::AccountErrorCode::ProviderNotConfigured,
+    identity::{Identity, SignInMethod},
+    profile,
+    provider::Providers,
     schema::sessions,
 };
 
@@ -53,7 +55,7 @@ enum EventKind {
 }
 
 /// The server-to-server notification endpoint to register with Apple.
-#[utoipa::path(tag = "accounts", request_body = AppleNotification, responses((status = 200)))]
+#[utoipa::path(tag = "accounts", request_body = AppleNotification, responses((status = OK)))]
 #[post("/auth/apple/notifications")]
 pub async fn apple_notification(
     services: Data<Services>,

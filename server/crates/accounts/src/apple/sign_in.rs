@@ -1,15 +1,20 @@
-use actix_web::web::{Data, Json, Redirect};
-use actix_web::{get, post};
+use actix_web::{
+    get, post,
+    web::{Data, Json, Redirect},
+};
 use base::{ApiResult, ClientAddress, Services, Valid};
 use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::grants;
-use crate::identity::{Identity, SignInMethod};
-use crate::provider::{IdentityProof, Providers};
-use crate::session::{self, NewSession};
-use crate::{keys::Keys, refusal::AccountErrorCode::ProviderNotConfigured};
+use crate::{
+    errors::AccountErrorCode::ProviderNotConfigured,
+    identity::{Identity, SignInMethod},
+    keys::Keys,
+    provider::{IdentityProof, Providers},
+    session::{self, NewSession},
+};
 
 const APP_RETURN_URL: &str = "seohak://oauthredirect";
 
@@ -24,7 +29,7 @@ pub struct AppleProof {
 }
 
 /// Trades Apple's identity token and one-time code for a session.
-#[utoipa::path(tag = "accounts", request_body = AppleProof, responses((status = 200, body = NewSession)))]
+#[utoipa::path(tag = "accounts", request_body = AppleProof, responses((status = OK, body = NewSession)))]
 #[post("/auth/apple")]
 pub async fn sign_in_with_apple(
     caller: ClientAddress,
@@ -60,7 +65,7 @@ pub async fn sign_in_with_apple(
 }
 
 /// Apple returns only to an https address. This leads on to the Android app; the browser carries the fragment along.
-#[utoipa::path(tag = "accounts", responses((status = 307)))]
+#[utoipa::path(tag = "accounts", responses((status = TEMPORARY_REDIRECT)))]
 #[get("/auth/apple/return")]
 pub async fn return_to_android_app() -> Redirect {
     Redirect::to(APP_RETURN_URL)

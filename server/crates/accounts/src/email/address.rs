@@ -1,6 +1,6 @@
 //! An email address as an account's name, and the inbox that it reaches.
 
-use crate::refusal::AccountErrorCode;
+use crate::errors::AccountErrorCode;
 
 /// The longest address that SMTP can carry (RFC 5321, section 4.5.3.1).
 const MAX_BYTES: usize = 254;

@@ -1,18 +1,25 @@
 //! One-time codes: stored as keyed digests, bound to their challenge, and hard to guess.
 
 use aws_lc_rs::constant_time::verify_slices_are_equal;
-use base::Connection;
-use diesel::dsl::{IntervalDsl, sum};
-use diesel::prelude::*;
+use base::{Connection, sql};
+use diesel::{
+    dsl::{IntervalDsl, sum},
+    prelude::*,
+};
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::sending_limits::Sending;
-use crate::identity::{Identity, SignInMethod};
-use crate::limits::{
-    CODE_DIGITS, CODE_LIFETIME_MINUTES, WRONG_GUESSES_PER_ADDRESS_PER_DAY, WRONG_GUESSES_PER_CODE,
+use crate::{
+    errors::AccountErrorCode,
+    identity::{Identity, SignInMethod},
+    keys::Keys,
+    limits::{
+        CODE_DIGITS, CODE_LIFETIME_MINUTES, WRONG_GUESSES_PER_ADDRESS_PER_DAY,
+        WRONG_GUESSES_PER_CODE,
+    },
+    schema::sign_in_codes as codes,
 };
-use crate::{keys::Keys, refusal::AccountErrorCode, schema::sign_in_codes as codes, sql};
 
 fn digest(keys: &Keys, challenge: Uuid, code: &str) -> Vec<u8> {
     keys.digest(&format!("{challenge} {code}"))

@@ -2,18 +2,20 @@
 //!
 //! A code that was used was wanted, so it counts only against the network that asked for it.
 
-use base::{ApiResult, ClientAddress, Connection};
-use diesel::dsl::IntervalDsl;
-use diesel::prelude::*;
+use base::{ApiResult, ClientAddress, Connection, sql};
+use diesel::{dsl::IntervalDsl, prelude::*};
 use diesel_async::RunQueryDsl;
 
 use super::address::EmailAddress;
-use crate::limits::{
-    CODE_COOLDOWN_SECONDS, CODES_PER_NETWORK_PER_HOUR, UNUSED_CODES_PER_ADDRESS_PER_DAY,
-    UNUSED_CODES_PER_INBOX_PER_DAY,
+use crate::{
+    errors::AccountErrorCode,
+    keys::Keys,
+    limits::{
+        CODE_COOLDOWN_SECONDS, CODES_PER_NETWORK_PER_HOUR, UNUSED_CODES_PER_ADDRESS_PER_DAY,
+        UNUSED_CODES_PER_INBOX_PER_DAY,
+    },
+    schema::sign_in_codes::dsl::{created_at, email, inbox, network, sign_in_codes, used},
 };
-use crate::schema::sign_in_codes::dsl::{created_at, email, inbox, network, sign_in_codes, used};
-use crate::{keys::Keys, refusal::AccountErrorCode, sql};
 
 /// A code about to be sent: to whom, and who asked.
 pub struct Sending<'a> {

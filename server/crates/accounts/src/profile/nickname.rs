@@ -2,8 +2,10 @@
 
 use unicode_normalization::UnicodeNormalization;
 
-use crate::limits::{NICKNAME_MAX_CHARS, NICKNAME_MIN_CHARS};
-use crate::refusal::AccountErrorCode;
+use crate::{
+    errors::AccountErrorCode,
+    limits::{NICKNAME_MAX_CHARS, NICKNAME_MIN_CHARS},
+};
 
 /// Words that would make a user look like staff or like the label of a deleted account.
 const RESERVED_ANYWHERE: [&str; 7] =

@@ -1,10 +1,14 @@
 use std::time::Duration;
 
-use actix_web::web::{Data, Json};
-use actix_web::{HttpResponse, delete, get, patch};
+use actix_web::{
+    HttpResponse, delete, get, patch,
+    web::{Data, Json},
+};
 use base::{ApiResult, Connection, Services, Valid};
-use diesel::prelude::*;
-use diesel::result::{DatabaseErrorKind, Error::DatabaseError};
+use diesel::{
+    prelude::*,
+    result::{DatabaseErrorKind, Error::DatabaseError},
+};
 use diesel_async::RunQueryDsl;
 use garde::Validate;
 use serde::Deserialize;
@@ -13,7 +17,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{Currency, Profile, nickname::Nickname};
-use crate::{SignedIn, apple, provider::Providers, refusal::AccountErrorCode, schema::profiles};
+use crate::{SignedIn, apple, errors::AccountErrorCode, provider::Providers, schema::profiles};
 
 const REVOCATION_WAIT: Duration = Duration::from_secs(5);
 
@@ -22,7 +26,7 @@ pub fn routes(config: &mut ServiceConfig) {
 }
 
 /// The caller's profile.
-#[utoipa::path(tag = "accounts", security(("bearer" = [])), responses((status = 200, body = Profile)))]
+#[utoipa::path(tag = "accounts", security(("bearer" = [])), responses((status = OK, body = Profile)))]
 #[get("/me")]
 async fn get_profile(user: SignedIn, services: Data<Services>) -> ApiResult<Json<Profile>> {
     services
@@ -40,7 +44,7 @@ struct ProfileChange {
 }
 
 /// Changes the nickname, the default currency, or both.
-#[utoipa::path(tag = "accounts", security(("bearer" = [])), request_body = ProfileChange, responses((status = 200, body = Profile)))]
+#[utoipa::path(tag = "accounts", security(("bearer" = [])), request_body = ProfileChange, responses((status = OK, body = Profile)))]
 #[patch("/me")]
 async fn update_profile(
     SignedIn { user_id, .. }: SignedIn,
@@ -54,7 +58,7 @@ async fn update_profile(
         }
         if let Some(currency) = change.default_currency {
             diesel::update(profiles::table.find(user_id))
-                .set(profiles::default_currency.eq(currency.stored()))
+                .set(profiles::default_currency.eq(currency.as_ref()))
                 .execute(connection)
                 .await?;
         }
@@ -81,7 +85,7 @@ async fn rename(connection: &mut Connection, user_id: Uuid, nickname: &Nickname)
 }
 
 /// Deletes the account and all its records, anonymises its messages, and revokes Apple's token.
-#[utoipa::path(tag = "accounts", security(("bearer" = [])), responses((status = 204)))]
+#[utoipa::path(tag = "accounts", security(("bearer" = [])), responses((status = NO_CONTENT)))]
 #[delete("/me")]
 async fn delete_account(
     user: SignedIn,

@@ -1,13 +1,18 @@
-use actix_web::post;
-use actix_web::web::{Data, Json};
+use actix_web::{
+    post,
+    web::{Data, Json},
+};
 use base::{ApiResult, ClientAddress, Services, Upstream, Valid};
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::{IdentityProof, Issuer, KeySet, Providers};
-use crate::identity::{Identity, SignInMethod};
-use crate::session::{self, NewSession};
-use crate::{keys::Keys, refusal::AccountErrorCode::ProviderNotConfigured};
+use crate::{
+    errors::AccountErrorCode::ProviderNotConfigured,
+    identity::{Identity, SignInMethod},
+    keys::Keys,
+    session::{self, NewSession},
+};
 
 const KEYS_URL: &str = "https://www.googleapis.com/oauth2/v3/certs";
 const ISSUER_NAMES: [&str; 2] = ["https://accounts.google.com", "accounts.google.com"];
@@ -39,7 +44,7 @@ impl Settings {
 }
 
 /// Trades Google's identity token for a session.
-#[utoipa::path(tag = "accounts", request_body = IdentityProof, responses((status = 200, body = NewSession)))]
+#[utoipa::path(tag = "accounts", request_body = IdentityProof, responses((status = OK, body = NewSession)))]
 #[post("/auth/google")]
 pub async fn sign_in_with_google(
     caller: ClientAddress,

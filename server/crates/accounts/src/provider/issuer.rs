@@ -10,7 +10,7 @@ use jsonwebtoken::{Algorithm, Validation};
 use serde::{Deserialize, de::DeserializeOwned};
 
 use super::key_set::KeySet;
-use crate::{refusal::AccountErrorCode::IdentityRejected, schema::spent_nonces};
+use crate::{errors::AccountErrorCode::IdentityRejected, schema::spent_nonces};
 
 /// Longer than the leeway that a token gets for clock differences.
 const NONCE_KEPT_PAST_EXPIRY: SignedDuration = SignedDuration::from_mins(10);

@@ -1,7 +1,9 @@
 //! A provider's published signing keys, cached and followed through rotations.
 
-use std::collections::HashMap;
-use std::time::{Duration, Instant};
+use std::{
+    collections::HashMap,
+    time::{Duration, Instant},
+};
 
 use arc_swap::ArcSwap;
 use base::{ApiError, ApiResult, Upstream, read_body, send};
@@ -9,7 +11,7 @@ use jsonwebtoken::{DecodingKey, jwk::JwkSet};
 use reqwest::header::{CACHE_CONTROL, HeaderMap};
 use tokio::sync::Mutex;
 
-use crate::refusal::AccountErrorCode;
+use crate::errors::AccountErrorCode;
 
 const MAX_BYTES: usize = 64 * 1024;
 /// Apple's answer states no lifetime.

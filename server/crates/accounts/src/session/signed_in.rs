@@ -8,8 +8,8 @@ use uuid::Uuid;
 
 use super::token::{self, Claims};
 use crate::{
+    errors::AccountErrorCode,
     keys::Keys,
-    refusal::AccountErrorCode,
     schema::{deleted_sessions, sessions},
 };
 

@@ -3,8 +3,10 @@
 use std::{
     collections::{HashMap, hash_map::Entry},
     net::IpAddr,
-    sync::{Arc, Mutex, MutexGuard, PoisonError},
+    sync::Arc,
 };
+
+use parking_lot::Mutex;
 
 pub struct Seats {
     most: usize,
@@ -31,7 +33,7 @@ impl Seats {
 
     /// `address` is `None` for a client that limits per address do not apply to.
     pub fn take(self: &Arc<Self>, address: Option<IpAddr>) -> Option<Seat> {
-        let mut taken = self.taken();
+        let mut taken = self.taken.lock();
         let from_address = address.and_then(|address| taken.by_address.get(&address));
         if taken.all >= self.most || from_address.is_some_and(|&n| n >= self.most_per_address) {
             return None;
@@ -43,15 +45,11 @@ impl Seats {
         metrics::gauge!("chat_sockets").increment(1);
         Some(Seat { seats: Arc::clone(self), address })
     }
-
-    fn taken(&self) -> MutexGuard<'_, Taken> {
-        self.taken.lock().unwrap_or_else(PoisonError::into_inner)
-    }
 }
 
 impl Drop for Seat {
     fn drop(&mut self) {
-        let mut taken = self.seats.taken();
+        let mut taken = self.seats.taken.lock();
         taken.all -= 1;
         if let Some(address) = self.address
             && let Entry::Occupied(mut count) = taken.by_address.entry(address)
@@ -82,6 +80,6 @@ mod tests {
         drop(first);
         assert!(seats.take(home).is_some());
         drop((second, third));
-        assert!(seats.taken().by_address.is_empty());
+        assert!(seats.taken.lock().by_address.is_empty());
     }
 }

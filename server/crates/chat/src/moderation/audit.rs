@@ -3,7 +3,7 @@ use actix_web::{
     get,
     web::{Data, Json},
 };
-use base::{ApiResult, Connection, Services, ValidQuery};
+use base::{ApiResult, Connection, Services, ValidQuery, cut_to_page};
 use diesel::{ExpressionMethods, Insertable, QueryDsl, Queryable};
 use diesel_async::RunQueryDsl;
 use garde::Validate;
@@ -14,7 +14,6 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::{
-    history::cut_to_page,
     limits::PAGE_SIZE,
     member::Member,
     schema::{chat_audit_lines, chat_audit_log},
@@ -128,6 +127,6 @@ pub async fn list_audit_log(
         let earlier = chat_audit_lines::table.filter(id.lt(query.before.unwrap_or(i64::MAX)));
         Ok(earlier.order(id.desc()).limit(PAGE_SIZE as i64 + 1).load(connection).await?)
     });
-    let (items, has_older) = cut_to_page(load.await?);
+    let (items, has_older) = cut_to_page(load.await?, PAGE_SIZE);
     Ok(Json(AuditPage { items, has_older }))
 }

@@ -3,11 +3,11 @@ use actix_web::{
     HttpResponse, delete, get, put,
     web::{Data, Json, Path},
 };
-use base::{ApiResult, Services, Valid};
+use base::{ApiResult, Services, Valid, sql};
 use diesel::{
-    ExpressionMethods, IntoSql, QueryDsl, Queryable,
-    dsl::{IntervalDsl, now},
-    sql_types::{Interval, Nullable, Timestamptz},
+    ExpressionMethods, IntoSql, NullableExpressionMethods, QueryDsl, Queryable,
+    dsl::IntervalDsl,
+    sql_types::{Interval, Nullable},
 };
 use diesel_async::RunQueryDsl;
 use garde::Validate;
@@ -101,7 +101,7 @@ async fn set_mute(
         };
         let length = minutes.map(IntervalDsl::minutes).into_sql::<Nullable<Interval>>();
         let until = diesel::update(profiles::table.find(author.user_id))
-            .set(profiles::muted_until.eq(now.into_sql::<Nullable<Timestamptz>>() + length))
+            .set(profiles::muted_until.eq(sql::now().nullable() + length))
             .returning(profiles::muted_until)
             .get_result(connection)
             .await?;

@@ -1,11 +1,7 @@
 use accounts::SignedIn;
 use actix_web::{HttpResponse, post, web::Data};
-use base::{ApiResult, Connection, Services, Valid};
-use diesel::{
-    ExpressionMethods, IntoSql, QueryDsl,
-    dsl::{IntervalDsl, now},
-    sql_types::Timestamptz,
-};
+use base::{ApiResult, Connection, Services, Valid, sql};
+use diesel::{ExpressionMethods, QueryDsl, dsl::IntervalDsl};
 use diesel_async::RunQueryDsl;
 use garde::Validate;
 use serde::Deserialize;
@@ -67,7 +63,7 @@ pub async fn report_message(
 /// Three accounts can hide anything, so each one's reports are rationed. Counts the new report.
 async fn check_record(connection: &mut Connection, reporter: &Member) -> ApiResult<()> {
     let within_days = |days: usize| {
-        let since = now.into_sql::<Timestamptz>() - (days as i32).days();
+        let since = sql::now() - (days as i32).days();
         let own = chat_reports::table.filter(chat_reports::reporter_id.eq(reporter.id));
         own.filter(chat_reports::created_at.gt(since)).count()
     };

@@ -1,11 +1,9 @@
 //! Leaves a service alone for longer after each refusal.
 
-use std::{
-    sync::{Mutex, MutexGuard, PoisonError},
-    time::{Duration, Instant},
-};
+use std::time::{Duration, Instant};
 
 use anyhow::ensure;
+use parking_lot::Mutex;
 
 const LONGEST_PAUSE_IN_FIRST_PAUSES: u32 = 16;
 
@@ -21,13 +19,13 @@ impl Backoff {
     }
 
     pub fn check(&self) -> anyhow::Result<()> {
-        let waiting = self.pause().is_some_and(|(pause, since)| since.elapsed() < pause);
+        let waiting = self.pause.lock().is_some_and(|(pause, since)| since.elapsed() < pause);
         ensure!(!waiting, "backing off after a refusal");
         Ok(())
     }
 
     pub fn refused(&self) {
-        let mut state = self.pause();
+        let mut state = self.pause.lock();
         let pause = match *state {
             // Requests that were sent together are refused together, and count once.
             Some((pause, since)) if since.elapsed() < pause => return,
@@ -38,10 +36,6 @@ impl Backoff {
     }
 
     pub fn served(&self) {
-        self.pause().take_if(|(pause, since)| since.elapsed() >= *pause);
-    }
-
-    fn pause(&self) -> MutexGuard<'_, Option<(Duration, Instant)>> {
-        self.pause.lock().unwrap_or_else(PoisonError::into_inner)
+        self.pause.lock().take_if(|(pause, since)| since.elapsed() >= *pause);
     }
 }

@@ -5,13 +5,14 @@
 
 use std::{
     num::NonZeroUsize,
-    sync::{Arc, Mutex, PoisonError},
+    sync::Arc,
     time::{Duration, Instant},
 };
 
 use base::MarketClock;
 use jiff::Timestamp;
 use lru::LruCache;
+use parking_lot::Mutex;
 use serde::{Deserialize, Serialize, de::DeserializeOwned};
 use tokio::{
     sync::{Semaphore, watch},
@@ -101,8 +102,7 @@ impl<T: Renewal + Serialize + DeserializeOwned + 'static> Shelf<T> {
 
     fn place(&self, key: &str) -> Place<T> {
         let empty = || Place::new(State { document: None, refreshing: false, failed_at: None });
-        let mut places = self.places.lock().unwrap_or_else(PoisonError::into_inner);
-        places.get_or_insert_ref(key, empty).clone()
+        self.places.lock().get_or_insert_ref(key, empty).clone()
     }
 }
 

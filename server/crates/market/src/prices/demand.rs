@@ -1,9 +1,6 @@
 //! Which symbols clients want, on this instance and on the others.
 
-use std::{
-    sync::{Mutex, MutexGuard, PoisonError},
-    time::{Duration, Instant},
-};
+use std::time::{Duration, Instant};
 
 use base::{Database, notify};
 use diesel::{
@@ -12,10 +9,11 @@ use diesel::{
 };
 use diesel_async::RunQueryDsl;
 use foldhash::{HashMap, HashSet};
+use parking_lot::Mutex;
 
 pub const DEMAND_TOPIC: &str = "market-demand";
 /// A symbol that clients keep asking for is written to the table this often.
-const RENEWAL: Duration = Duration::from_secs(5 * 60);
+const RENEWAL: Duration = Duration::from_mins(5);
 
 #[derive(Default)]
 pub struct Demand(Mutex<State>);
@@ -41,7 +39,7 @@ struct Row {
 impl Demand {
     /// Returns when the most recent of `symbols` was first noted.
     pub fn note<'a>(&self, symbols: impl IntoIterator<Item = &'a str>) -> Option<Instant> {
-        let (mut state, now) = (self.state(), Instant::now());
+        let (mut state, now) = (self.0.lock(), Instant::now());
         state.asked_here.retain(|_, asked| !asked.shared || now - asked.at < RENEWAL);
         let noted = symbols.into_iter().map(|symbol| {
             state.asked_here.entry(symbol.to_owned()).or_insert(Asked { at: now, shared: false }).at
@@ -51,7 +49,7 @@ impl Demand {
 
     /// Oldest demand first.
     pub fn symbols(&self) -> Vec<String> {
-        let state = self.state();
+        let state = self.0.lock();
         let shared: HashSet<_> = state.asked_anywhere.iter().collect();
         let mut newer: Vec<_> =
             state.asked_here.iter().filter(|it| !shared.contains(it.0)).collect();
@@ -62,7 +60,7 @@ impl Demand {
     /// Adds this instance's demand to the table and reads everyone's back. Returns whether some
     /// is still to be added, as after a crash of Postgres has emptied the table.
     pub async fn exchange(&self, database: &Database) -> anyhow::Result<bool> {
-        let mut unshared: Vec<_> = (self.state().asked_here.iter())
+        let mut unshared: Vec<_> = (self.0.lock().asked_here.iter())
             .filter(|(_, asked)| !asked.shared)
             .map(|(symbol, _)| symbol.clone())
             .collect();
@@ -88,7 +86,7 @@ impl Demand {
         });
         let rows = rows.await?;
 
-        let mut state = self.state();
+        let mut state = self.0.lock();
         let listed: HashSet<_> = rows.iter().map(|row| &row.symbol).collect();
         for (symbol, asked) in &mut state.asked_here {
             let is_sent = asked.shared || unshared.binary_search(symbol).is_ok();
@@ -96,9 +94,5 @@ impl Demand {
         }
         state.asked_anywhere = rows.into_iter().map(|row| row.symbol).collect();
         Ok(state.asked_here.values().any(|asked| !asked.shared))
-    }
-
-    fn state(&self) -> MutexGuard<'_, State> {
-        self.0.lock().unwrap_or_else(PoisonError::into_inner)
     }
 }

@@ -130,5 +130,4 @@ fn is_near(a: Decimal, b: Decimal, kind: AssetKind) -> bool {
 }
 
 #[cfg(test)]
-#[path = "entry_tests.rs"]
 mod tests;

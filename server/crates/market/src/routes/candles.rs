@@ -10,11 +10,8 @@ use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use super::{
-    MarketErrorCode,
-    symbol_list::{SymbolsQuery, gather},
-};
-use crate::Market;
+use super::symbol_list::{SymbolsQuery, gather};
+use crate::{Market, errors::MarketErrorCode};
 
 const DAY_CHART_AGE: SignedDuration = SignedDuration::from_mins(1);
 /// Longer ranges and sparklines have coarser candles, and change less.

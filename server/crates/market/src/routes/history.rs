@@ -4,22 +4,18 @@ use actix_web::{
     get,
     web::{Data, Json},
 };
-use base::{ApiResult, ValidQuery};
+use base::{ApiResult, ValidQuery, korean_date};
 use garde::Validate;
-use jiff::{civil::Date, tz};
+use jiff::civil::Date;
 use market_data::{BaseRateSource, Dividend, Provider, Split};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use super::{
-    MarketErrorCode,
-    symbol_list::{SymbolsQuery, gather},
-};
-use crate::Market;
+use super::symbol_list::{SymbolsQuery, gather};
+use crate::{Market, errors::MarketErrorCode};
 
 const FIRST_DAY: Date = Date::constant(2000, 1, 1);
-const KOREA: tz::Offset = tz::offset(9);
 
 #[derive(Deserialize, Validate, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -101,7 +97,7 @@ pub async fn get_base_rates(
     ValidQuery(query): ValidQuery<FromQuery>,
 ) -> ApiResult<Json<BaseRates>> {
     let served = market.documents.base_rates().await.ok_or(MarketErrorCode::Unavailable)?;
-    let today = KOREA.to_datetime(market.clock.now()).date();
+    let today = korean_date(market.clock.now());
     Ok(Json(BaseRates {
         source: market.provider.base_rate_source(),
         rates: DailyValueRun::new(&served.document.value, query.from, today),

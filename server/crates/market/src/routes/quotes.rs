@@ -11,9 +11,10 @@ use base::{ApiError, ApiResult, StatusCode};
 use market_data::Provider;
 use utoipa::{IntoParams, ToSchema};
 
-use super::{MAX_QUOTE_SYMBOLS, symbol_list::listings};
+use super::symbol_list::listings;
 use crate::{
     Market,
+    limits::MAX_QUOTE_SYMBOLS,
     prices::{Board, Quote, Slot},
 };
 

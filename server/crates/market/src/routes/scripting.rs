@@ -1,15 +1,14 @@
 //! Lets tests direct the sample market. Production never has one, so there these answer 404.
 
 use actix_web::{HttpResponse, delete, put, web::Data};
-use base::{ApiResult, CommonErrorCode, Valid};
+use base::{ApiResult, CommonErrorCode, Valid, ensure};
 use garde::Validate;
 use market_data::{ExtendedSession, Pin, Script};
 use rust_decimal::{Decimal, dec};
 use serde::Deserialize;
 use utoipa::ToSchema;
 
-use super::MarketErrorCode;
-use crate::Market;
+use crate::{Market, errors::MarketErrorCode};
 
 #[derive(Deserialize, Validate, ToSchema)]
 struct PinnedPrices {
@@ -42,7 +41,7 @@ struct Outage {
 
 fn is_price(price: &Decimal, (): &()) -> garde::Result {
     let within = (dec!(0.0001)..=dec!(1_000_000_000)).contains(price);
-    within.then_some(()).ok_or_else(|| garde::Error::new("not between 0.0001 and a billion"))
+    ensure(within, "is not between 0.0001 and a billion")
 }
 
 /// The change is in effect when the answer is sent.

@@ -8,7 +8,7 @@ use market_data::{Catalogue, Listing};
 use serde::Deserialize;
 use utoipa::IntoParams;
 
-use super::{MAX_HISTORY_SYMBOLS, MarketErrorCode};
+use crate::{errors::MarketErrorCode, limits::MAX_HISTORY_SYMBOLS};
 
 #[derive(Deserialize, Validate, IntoParams)]
 #[into_params(parameter_in = Query)]

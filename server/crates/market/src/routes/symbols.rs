@@ -8,11 +8,11 @@ use market_data::Listing;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use super::{
-    MAX_QUOTE_SYMBOLS, MAX_SEARCH_CHARS, MAX_SEARCH_RESULTS,
-    symbol_list::{SymbolsQuery, listings},
+use super::symbol_list::{SymbolsQuery, listings};
+use crate::{
+    Market,
+    limits::{MAX_QUOTE_SYMBOLS, MAX_SEARCH_CHARS, MAX_SEARCH_RESULTS},
 };
-use crate::Market;
 
 #[derive(Deserialize, Validate, IntoParams)]
 #[into_params(parameter_in = Query)]

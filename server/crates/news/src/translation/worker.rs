@@ -65,7 +65,9 @@ impl Worker {
                 self.pause = FIRST_PAUSE;
                 let (provider, id) = (self.provider, &claim.id);
                 self.database
-                    .run(async |db| queue::complete(db, provider, id, &korean).await)
+                    .run(async |connection| {
+                        queue::complete(connection, provider, id, &korean).await
+                    })
                     .await?;
             }
             Err(Failure::Story(cause)) if self.translator.is_metered() => {
@@ -75,7 +77,9 @@ impl Worker {
             Err(Failure::Service(cause)) => {
                 tracing::warn!(cause, "the translation service failed");
                 let unspent = -claim.characters();
-                self.database.run(async |db| queue::spend(db, unspent, self.budget).await).await?;
+                self.database
+                    .run(async |connection| queue::spend(connection, unspent, self.budget).await)
+                    .await?;
                 tokio::time::sleep(self.pause).await;
                 self.pause = LONGEST_PAUSE.min(self.pause * 2);
             }
@@ -85,10 +89,10 @@ impl Worker {
 
     /// Over the budget it fails, which takes the claim back.
     async fn claim_within_budget(&self) -> ApiResult<Option<Claim>> {
-        let claimed = self.database.transaction(async |db| {
-            let claim = queue::claim(db, self.provider, self.translator.name()).await?;
+        let claimed = self.database.transaction(async |connection| {
+            let claim = queue::claim(connection, self.provider, self.translator.name()).await?;
             if let Some(claim) = claim.as_ref().filter(|_| self.translator.is_metered())
-                && !queue::spend(db, claim.characters(), self.budget).await?
+                && !queue::spend(connection, claim.characters(), self.budget).await?
             {
                 return Err(CommonErrorCode::RateLimited.into());
             }

@@ -1,3 +1,4 @@
+use base::ensure;
 use diesel::{
     Insertable, Queryable, Selectable,
     deserialize::{self, FromSql, FromSqlRow},
@@ -11,7 +12,7 @@ use serde::{Deserialize, Serialize, de::DeserializeOwned};
 use serde_json::value::RawValue;
 use utoipa::ToSchema;
 
-use super::{rules::ensure, scalars::Instant, watchlist};
+use super::{scalars::Instant, watchlist};
 use crate::{limits::DOCUMENT_BYTES, schema::documents};
 
 /// What a row costs beyond its key and value, so that empty documents are limited too.

@@ -1,3 +1,4 @@
+use base::no_nul;
 use diesel::{Insertable, Queryable, Selectable};
 use garde::Validate;
 use serde::{Deserialize, Serialize, de::IntoDeserializer};
@@ -6,7 +7,7 @@ use uuid::Uuid;
 
 use self::EntryKind::{Buy, Dividend, Opening, Rename, Sell, Split, Transfer};
 use super::{
-    rules::{self, Today, at_most, differs, needed, not_after, positive, storable_note},
+    rules::{self, Today, at_most, differs, needed, not_after, positive},
     scalars::{Amount, Day, Instant},
 };
 use crate::{limits::NOTE_CHARACTERS, schema::entries};
@@ -112,7 +113,7 @@ pub struct Entry {
     #[schema(required)]
     import_id: Option<Uuid>,
     #[schema(required)]
-    #[garde(length(chars, max = NOTE_CHARACTERS), inner(custom(storable_note)))]
+    #[garde(length(chars, max = NOTE_CHARACTERS), inner(custom(no_nul)))]
     note: Option<String>,
     pub created_at: Instant,
     pub updated_at: Instant,

@@ -1,29 +1,25 @@
 //! The `garde` rules of an entry's fields.
 
-use base::Services;
-use jiff::{Timestamp, civil::Date, tz};
+use base::{Services, ensure, korean_date};
+use jiff::{Timestamp, civil::Date};
 use rust_decimal::Decimal;
 
 use super::scalars::{Amount, Day};
 
 const MAX_SYMBOL_LENGTH: usize = 20;
 
-/// Korea's date, which is never behind New York's.
+/// The latest date that any user may call today.
 pub struct Today(Date);
 
 impl Today {
     pub fn at(now: Timestamp) -> Self {
-        Self(tz::offset(9).to_datetime(now).date())
+        Self(korean_date(now))
     }
 
     /// In development the market's clock may run ahead of the real one, or behind it.
     pub fn of(services: &Services) -> Self {
         Self::at(services.clock.now().max(Timestamp::now()))
     }
-}
-
-pub fn ensure(holds: bool, fault: &'static str) -> garde::Result {
-    if holds { Ok(()) } else { Err(garde::Error::new(fault)) }
 }
 
 /// Only the spelling is checked: real histories name delisted and renamed symbols.
@@ -33,10 +29,6 @@ pub fn symbol<Context>(text: &str, _: &Context) -> garde::Result {
         && text.starts_with(is_plain)
         && text.chars().all(|c| is_plain(c) || matches!(c, '.' | '-'));
     ensure(is_symbol, "is not a symbol such as BRK.B")
-}
-
-pub fn storable_note(text: &str, _: &Today) -> garde::Result {
-    base::no_nul(text, &())
 }
 
 pub fn needed<T>(is_needed: bool) -> impl Fn(&Option<T>, &Today) -> garde::Result {

@@ -1,6 +1,7 @@
 //! The watchlist as documents: one for each symbol and one for their order, so that an add never
 //! competes with a reorder.
 
+use base::ensure;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
@@ -37,5 +38,5 @@ pub fn check(document: &UserDocument) -> garde::Result {
         Some(symbol) => rules::symbol(symbol, &()).is_ok() && value.parse::<Member>().is_ok(),
         None => value.parse::<Order>().is_ok_and(|order| order.ids.len() <= WATCHLIST_SYMBOLS),
     };
-    rules::ensure(is_object && is_valid, "is not a part of a watchlist")
+    ensure(is_object && is_valid, "is not a part of a watchlist")
 }

@@ -38,8 +38,7 @@ impl LotFields {
             base[name] = value.clone();
         }
         let entry: Entry = serde_json::from_value(base).map_err(ApiError::invalid)?;
-        let checked = entry.validate_with(today);
-        checked.map_err(|report| ApiError::invalid(report.to_string().trim_end()))?;
+        entry.validate_with(today)?;
         Ok(entry)
     }
 }

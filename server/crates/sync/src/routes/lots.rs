@@ -13,7 +13,7 @@ use uuid::Uuid;
 
 use super::{
     lot_fields::LotFields,
-    pull::{Page, PageQuery, Scope},
+    paging::{Page, PageQuery, Scope},
 };
 use crate::{
     conflict::Write,

@@ -7,8 +7,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    SyncErrorCode,
     conflict::Write,
+    errors::SyncErrorCode,
     limits::{BASES_PER_CHANGE, CHANGES_PER_PUSH, PUSH_BYTES},
     record::{Json, Today, UserRecord},
     writer::{ChangeOutcome, Writer},

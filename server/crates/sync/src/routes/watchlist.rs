@@ -4,18 +4,18 @@ use std::collections::HashSet;
 
 use accounts::SignedIn;
 use actix_web::{get, put, web};
-use base::{ApiError, ApiResult, Services, Valid};
+use base::{ApiError, ApiResult, Services, Valid, ensure};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    SyncErrorCode,
     conflict::Write,
+    errors::SyncErrorCode,
     limits::WATCHLIST_SYMBOLS,
     record::{
-        Instant, Json, UserDocument, UserRecord, ensure, symbol,
+        Instant, Json, UserDocument, UserRecord, symbol,
         watchlist::{Member, ORDER_KEY, Order, PREFIX, symbol_of},
     },
     storage::Storage,

@@ -84,7 +84,8 @@ fn reads_prices_from_charts() {
 #[test]
 #[ignore = "needs the recordings"]
 fn reads_candles() {
-    use {AssetKind::*, ChartRange::*};
+    use AssetKind::*;
+    use ChartRange::*;
     for (name, kind, range, count, last_close) in [
         ("AAPL_1d_5m", Stock, Day, 11, Some(dec!(324.96))),
         ("AAPL_1m_weekend_empty", Stock, Day, 0, None),

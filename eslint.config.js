@@ -64,6 +64,12 @@ const MISSING_ON_HERMES = [
   { object: 'AbortSignal', property: 'any' },
 ].map((each) => ({ ...each, message: 'Phones do not have it.' }));
 
+const WORDS_IN_CODE = [
+  'Literal[value=/[가-힣]{2}/]',
+  'TemplateElement[value.raw=/[가-힣]{2}/]',
+  'JSXText[value=/[가-힣A-Za-z]/]',
+].map((selector) => ({ selector, message: 'Words live in both catalogs of app/src/i18n.' }));
+
 export default defineConfig(
   globalIgnores([
     '**/{dist,target,generated,.expo,.cache,.data,test-results}/',
@@ -112,6 +118,11 @@ export default defineConfig(
     files: ['app/src/**/*.{ts,tsx}', 'packages/{contract,ledger,sync,importers}/src/**/*.ts'],
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'app/src/i18n/**'],
+    rules: { 'no-restricted-syntax': ['error', ...WORDS_IN_CODE] },
   },
   {
     files: ['app/**/*.{ts,tsx}'],

@@ -1,7 +1,7 @@
 // What a browser adds to the app: installing, addresses, and code that arrives late.
+import { recordPurchase } from '../acceptance/steps/portfolio';
 import { expect, test } from '../support/browser-test';
 import { openApp } from '../support/open-app';
-import { recordPurchase } from '../acceptance/steps/portfolio';
 
 test('it can be installed, and opens when the server hangs or its proxy fails', async ({
   page,
@@ -38,4 +38,17 @@ test('each screen names the tab, and an address that leads nowhere opens Market'
   await expect(page).toHaveTitle('시장 · 서학');
   await page.goto('no/such/screen');
   await expect(page).toHaveTitle('시장 · 서학');
+});
+
+test('a screen whose code did not arrive opens on a retry', async ({ page, context }) => {
+  const app = await openApp(page);
+  await app.tap('tab-Portfolio');
+  await context.route('**/screens-*.js', (route) => route.abort());
+  await app.tap('open-import');
+  await app.see('not-loaded');
+
+  await context.unrouteAll();
+  await app.tapText('다시 시도');
+  await expect(page).toHaveTitle(/가져오기 · 서학$/);
+  await app.seeNo('not-loaded');
 });

@@ -10,6 +10,19 @@ const LOOKS = [
   { width: 390, height: 844, colorScheme: 'light', isAudited: true },
 ] as const;
 
+/** Runs in the page. Lists the texts that run off the screen, other than in a sideways scroller. */
+function textsOffScreen() {
+  const scrolls = (element: Element | null) =>
+    !!element && (getComputedStyle(element).overflowX === 'auto' || scrolls(element.parentElement));
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter((text) => !text.closest('[aria-hidden=true], [inert]'))
+    .filter((text) => {
+      const { left, right } = text.getBoundingClientRect();
+      return (left < -1 || right > innerWidth + 1) && !scrolls(text);
+    })
+    .map((text) => `off the screen: ${text.textContent}`);
+}
+
 async function faultsOf(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
@@ -20,6 +33,7 @@ async function faultsOf(page: Page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   const width = await page.evaluate(() => document.documentElement.scrollWidth);
   if (width > page.viewportSize()!.width) faults.push('scrolls sideways');
+  faults.push(...(await page.evaluate(textsOffScreen)));
   if (await page.getByTestId('crash').isVisible()) faults.push('crashed');
   return faults;
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../support/browser-test';
 import { visit } from './scene';
+import { expect, test } from './tour-test';
 
 const MOST_STOPS = 60;
 
@@ -53,7 +53,6 @@ test.use({
   viewport: { width: 1280, height: 760 },
   isMobile: false,
   hasTouch: false,
-  serverEnv: { START_TIME: '2026-12-09T12:20:00Z' },
 });
 
 test('a tax year by keyboard alone, from the first purchase to the file for Hometax', async ({

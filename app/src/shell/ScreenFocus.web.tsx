@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useRef } from 'react';
 const FILL = {
   display: 'grid',
   flex: 1,
+  minHeight: 0,
   gridTemplate: 'minmax(0, 1fr) / minmax(0, 1fr)',
   outline: 0,
 };

@@ -81,6 +81,12 @@ test('instances that start together on an empty database all serve', async () =>
   for (const server of servers) expect((await fetch(`${server.url}/ready`)).status).toBe(200);
 });
 
+test('health and readiness answer a monitor that sends HEAD', async () => {
+  const { url } = await start();
+  for (const path of ['/health', '/ready'])
+    expect((await fetch(url + path, { method: 'HEAD' })).status).toBe(200);
+});
+
 test('metrics are served on their own port alone', async () => {
   const address = `127.0.0.1:${await getPort()}`;
   const server = await start({ env: { METRICS_ADDRESS: address } });

@@ -1,5 +1,7 @@
+//! Both routes also answer `HEAD`, which uptime monitors send.
+
 use actix_web::{
-    get,
+    route,
     web::{Data, Json},
 };
 use base::{ApiResult, Services};
@@ -21,15 +23,15 @@ pub fn routes(config: &mut ServiceConfig) {
 
 /// The instance serves. It waits for neither the provider nor the database, since quotes are
 /// served without them.
-#[utoipa::path(tag = "health", responses((status = OK, body = Health)))]
-#[get("/health")]
+#[utoipa::path(get, path = "/health", tag = "health", responses((status = OK, body = Health)))]
+#[route("/health", method = "GET", method = "HEAD")]
 async fn health() -> Json<Health> {
     Json(HEALTHY)
 }
 
 /// The instance can reach its database, so it can take edits.
-#[utoipa::path(tag = "health", responses((status = OK, body = Health)))]
-#[get("/ready")]
+#[utoipa::path(get, path = "/ready", tag = "health", responses((status = OK, body = Health)))]
+#[route("/ready", method = "GET", method = "HEAD")]
 async fn ready(services: Data<Services>) -> ApiResult<Json<Health>> {
     let database = &services.database;
     database.run(async |connection| Ok(connection.batch_execute("SELECT 1").await?)).await?;

@@ -66,19 +66,19 @@ pub async fn legal_page(
 ) -> Html {
     let language = query.lang.unwrap_or_default();
     let (title, content) = title_and_content(*page, language);
-    let (tag, unset) = match language {
-        PageLanguage::Ko => ("ko", "(설정되지 않음)"),
-        PageLanguage::En => ("en", "(not set)"),
+    let (tag, [no_name, no_contact, no_processors]) = match language {
+        PageLanguage::Ko => ("ko", ["[운영자 이름]", "[문의 이메일]", "[수탁 업체]"]),
+        PageLanguage::En => ("en", ["[operator]", "[contact address]", "[processors]"]),
     };
     let values = [
-        ("{{language}}", Some(tag)),
-        ("{{title}}", Some(title)),
-        ("{{operator}}", operator.operator_name.as_deref()),
-        ("{{contact}}", operator.email()),
-        ("{{processors}}", operator.data_processors.as_deref()),
+        ("{{language}}", tag),
+        ("{{title}}", title),
+        ("{{operator}}", operator.operator_name.as_deref().unwrap_or(no_name)),
+        ("{{contact}}", operator.email().unwrap_or(no_contact)),
+        ("{{processors}}", operator.data_processors.as_deref().unwrap_or(no_processors)),
     ];
     let template = include_str!("../pages/layout.html").replace("{{content}}", content);
     Html::new(values.into_iter().fold(template, |html, (slot, value)| {
-        html.replace(slot, &v_htmlescape::escape_fmt(value.unwrap_or(unset)).to_string())
+        html.replace(slot, &v_htmlescape::escape_fmt(value).to_string())
     }))
 }

@@ -12,8 +12,9 @@
 <h2>What goes at once</h2>
 <p>
   Your profile and sign-in details, watchlist, trades, broker account settings, reports and blocks
-  are deleted, and every device is signed out. If you signed up with Apple, the link to Apple is
-  revoked. This cannot be undone, so export what you need first.
+  are deleted, and every device is signed out. Your other devices erase their copy when they next
+  connect. If you signed up with Apple, the link to Apple is revoked. This cannot be undone, so
+  export what you need first.
 </p>
 <h2>What stays</h2>
 <p>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { answerOf } from '@seohak/contract';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { newLot } from '../support/lots';
 import { operations } from '../support/operations';
 import { startServer, type TestServer } from '../support/server';
 import { signIn, type TestUser } from '../support/sign-in';
@@ -18,13 +19,10 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const lot = (id: string, note: string) => ({
+  ...newLot(),
   id,
-  symbol: 'AAPL',
-  quantity: '10',
-  unit_price_usd: '100',
-  purchased_on: '2025-03-04',
-  updated_at: new Date().toISOString(),
   note,
+  updated_at: new Date().toISOString(),
 });
 
 function documentPush(value: string) {

@@ -2,20 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { answerOf, type ApiClient } from '@seohak/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 import cases from '../../data/cases/entries.json';
+import { newLot } from '../support/lots';
 import { startServer } from '../support/server';
 import { signIn } from '../support/sign-in';
 
 const server = await startServer();
 afterAll(() => server.stop());
 
-const newLot = () => ({
-  id: randomUUID(),
-  symbol: 'AAPL',
-  quantity: '10.500000',
-  unit_price_usd: '187.25',
-  purchased_on: '2024-03-04',
-  updated_at: '2024-03-04T10:00:00Z',
-});
 const at = (id: string) => ({ params: { path: { id } } });
 const post = (api: ApiClient, body: object) => answerOf(api.POST('/lots', { body }));
 const patch = (api: ApiClient, id: string, body: object) =>
@@ -53,6 +46,22 @@ describe('/lots', () => {
     expect(await patch(api, id, { quantity: '3' })).toEqual(changed);
     expect((await list(api, cursor)).items).toEqual([]);
     await expect(patch(api, id, { quantity: '0' })).rejects.toMatchObject({ status: 400 });
+  });
+
+  test('a refusal names the field, a misspelt one too, and an answer can be sent back', async () => {
+    const { api } = await signIn(server);
+    const lot = await post(api, newLot());
+    for (const [field, value] of [
+      ['quantity', 10],
+      ['unit_price_usd', '-1'],
+      ['purchased_on', '9 March'],
+      ['qty', '4'],
+    ]) {
+      await expect(patch(api, lot.id, { [field]: value })).rejects.toThrow(`${field}: `);
+    }
+    await expect(put(api, 0, [7] as never)).rejects.toThrow(/^symbols\[0\]: /);
+    await expect(list(api, 'soon' as never)).rejects.toThrow(/^since: /);
+    expect(await patch(api, lot.id, lot)).toEqual(lot);
   });
 
   test('an older write loses, and one from the future wins only once', async () => {

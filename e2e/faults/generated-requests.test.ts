@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { answerOf } from '@seohak/contract';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { say, signInModerator } from '../support/chat';
+import { newLot } from '../support/lots';
 import { operations } from '../support/operations';
 import { startServer } from '../support/server';
 import { signIn } from '../support/sign-in';
@@ -18,14 +19,7 @@ afterAll(() => server.stop());
 async function setScene() {
   const user = await signInModerator(server);
   const message = await say(server, await signIn(server), 'hello');
-  const lot = {
-    id: randomUUID(),
-    symbol: 'AAPL',
-    quantity: '1',
-    unit_price_usd: '1',
-    purchased_on: '2024-03-04',
-  };
-  await user.api.POST('/lots', { body: { ...lot, updated_at: '2024-03-04T00:00:00Z' } });
+  const lot = await answerOf(user.api.POST('/lots', { body: newLot() }));
   return { token: user.token, ids: [lot.id, message.id, message.author_id] };
 }
 

@@ -7,6 +7,7 @@ import * as limits from '@seohak/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { megabytes } from '../../bench/src/process-usage';
 import { signInModerator } from '../support/chat';
+import { newLot } from '../support/lots';
 import { operations } from '../support/operations';
 import { startServer } from '../support/server';
 
@@ -59,14 +60,7 @@ test.each(withBodies)(
 );
 
 const symbols = (count) => Array.from({ length: count }, (_, n) => `S${n}`);
-const lot = {
-  id: randomUUID(),
-  symbol: 'AAPL',
-  quantity: '1',
-  unit_price_usd: '1',
-  purchased_on: '2024-03-04',
-  updated_at: '2024-03-04T00:00:00Z',
-};
+const lot = newLot();
 
 test.each([
   ['GET', '/quotes', `?symbols=${symbols(limits.MAX_QUOTE_SYMBOLS + 1)}`],

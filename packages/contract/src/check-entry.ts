@@ -1,3 +1,4 @@
+import { DAY_MS, startOf } from './calendar/dates';
 import type { EntryDraft } from './entry-draft';
 import { NOTE_CHARACTERS } from './generated/limits';
 import type { EntryKind } from './records';
@@ -20,7 +21,6 @@ export interface EntryFault {
 
 type Check<Value> = (value: Value, draft: EntryDraft, now: number) => EntryProblem | null;
 
-const DAY_MS = 86_400_000;
 const SEOUL_OFFSET_MS = 9 * 3_600_000;
 const EARLIEST_DATE = Date.UTC(1900, 0, 1);
 
@@ -61,7 +61,7 @@ const decimal =
 const date =
   (daysAhead: number): Check<string> =>
   (text, _draft, now) => {
-    const midnight = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(`${text}T00:00:00Z`) : NaN;
+    const midnight = /^\d{4}-\d\d-\d\d$/.test(text) ? startOf(text) : NaN;
     if (new Date(midnight).getUTCDate() !== Number(text.slice(8))) return 'malformed';
     if (midnight < EARLIEST_DATE) return 'too_early';
     return midnight > now + SEOUL_OFFSET_MS + daysAhead * DAY_MS ? 'future' : null;

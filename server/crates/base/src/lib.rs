@@ -28,5 +28,5 @@ pub use self::{
     services::Services,
     settings::{Mode, Settings},
     upstream::{Upstream, UpstreamError, fetch, read_body, send},
-    valid::{Valid, ValidQuery, ensure, no_nul},
+    valid::{Located, Valid, ValidQuery, ensure, no_nul},
 };

@@ -8,12 +8,15 @@ use std::{
 use actix_web::{
     FromRequest, HttpRequest,
     dev::Payload,
-    error::JsonPayloadError,
+    error::{JsonPayloadError, QueryPayloadError},
     web::{JsonBody, Query},
 };
 use futures_util::future::LocalBoxFuture;
 use garde::Validate;
-use serde::de::DeserializeOwned;
+use serde::{
+    Deserialize, Deserializer,
+    de::{self, DeserializeOwned},
+};
 
 use crate::{ApiError, ApiResult, CommonErrorCode};
 
@@ -28,6 +31,15 @@ pub struct Valid<T, const LIMIT: usize = MAX_BODY_BYTES>(pub T);
 
 /// A query string that passed its rules.
 pub struct ValidQuery<T>(pub T);
+
+/// Reads a `T`. Unlike serde's own, an error names the field that it is about.
+pub struct Located<T>(pub T);
+
+impl<'de, T: Deserialize<'de>> Deserialize<'de> for Located<T> {
+    fn deserialize<D: Deserializer<'de>>(input: D) -> Result<Self, D::Error> {
+        serde_path_to_error::deserialize(input).map(Self).map_err(de::Error::custom)
+    }
+}
 
 impl From<garde::Report> for ApiError {
     fn from(report: garde::Report) -> Self {
@@ -48,11 +60,12 @@ where
     type Future = LocalBoxFuture<'static, ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
-        let body = JsonBody::<T>::new(request, payload, None, false).limit(LIMIT);
+        let body = JsonBody::<Located<T>>::new(request, payload, None, false).limit(LIMIT);
         Box::pin(async move {
             let timed = tokio::time::timeout(BODY_DEADLINE, body).await;
             match timed.map_err(|_| CommonErrorCode::Unavailable)? {
-                Ok(value) => checked(value).map(Self),
+                Ok(Located(value)) => checked(value).map(Self),
+                Err(JsonPayloadError::Deserialize(error)) => Err(ApiError::invalid(error)),
                 Err(
                     JsonPayloadError::Overflow { .. }
                     | JsonPayloadError::OverflowKnownLength { .. },
@@ -69,8 +82,11 @@ impl<T: DeserializeOwned + Validate<Context = ()>> FromRequest for ValidQuery<T>
     type Future = Ready<ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        let parsed = Query::<T>::from_query(request.query_string()).map_err(ApiError::invalid);
-        ready(parsed.and_then(|query| checked(query.into_inner())).map(Self))
+        ready(match Query::<Located<T>>::from_query(request.query_string()) {
+            Ok(Query(Located(value))) => checked(value).map(Self),
+            Err(QueryPayloadError::Deserialize(error)) => Err(ApiError::invalid(error)),
+            Err(error) => Err(ApiError::invalid(error)),
+        })
     }
 }
 

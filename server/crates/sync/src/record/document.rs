@@ -1,4 +1,4 @@
-use base::ensure;
+use base::{Located, ensure};
 use diesel::{
     Insertable, Queryable, Selectable,
     deserialize::{self, FromSql, FromSqlRow},
@@ -62,7 +62,7 @@ impl Json {
     }
 
     pub fn parse<T: DeserializeOwned>(&self) -> serde_json::Result<T> {
-        serde_json::from_str(self.0.get())
+        serde_json::from_str(self.0.get()).map(|Located(value)| value)
     }
 }
 

@@ -1,10 +1,10 @@
 //! The body of `POST` and `PATCH /lots`: some of an entry's fields.
 
 use aws_lc_rs::digest::{SHA256, digest};
-use base::{ApiError, ApiResult};
+use base::{ApiError, ApiResult, Located};
 use garde::Validate;
 use serde::Deserialize;
-use serde_json::{Map, Value};
+use serde_json::{Map, Value, json};
 use utoipa::{
     PartialSchema, ToSchema,
     openapi::{RefOr, Schema},
@@ -37,7 +37,13 @@ impl LotFields {
         for (name, value) in self.0.iter().filter(|(name, _)| *name != "id") {
             base[name] = value.clone();
         }
-        let entry: Entry = serde_json::from_value(base).map_err(ApiError::invalid)?;
+        let Located::<Entry>(entry) = serde_json::from_value(base).map_err(ApiError::invalid)?;
+        // A misspelt field would be dropped without a word. An answer may be sent back whole.
+        let read = json!(entry);
+        let is_unknown = |name: &&String| read.get(name).is_none() && *name != "user_id";
+        if let Some(name) = self.0.keys().find(is_unknown) {
+            return Err(ApiError::invalid(format!("{name}: is not a field of an entry")));
+        }
         entry.validate_with(today)?;
         Ok(entry)
     }

@@ -31,8 +31,10 @@ async function faultsOf(page: Page) {
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-  const width = await page.evaluate(() => document.documentElement.scrollWidth);
-  if (width > page.viewportSize()!.width) faults.push('scrolls sideways');
+  const spills = await page.evaluate(
+    () => document.body.scrollWidth > innerWidth || document.body.scrollHeight > innerHeight,
+  );
+  if (spills) faults.push('larger than the window');
   faults.push(...(await page.evaluate(textsOffScreen)));
   if (await page.getByTestId('crash').isVisible()) faults.push('crashed');
   return faults;

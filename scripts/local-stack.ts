@@ -7,7 +7,7 @@ import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 import { lock } from 'proper-lockfile';
 import { stopSignal } from './command';
-import { ROOT, typedPath } from './paths';
+import { DATA_DIR } from './paths';
 import { SetupError, step } from './progress';
 import { startPostgres } from './setup/postgres';
 import { keptSecret } from './setup/secret';
@@ -25,16 +25,15 @@ export function marketSettings(): Record<string, string> {
   }
 }
 
-async function claimDataDir(): Promise<{ folder: string; release: () => Promise<void> }> {
-  const folder = process.env.DATA_DIR ? typedPath(process.env.DATA_DIR) : join(ROOT, '.data');
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+/** Returns the way to release it. */
+async function claimDataDir(): Promise<() => Promise<void>> {
+  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
   // The retries outlast the lock of a command that was killed.
   const retries = { retries: 12, factor: 1, minTimeout: 500 };
   const options = { realpath: false, stale: 5000, retries, onCompromised: (): void => {} };
-  const release = await lock(join(folder, 'running'), options).catch(() => {
-    throw new SetupError(`${folder} is in use. Set another DATA_DIR to run side by side.`);
+  return lock(join(DATA_DIR, 'running'), options).catch(() => {
+    throw new SetupError(`${DATA_DIR} is in use. Set another DATA_DIR to run side by side.`);
   });
-  return { folder, release };
 }
 
 function isServing(): Promise<boolean> {
@@ -53,15 +52,15 @@ export async function serveLocally(
   if ((await getPort({ port: PORT, host: '127.0.0.1' }).catch(() => 0)) !== PORT) {
     throw new SetupError(`Port ${process.env.PORT ?? PORT} is not free. Set another PORT.`);
   }
-  const { folder, release } = await claimDataDir();
+  const release = await claimDataDir();
   const postgres = process.env.DATABASE_URL
     ? undefined
-    : await step('Starting Postgres', () => startPostgres(join(folder, 'postgres')));
+    : await step('Starting Postgres', () => startPostgres(join(DATA_DIR, 'postgres')));
   const env = {
     MODE: 'development',
     PORT: String(PORT),
     DATABASE_URL: postgres?.url ?? process.env.DATABASE_URL,
-    SECRET_KEY: process.env.SECRET_KEY ?? (await keptSecret(join(folder, 'secret-key'))),
+    SECRET_KEY: process.env.SECRET_KEY ?? (await keptSecret(join(DATA_DIR, 'secret-key'))),
     ...settings,
   };
   const server = execa(binary, {

@@ -10,5 +10,10 @@ export function typedPath(path: string): string {
   return resolve(process.env.INIT_CWD ?? '.', path);
 }
 
+/** Where `npm start` keeps its database and keys. */
+export const DATA_DIR = process.env.DATA_DIR
+  ? typedPath(process.env.DATA_DIR)
+  : resolve(ROOT, '.data');
+
 /** Others' recordings may not be redistributed, so tests that read them skip where they are absent. */
 export const RECORDINGS = resolve(ROOT, '../shared/data');

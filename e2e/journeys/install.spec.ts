@@ -62,13 +62,15 @@ test('npm start keeps its data, and a signal stops all that it started', async (
     return result;
   }
 
-  const { token } = await whileStarted('SIGINT', async (output) => {
+  const { token, profile } = await whileStarted('SIGINT', async (output) => {
     expect((await call('/')).url).toMatch(/\/app\/$/);
     const { challenge } = await post('/auth/code', { email: 'investor@example.com' });
     await expect.poll(output).toContain('sign-in code for investor@example.com: ');
     return post('/auth/verify', { challenge, code: /example\.com: (\d+)/.exec(output())[1] });
   });
   await whileStarted('SIGTERM', async () => {
-    expect((await call('/me', { headers: { authorization: `Bearer ${token}` } })).status).toBe(200);
+    await npm({ env: { DATA_DIR: folder } })`npm run moderator -- grant ${profile.id}`;
+    const me = await call('/me', { headers: { authorization: `Bearer ${token}` } });
+    expect(await me.json()).toMatchObject({ id: profile.id, is_moderator: true });
   });
 });

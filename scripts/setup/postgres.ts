@@ -65,15 +65,28 @@ async function answers(url: string): Promise<boolean> {
   );
 }
 
+const pidFileIn = (folder: string): string => join(folder, 'cluster/postmaster.pid');
+
+async function urlOf(folder: string, port: number): Promise<string> {
+  return `postgres://seohak:${await keptSecret(join(folder, 'password'))}@127.0.0.1:${port}/postgres`;
+}
+
+export async function findRunningPostgres(
+  folder: string,
+): Promise<{ pid: number; url: string } | null> {
+  if (!existsSync(pidFileIn(folder))) return null;
+  const [pid, , , port] = (await readFile(pidFileIn(folder), 'utf8')).split('\n');
+  const url = await urlOf(folder, Number(port));
+  // After a reboot the id may be another program's, so it has to know our password.
+  return (await answers(url)) ? { pid: Number(pid), url } : null;
+}
+
 /** Stops a Postgres that a killed command left running in this folder. */
-async function stopOrphan(cluster: string, urlAt: (port: number) => string): Promise<void> {
-  const pidFile = join(cluster, 'postmaster.pid');
-  if (!existsSync(pidFile)) return;
-  const [pid, , , port] = (await readFile(pidFile, 'utf8')).split('\n');
-  // After a reboot the id may be another program's, so it has to know our password first.
-  if (!(await answers(urlAt(Number(port))))) return;
-  process.kill(Number(pid), 'SIGINT');
-  await pWaitFor(() => !existsSync(pidFile), { timeout: START_TIMEOUT_MS });
+async function stopOrphan(folder: string): Promise<void> {
+  const orphan = await findRunningPostgres(folder);
+  if (!orphan) return;
+  process.kill(orphan.pid, 'SIGINT');
+  await pWaitFor(() => !existsSync(pidFileIn(folder)), { timeout: START_TIMEOUT_MS });
 }
 
 /** Starts the database kept in `folder`, creating it on first use. `settings` are Postgres's own. */
@@ -82,9 +95,7 @@ export async function startPostgres(
   settings: Record<string, string> = {},
 ): Promise<Postgres> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const password = await keptSecret(join(folder, 'password'));
-  const urlAt = (port: number): string =>
-    `postgres://seohak:${password}@127.0.0.1:${port}/postgres`;
+  await keptSecret(join(folder, 'password'));
   const owner = IS_ROOT ? await unprivilegedOwner() : undefined;
   const seen = owner ? INHERITED_FOLDER : folder;
   const cluster = join(folder, 'cluster');
@@ -110,15 +121,16 @@ export async function startPostgres(
     if (initdb.exitCode !== 0) throw await failure(folder);
     await rename(`${cluster}.new`, cluster);
   }
-  await stopOrphan(cluster, urlAt);
+  await stopOrphan(folder);
 
   const port = Number(settings.port ?? (await getPort({ host: '127.0.0.1' })));
+  const url = await urlOf(folder, port);
   const all = { listen_addresses: '127.0.0.1', unix_socket_directories: '', ...settings, port };
   const flags = Object.entries(all).flatMap(([name, value]) => ['-c', `${name}=${value}`]);
   const bin = await postgresBin((await readFile(join(cluster, 'PG_VERSION'), 'utf8')).trim());
   const server = launch(join(bin, 'postgres'), ['-D', `${seen}/cluster`, ...flags], folder, owner);
   const exited = once(server, 'exit');
-  await pWaitFor(async () => server.exitCode !== null || answers(urlAt(port)), {
+  await pWaitFor(async () => server.exitCode !== null || answers(url), {
     interval: 50,
     timeout: START_TIMEOUT_MS,
   });
@@ -128,5 +140,5 @@ export async function startPostgres(
     server.kill('SIGINT');
     await exited;
   };
-  return { url: urlAt(port), port, process: server, stop };
+  return { url, port, process: server, stop };
 }

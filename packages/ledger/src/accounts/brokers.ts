@@ -33,3 +33,7 @@ export const BROKERS = {
 
 export type BrokerId = keyof typeof BROKERS;
 export const BROKER_IDS = Object.keys(BROKERS) as BrokerId[];
+
+export function brokerName(broker: BrokerId, language: 'ko' | 'en'): string {
+  return language === 'ko' ? BROKERS[broker].nameKo : BROKERS[broker].nameEn;
+}

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { dividendProposals, dividendYear, receivedDividends, replay, ZERO } from '..';
-import { account, buy, dividend, plain, sell, split, transfer } from '../testing/entries';
+import { account, buy, dividend, entry, plain, sell, split, transfer } from '../testing/entries';
 
 const known = new Map([
   [
@@ -38,6 +38,29 @@ test('a recorded payment answers for its own dividend and account only', () => {
   expect(proposed(entries, '2024-07-31')).toMatchObject([
     { exDate: '2024-06-11', accountId: 'default', quantity: '200' },
   ]);
+});
+
+test('shares of a merged company earn the survivor’s dividends only after the merger', () => {
+  const entries = [
+    buy('2024-01-02', 10, 500),
+    buy('2024-01-02', 7, 50, { symbol: 'OLD' }),
+    dividend('2024-03-20', '9', '1.35', { symbol: 'OLD' }),
+    entry('rename', '2024-05-01', { symbol: 'OLD', to_symbol: 'NVDA' }),
+  ];
+  expect(proposed(entries, '2024-07-01')).toMatchObject([
+    { exDate: '2024-06-11', quantity: '17' },
+    { exDate: '2024-03-05', quantity: '10' },
+  ]);
+});
+
+test('only a dividend of December may arrive in either year', () => {
+  const dates = ['2025-11-28', '2025-12-19', '2025-12-31'];
+  const ledger = replay(held);
+  const ofDecember = new Map([['NVDA', dates.map((date) => ({ date, amount: '1' }))]]);
+  const arrivals = dividendProposals(ledger, ofDecember, '2026-02-01').map(
+    ({ nextYearArrival }) => nextYearArrival,
+  );
+  expect(arrivals).toEqual([null, '2026-01-02', null]);
 });
 
 test('dividends fall in the month and year in which they reach Korea', () => {

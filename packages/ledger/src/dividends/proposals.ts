@@ -1,7 +1,10 @@
+import { isForeignAccount, type Account } from '../accounts/accounts';
+import { survivorDay } from '../entries/mergers';
 import { toShares } from '../entries/share-scale';
 import { receivingAccountOf } from '../holdings/position';
 import type { Ledger, Movement, Security } from '../holdings/types';
-import { dayOf } from '../market/days';
+import { dayOf, yearOf } from '../market/days';
+import { defaultSettlementDate, koreanBankDayFrom } from '../market/settlement';
 import { decimal, multiply, round, subtract, ZERO, type Decimal } from '../numbers/decimal';
 
 export interface KnownDividend {
@@ -23,7 +26,14 @@ export interface DividendProposal {
   gross: Decimal;
   withheld: Decimal;
   net: Decimal;
+  /**
+   * The provider gives no payment date, and a dividend of December is often paid in January. For
+   * such a one, the next year's first bank day; null where its year is in no doubt.
+   */
+  nextYearArrival: string | null;
 }
+
+type Due = Omit<DividendProposal, 'nextYearArrival'>;
 
 /** The rate in Article 12 of the Korea–US tax treaty. */
 const US_WITHHOLDING = decimal('0.15');
@@ -38,12 +48,19 @@ function addUnits(held: Map<string, bigint>, accountId: string, units: bigint): 
   held.set(accountId, (held.get(accountId) ?? 0n) + units);
 }
 
+function nextYearArrival(exDate: string, account: Account | undefined): string | null {
+  const year = yearOf(exDate);
+  const earliest = defaultSettlementDate('dividend', exDate, isForeignAccount(account));
+  const isInDoubt = exDate >= `${year}-12-01` && yearOf(earliest) === year;
+  return isInDoubt ? koreanBankDayFrom(`${year + 1}-01-01`) : null;
+}
+
 function propose(
   { symbol }: Security,
   accountId: string,
   dividend: KnownDividend,
   quantity: Decimal,
-): DividendProposal {
+): Due {
   const perShare = decimal(dividend.amount);
   const gross = round(multiply(quantity, perShare), 2);
   const withheld = usWithholding(gross);
@@ -63,9 +80,9 @@ function propose(
 }
 
 /** Each recorded dividend answers for the latest open one that it could be the payment of. */
-function unrecorded(security: Security, known: readonly KnownDividend[]): DividendProposal[] {
+function unrecorded(security: Security, known: readonly KnownDividend[]): Due[] {
   const held = new Map<string, bigint>();
-  const open = new Map<string, DividendProposal[]>();
+  const open = new Map<string, Due[]>();
   let next = 0;
 
   const proposeThrough = (day: number): void => {
@@ -96,9 +113,15 @@ function unrecorded(security: Security, known: readonly KnownDividend[]): Divide
     if (kind === 'transfer') addUnits(held, receivingAccountOf(movement), movement.units);
   };
 
-  for (const movement of security.movements) {
+  // The shares of a security that was merged into this one earn its dividends only from then on.
+  const { conversions } = security.scale;
+  const dayFor = ({ parsed }: Movement): number => survivorDay(parsed, conversions);
+  const movements = security.movements
+    .filter(({ kind, parsed }) => kind !== 'dividend' || !conversions.has(parsed))
+    .sort((a, b) => dayFor(a) - dayFor(b));
+  for (const movement of movements) {
     // A trade on the ex-date comes too late to change who is paid.
-    proposeThrough(movement.parsed.day);
+    proposeThrough(dayFor(movement));
     apply(movement);
   }
   proposeThrough(Infinity);
@@ -114,5 +137,9 @@ export function dividendProposals(
   return [...ledger.securities.values()]
     .flatMap((security) => unrecorded(security, known.get(security.symbol) ?? []))
     .filter(({ exDate, gross }) => exDate <= today && gross > ZERO)
+    .map((due) => ({
+      ...due,
+      nextYearArrival: nextYearArrival(due.exDate, ledger.accounts.get(due.accountId)),
+    }))
     .sort((a, b) => dayOf(b.exDate) - dayOf(a.exDate));
 }

@@ -13,6 +13,12 @@ export interface Conversion {
 
 export type Conversions = ReadonlyMap<ParsedEntry, Conversion>;
 
+/** The day from which the entry's shares are the surviving security's. */
+export function survivorDay(parsed: ParsedEntry, conversions: Conversions): number {
+  const mergers = conversions.get(parsed)?.mergers ?? [];
+  return (mergers[mergers.length - 1] ?? parsed).day;
+}
+
 function absorb(
   entries: readonly ParsedEntry[],
   merger: ParsedEntry,

@@ -3,6 +3,7 @@ import { DEFAULT_ACCOUNT_ID } from '../accounts/accounts';
 import type { Rate } from '../market/base-rates';
 import { dayOf } from '../market/days';
 import { parsePositive } from '../market/series';
+import { isWonRate } from '../market/won-rate';
 import { memoize } from '../memoize';
 import {
   add,
@@ -45,9 +46,12 @@ function read(text: string | null): Decimal | null {
   return text === null ? null : parseDecimal(text);
 }
 
+/** A number that cannot be won for a dollar counts as not given. */
 function readRate(text: string | null): Rate | null {
   const value = parsePositive(text);
-  return value === null ? null : { value, source: 'entry', isProvisional: false };
+  return value !== null && isWonRate(value)
+    ? { value, source: 'entry', isProvisional: false }
+    : null;
 }
 
 type Priced = Pick<Entry, 'quantity' | 'unit_price_usd' | 'amount_usd'>;

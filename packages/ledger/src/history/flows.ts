@@ -4,7 +4,7 @@ import { shareOfCloses } from '../holdings/restatement';
 import type { Ledger, Movement, Security } from '../holdings/types';
 import { valueOn } from '../market/series';
 import { add, negate, prorate, subtract, ZERO, type Decimal } from '../numbers/decimal';
-import { directionOf } from './security-values';
+import { directionOf } from './timelines';
 import type { Closes } from './values';
 
 export type HistoryCurrency = 'USD' | 'KRW';
@@ -28,6 +28,7 @@ function cashPaid(movement: Movement): Decimal {
 }
 
 function marketValue(security: Security, movement: Movement, closes: Closes): Decimal | null {
+  if (security.scale.conversions.has(movement.parsed)) return null;
   const series = closes.get(security.symbol);
   const close = series && valueOn(series, movement.parsed.day);
   if (!close) return null;

@@ -1,7 +1,16 @@
 import { describe, expect, test } from 'vitest';
 import { ALL_ACCOUNTS, dailySeries, dayOf, decimal, historyRange } from '..';
 import { portfolioHistory, replay, toFloat, ZERO } from '..';
-import { buy, dividend, officialRates, opening, plain, sell, transfer } from '../testing/entries';
+import {
+  buy,
+  dividend,
+  entry,
+  officialRates,
+  opening,
+  plain,
+  sell,
+  transfer,
+} from '../testing/entries';
 import { moneyWeightedReturn, timeWeightedReturn } from './returns';
 
 describe('published returns', () => {
@@ -131,4 +140,19 @@ test('a symbol without closes stands at its last traded price, and is named', ()
 
 test('an empty ledger has no points', () => {
   expect(rangeOf([])).toMatchObject({ points: [], gain: null, timeWeighted: null });
+});
+
+test('a merged company stands at its own last price until the merger, and is named', () => {
+  const entries = [
+    buy(MON, 1, 100),
+    buy(MON, 10, 7, { symbol: 'OLD' }),
+    entry('split', WED, { symbol: 'OLD', ratio_new: 1, ratio_old: 10 }),
+    entry('rename', WED, { symbol: 'OLD', to_symbol: 'NVDA' }),
+  ];
+  for (const accountFilter of [ALL_ACCOUNTS, 'default']) {
+    expect(rangeOf(entries, { accountFilter })).toMatchObject({
+      value: ['170', '270', '200', '300'],
+      estimated: ['OLD'],
+    });
+  }
 });

@@ -1,37 +1,16 @@
-import { ALL_ACCOUNTS } from '../accounts/accounts';
-import { isInFilter } from '../holdings/holdings';
-import { receivingAccountOf } from '../holdings/position';
-import type { Movement, Security } from '../holdings/types';
+import type { Movement } from '../holdings/types';
 import { LONGEST_GAP_DAYS, type DailySeries } from '../market/series';
 import { prorate } from '../numbers/decimal';
+import { directionOf, type Timeline } from './timelines';
 
 /** A day beyond every other. Unlike Infinity, it keeps every day a small integer. */
 const NEVER = 100_000_000;
 
 export interface PricedSecurity {
-  security: Security;
+  timeline: Timeline;
   closes: DailySeries;
   /** Units in the share that the closes price. */
   share: bigint;
-  /** Units in the chosen accounts after each movement. */
-  held: readonly bigint[];
-}
-
-/** 1 when the movement brings shares into the chosen accounts, -1 when it takes them out. */
-export function directionOf(movement: Movement, filter: string): -1 | 0 | 1 {
-  const { kind } = movement;
-  const isOwn = filter === ALL_ACCOUNTS || movement.parsed.accountId === filter;
-  if (kind !== 'transfer') return !isOwn || kind === 'dividend' ? 0 : kind === 'sell' ? -1 : 1;
-  if (isOwn === isInFilter(receivingAccountOf(movement), filter)) return 0;
-  return isOwn ? -1 : 1;
-}
-
-export function heldAfterEach(security: Security, filter: string): readonly bigint[] {
-  if (filter === ALL_ACCOUNTS) return security.heldAfter;
-  let held = 0n;
-  return security.movements.map(
-    (movement) => (held += BigInt(directionOf(movement, filter)) * movement.units),
-  );
 }
 
 /** Until the day has a close, a trade's own price is the latest known. In steps of the closes. */
@@ -54,8 +33,7 @@ export function addValues(
   priced: PricedSecurity,
   filter: string,
 ): { isEstimated: boolean } {
-  const { security, held } = priced;
-  const { movementDays } = security;
+  const { days: movementDays, held, movementAt } = priced.timeline;
   const { days: closeDays, counts } = priced.closes;
   const closeCount = closeDays.length;
   let units = 0n;
@@ -76,8 +54,11 @@ export function addValues(
     while (nextMovementDay <= day) {
       units = held[nextMovement] as bigint;
       if (closeDay !== day) {
-        const movement = security.movements[nextMovement] as Movement;
-        if (directionOf(movement, filter) !== 0) price = priceAfter(movement, price, priced);
+        const movement = movementAt(nextMovement) as Movement;
+        // Shares that a merger brings in were traded earlier, at another security's price.
+        const isTelling = movement.day === nextMovementDay || price === 0n;
+        if (isTelling && directionOf(movement, filter) !== 0)
+          price = priceAfter(movement, price, priced);
       }
       nextMovement += 1;
       nextMovementDay = movementDays[nextMovement] ?? NEVER;

@@ -3,7 +3,8 @@ import { shareOfCloses } from '../holdings/restatement';
 import type { Ledger } from '../holdings/types';
 import { calendarSeries, type DailySeries } from '../market/series';
 import { add, prorate, ZERO, type Decimal } from '../numbers/decimal';
-import { addValues, heldAfterEach, type PricedSecurity } from './security-values';
+import { addValues, type PricedSecurity } from './security-values';
+import { timelinesOf } from './timelines';
 
 /** Split-adjusted daily closes, by current symbol. */
 export type Closes = ReadonlyMap<string, DailySeries>;
@@ -19,8 +20,8 @@ const NO_CLOSES = calendarSeries({ start: null, values: [] });
 
 /** The days with a close or an entry, from the first entry through `lastDay`. */
 function valuationDays(priced: PricedSecurity[], lastDay: number): number[] {
-  const firstDay = priced.reduce((first, { security, held }) => {
-    const arrival = security.movementDays[held.findIndex((units) => units > 0n)];
+  const firstDay = priced.reduce((first, { timeline }) => {
+    const arrival = timeline.days[timeline.held.findIndex((units) => units > 0n)];
     return Math.min(first, arrival ?? Infinity);
   }, Infinity);
   if (firstDay > lastDay) return [];
@@ -30,9 +31,9 @@ function valuationDays(priced: PricedSecurity[], lastDay: number): number[] {
     for (let at = 0, count = days.length; at < count; at += 1)
       isUsed[(days[at] as number) - firstDay] = 1;
   };
-  for (const { security, closes } of priced) {
+  for (const { timeline, closes } of priced) {
     use(closes.days);
-    use(security.movementDays);
+    use(timeline.days);
   }
   const days: number[] = [];
   isUsed.forEach((used, offset) => used && days.push(firstDay + offset));
@@ -46,15 +47,12 @@ export function dailyValues(
   closes: Closes,
   lastDay: number,
 ): DailyValues {
-  const priced = [...ledger.securities.values()].map((security): PricedSecurity => {
-    const series = closes.get(security.symbol) ?? NO_CLOSES;
-    return {
-      security,
-      closes: series,
-      share: shareOfCloses(security, series),
-      held: heldAfterEach(security, filter),
-    };
-  });
+  const priced = [...ledger.securities.values()].flatMap((security) =>
+    timelinesOf(security, filter).map((timeline): PricedSecurity => {
+      const series = timeline.isAbsorbed ? NO_CLOSES : (closes.get(security.symbol) ?? NO_CLOSES);
+      return { timeline, closes: series, share: shareOfCloses(security, series) };
+    }),
+  );
   const days = valuationDays(priced, lastDay);
   const estimated: string[] = [];
   let values = days.map(() => ZERO);
@@ -62,7 +60,7 @@ export function dailyValues(
   for (const alike of groupBy(priced, (one) => `${one.closes.step}/${one.share}`).values()) {
     const totals = days.map(() => 0n);
     for (const one of alike) {
-      if (addValues(totals, days, one, filter).isEstimated) estimated.push(one.security.symbol);
+      if (addValues(totals, days, one, filter).isEstimated) estimated.push(one.timeline.symbol);
     }
     const { closes: series, share } = alike[0] as PricedSecurity;
     values = values.map((value, at) => add(value, prorate(series.step, totals[at] ?? 0n, share)));

@@ -3,7 +3,7 @@ import { toShares } from '../entries/share-scale';
 import type { AppliedSplit } from '../entries/splits';
 import { prorate, ratio, sum, ZERO, type Decimal } from '../numbers/decimal';
 import { addKnown, toWon, worseDoubt } from './position';
-import type { Ledger, Oversale, Position, RateDoubt, Security } from './types';
+import type { Ledger, Oversale, PaidDoubt, Position, Security } from './types';
 
 /** Money that has already come in or gone out, in dollars but for `realizedKrw`. */
 export interface Settled {
@@ -27,7 +27,7 @@ export interface Holding extends Settled {
   paidKrw: Decimal | null;
   /** Won paid for a dollar, on average. */
   averageRate: Decimal | null;
-  rateDoubt: RateDoubt | null;
+  rateDoubt: PaidDoubt | null;
   /** The accounts that hold some. */
   accounts: { accountId: string; quantity: Decimal; cost: Decimal }[];
   splits: readonly AppliedSplit[];

@@ -9,11 +9,17 @@ import {
   ZERO,
   type Decimal,
 } from '../numbers/decimal';
-import type { Basis, Movement, Position, RateDoubt, WonProduct } from './types';
+import type { Basis, Movement, PaidDoubt, Position, RateDoubt, WonProduct } from './types';
 
-const DOUBTS: readonly (RateDoubt | null)[] = [null, 'provisional', 'estimated', 'sample'];
+const DOUBTS: readonly (PaidDoubt | null)[] = [
+  null,
+  'provisional',
+  'estimated',
+  'sample',
+  'opening',
+];
 
-export function worseDoubt(a: RateDoubt | null, b: RateDoubt | null): RateDoubt | null {
+export function worseDoubt<Doubt extends PaidDoubt | null>(a: Doubt, b: Doubt): Doubt {
   return a === b || DOUBTS.indexOf(a) > DOUBTS.indexOf(b) ? a : b;
 }
 
@@ -67,7 +73,7 @@ export function putIn(
   position: Position,
   units: bigint,
   basis: Basis,
-  doubt: RateDoubt | null,
+  doubt: PaidDoubt | null,
 ): void {
   const { paid } = position;
   position.units += units;

@@ -1,7 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import { allocation, baseRates, dailySeries, decimal, holdingsOf, oversaleCausedBy } from '..';
 import { quantityForAmount, replay, restatedTrades, restatementQuestions } from '..';
-import { buy, dividend, entry, opening, plain, portfolioOf } from '../testing/entries';
+import {
+  buy,
+  dividend,
+  entry,
+  officialRates,
+  opening,
+  plain,
+  portfolioOf,
+} from '../testing/entries';
 import { providerSplit, sell, split, transfer } from '../testing/entries';
 
 const holdings = (entries, options, filter) => plain(holdingsOf(replay(entries, options), filter));
@@ -198,4 +206,20 @@ describe('totals', () => {
     ]);
     expect(allocation(holdings, 2).map(({ symbol }) => symbol)).toEqual(['B', 'C', 'A']);
   });
+});
+
+test('won paid is marked while it rests on an opening position without its average rate', () => {
+  const rates = officialRates({ '2024-01-02': '1300' });
+  const marked = (...entries) => portfolioOf(replay(entries, { rates }), {}).missingAverageRate;
+  const held = opening('2024-01-02', 10, 100);
+  expect(holdings([held], { rates }).open[0].paidKrw).toBe('1300000');
+  expect(marked(held, transfer('2024-01-03', 10, null, 'b'))).toEqual(['NVDA']);
+  expect(marked({ ...held, rate: '1200' })).toEqual([]);
+  expect(marked(held, sell('2024-01-03', 10, 100), buy('2024-01-04', 1, 100))).toEqual([]);
+});
+
+test('a stored rate that cannot be one gives way to the base rate', () => {
+  const rates = officialRates({ '2024-01-02': '1300' });
+  const entries = [buy('2024-01-02', 1, 100, { rate: '1.35', base_rate: '135000' })];
+  expect(holdings(entries, { rates }).open[0].paidKrw).toBe('130000');
 });

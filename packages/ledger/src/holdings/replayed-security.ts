@@ -137,7 +137,8 @@ export class ReplayedSecurity implements Security {
     const units = this.scale.unitsOf(parsed.millionths, parsed);
     const rate = cashRate({ parsed, baseRate: account.settle(parsed).rate });
     const paid = rate && amount * rate.value;
-    putIn(pool, units, { cost: amount, paid }, doubtOf(rate));
+    const isStandIn = kind === 'opening' && rate !== null && parsed.paidRate === null;
+    putIn(pool, units, { cost: amount, paid }, isStandIn ? 'opening' : doubtOf(rate));
     if (kind === 'opening') this.carry(this.startMovement(parsed, account), { cost: amount, paid });
     if (sharesDay < this.firstSharesDay) this.firstSharesDay = sharesDay;
     return units;

@@ -40,6 +40,8 @@ export function restatementQuestions(
   return security.movements.flatMap(({ parsed }) => {
     const { entry, kind, day } = parsed;
     if ((kind !== 'buy' && kind !== 'sell') || entry.shares_as_of !== null) return [];
+    // The closes are not those of a security that was merged into this one.
+    if (scale.conversions.has(parsed)) return [];
     const later = splits.filter((split) => dayOf(split.date) > day);
     const close = later.length > 0 && valueOn(closes, day);
     if (!close) return [];

@@ -37,7 +37,7 @@ export interface Movement {
 export interface Position extends Basis {
   units: bigint;
   /** The least reliable source among the rates behind `paid`. */
-  rateDoubt: RateDoubt | null;
+  rateDoubt: PaidDoubt | null;
   realized: Decimal;
   realizedWon: WonProduct | null;
   fees: Decimal;
@@ -46,6 +46,9 @@ export interface Position extends Basis {
 }
 
 export type RateDoubt = 'provisional' | 'estimated' | 'sample';
+
+/** `opening`: an opening position has no average rate, so the rate of its date stands in. */
+export type PaidDoubt = RateDoubt | 'opening';
 
 /** A sale or transfer of more than the account held. */
 export interface Oversale {

@@ -3,7 +3,7 @@ import { dayOf } from '../market/days';
 import { add, multiply, ratio, subtract, sum, ZERO, type Decimal } from '../numbers/decimal';
 import { isInFilter, type Holding, type Holdings } from './holdings';
 import { addKnown, covered, inWon, subtractKnown, worseDoubt } from './position';
-import type { Movement, RateDoubt } from './types';
+import type { Movement, PaidDoubt } from './types';
 
 export interface Price {
   price: Decimal;
@@ -31,7 +31,7 @@ export interface Valuation {
   /** Today's P/L with the day's trades counted from their own prices. */
   dayGainWithTrades: Decimal | null;
   paidKrw: Decimal | null;
-  rateDoubt: RateDoubt | null;
+  rateDoubt: PaidDoubt | null;
   /** Cost × the current rate − won paid. */
   currencyGainKrw: Decimal | null;
   /** Value × the current rate − won paid. */
@@ -52,6 +52,8 @@ export interface Portfolio extends Valuation {
   missingPreviousClose: string[];
   /** Their won paid is unknown, and so is the total's. */
   missingRate: string[];
+  /** Their won paid rests on an opening position without its average rate. */
+  missingAverageRate: string[];
 }
 
 type Basis = Omit<Valuation, `${string}Percent` | 'gain' | 'currencyGainKrw' | 'totalGainKrw'>;
@@ -150,5 +152,6 @@ export function totalPortfolio(valued: readonly ValuedHolding[], rate: Decimal |
     missingPrice: symbols(holdings.filter(({ value }) => value === null)),
     missingPreviousClose: symbols(priced.filter(({ dayGain }) => dayGain === null)),
     missingRate: symbols(holdings.filter(({ paidKrw }) => paidKrw === null)),
+    missingAverageRate: symbols(holdings.filter(({ rateDoubt }) => rateDoubt === 'opening')),
   };
 }

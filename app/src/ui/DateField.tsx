@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { formatDate, useLanguage } from '../i18n';
 import type { FieldProps } from './Field';
@@ -46,6 +46,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
         text={value && formatDate(value, language)}
         icon={Calendar}
         onPress={() => {
+          Keyboard.dismiss();
           if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
           else setExpanded(!expanded);
         }}

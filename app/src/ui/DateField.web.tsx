@@ -1,18 +1,30 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { formatDate, useLanguage } from '../i18n';
 import type { DateFieldProps } from './DateField';
 import { Field, useFieldStyles } from './Field';
 import { fonts } from './fonts';
+import { Text } from './Text';
 import { useTheme } from './theme';
 
+/**
+ * A browser writes a date field in its own language. Until the field is typed in, the date is shown
+ * in the app's instead.
+ */
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactElement {
+  const language = useLanguage();
   const { colors, dark } = useTheme();
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
   return (
     <Field {...field}>
       <View style={[styles.box, focused && styles.focused, !!field.error && styles.invalid]}>
+        {!focused && value !== '' && (
+          <Text aria-hidden numberOfLines={1} style={[styles.input, own.shown]}>
+            {formatDate(value, language)}
+          </Text>
+        )}
         <input
           type="date"
           aria-label={field.label}
@@ -39,6 +51,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
             outline: 0,
             background: 'none',
             color: colors.ink,
+            WebkitTextFillColor: focused ? undefined : 'transparent',
             colorScheme: dark ? 'dark' : 'light',
             fontFamily: fonts.regular.fontFamily,
             fontSize: 16,
@@ -48,3 +61,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
     </Field>
   );
 }
+
+const own = StyleSheet.create({
+  shown: { position: 'absolute', left: 14, right: 40, pointerEvents: 'none' },
+});

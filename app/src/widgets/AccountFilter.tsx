@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useMessages } from '../i18n';
-import { accountFilterAtom, accountsAtom, demoEntriesAtom, useAccountName } from '../state/ledger';
+import { accountFilterAtom, accountsAtom, isDemoAtom, useAccountName } from '../state/ledger';
 import { entriesAtom } from '../state/user-data';
 import { Chip } from '../ui';
 import { entriesOfAccount } from './account-entries';
@@ -18,7 +18,7 @@ const isDefaultUsedAtom = atom(
 export function AccountFilter(): ReactElement | null {
   const t = useMessages('brokerAccounts');
   const accounts = useAtomValue(accountsAtom);
-  const isDemo = useAtomValue(demoEntriesAtom) !== null;
+  const isDemo = useAtomValue(isDemoAtom);
   const [filter, setFilter] = useAtom(accountFilterAtom);
   const nameOf = useAccountName();
   const isDefaultUsed = useAtomValue(isDefaultUsedAtom);

@@ -3,6 +3,7 @@ import {
   accountKey,
   BROKER_IDS,
   type BrokerId,
+  brokerName,
   DEFAULT_ACCOUNT_ID,
 } from '@seohak/ledger';
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
@@ -15,10 +16,8 @@ import { haptics } from '../../platform/haptics';
 import { accountsAtom, useAccountName } from '../../state/ledger';
 import {
   Button,
-  Chip,
   Field,
   IconButton,
-  Row,
   Screen,
   space,
   Stack,
@@ -26,8 +25,8 @@ import {
   TextField,
   useDiscardGuard,
 } from '../../ui';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { useSaveEdits } from '../../widgets/useSaveEdits';
-import { brokerName } from './broker-name';
 import { useDeleteAccount } from './useDeleteAccount';
 
 const LONGEST_NAME = 30;
@@ -111,17 +110,14 @@ export function AccountForm({
     >
       <Stack gap={space.lg}>
         <Field label={t.broker} error={errorMap.onDynamic?.broker} testID="broker">
-          <Row wrap gap={6} role="group" aria-label={t.broker} style={{ rowGap: 0 }}>
-            {BROKER_IDS.map((broker) => (
-              <Chip
-                key={broker}
-                label={brokerName(broker, language)}
-                selected={broker === values.broker}
-                testID={`broker-${broker}`}
-                onPress={() => choose(broker)}
-              />
-            ))}
-          </Row>
+          <ChipGroup
+            label={t.broker}
+            options={BROKER_IDS}
+            nameOf={(broker) => brokerName(broker, language)}
+            value={values.broker}
+            testID="broker"
+            onChange={choose}
+          />
         </Field>
         <TextField
           label={t.name}

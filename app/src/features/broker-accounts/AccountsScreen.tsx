@@ -1,3 +1,4 @@
+import { brokerName } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
@@ -9,7 +10,6 @@ import { entriesAtom } from '../../state/user-data';
 import { Button, Card, EmptyState, ListRow, Screen } from '../../ui';
 import { UserDataGate } from '../../widgets/UserDataGate';
 import { entriesOfAccount } from '../../widgets/account-entries';
-import { brokerName } from './broker-name';
 
 export function AccountsScreen(): ReactElement {
   const t = useMessages('brokerAccounts');

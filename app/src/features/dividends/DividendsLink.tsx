@@ -1,21 +1,25 @@
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactElement } from 'react';
 
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { LinkCard } from '../../ui/LinkCard';
+import { ShortcutTile } from '../../ui/ShortcutTile';
+import { useAfterPaint } from '../../ui/useAfterPaint';
 import { proposalsAtom } from './atoms';
+
+const notYetAtom = atom([]);
 
 export function DividendsLink(): ReactElement {
   const t = useMessages('dividends');
   const navigation = useAppNavigation();
-  const waiting = useAtomValue(proposalsAtom).length;
+  // Working out the proposals must not hold up the portfolio's first paint.
+  const waiting = useAtomValue(useAfterPaint() ? proposalsAtom : notYetAtom).length;
   return (
-    <LinkCard
+    <ShortcutTile
       icon={Coins}
       title={t.title}
-      subtitle={waiting > 0 ? t.waiting(String(waiting)) : t.teaser}
+      waiting={waiting > 0 ? t.waiting(String(waiting)) : undefined}
       testID="open-dividends"
       onPress={() => navigation.navigate('Dividends')}
     />

@@ -2,8 +2,13 @@ import { dividendProposals, dividendYear, receivedDividends, yearOf } from '@seo
 import { atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
 
-import { corporateActionsAtom, isSampleReferenceAtom, ledgerAtom } from '../../state/ledger';
-import { typedAmountsAtom, usDateAtom } from '../../state/ledger';
+import {
+  corporateActionsAtom,
+  isSampleReferenceAtom,
+  ledgerAtom,
+  typedAmountsAtom,
+  usDateAtom,
+} from '../../state/ledger';
 import { documentsAtom } from '../../state/user-data';
 
 const receivedAtom = atom((get) => receivedDividends(get(ledgerAtom)));

@@ -3,8 +3,6 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { getDefaultStore } from 'jotai';
 
 import { providerAtom } from '../../state/market';
-import { refreshCloses, savedClosesAtom } from '../../state/ledger/reference/closes';
-import { refreshRates, serverRatesAtom } from '../../state/ledger/reference/rates';
 import { entriesAtom } from '../../state/user-data';
 import { userDataActions } from '../../state/user-data/actions';
 import { renderScreen, serve } from '../../testing';
@@ -14,9 +12,9 @@ import { DividendsScreen } from './DividendsScreen';
 const atoms = getDefaultStore();
 const HELD = { purchased_on: '2024-06-10', quantity: '300', unit_price_usd: '120' };
 
-function serveDividends(provider: string) {
+function serveDividends(provider: string, exDates = ['2024-06-11', '2024-09-12']) {
   atoms.set(providerAtom, provider);
-  const dividends = ['2024-06-11', '2024-09-12'].map((date) => ({ date, amount: '0.01' }));
+  const dividends = exDates.map((date) => ({ date, amount: '0.01' }));
   serve('GET /history/actions', {
     provider,
     pending: [],
@@ -93,64 +91,14 @@ test('the sample’s dividends are not proposed, and recorded ones count toward 
   expect(screen.queryByTestId('proposals')).toBeNull();
 });
 
-describe('the device’s reference data', () => {
-  beforeEach(() => atoms.set(providerAtom, 'alpaca'));
-
-  /** Serves the answers in turn, and lists the `from` of each request. */
-  function serveInTurn(path: string, answers: object[]) {
-    const asked: (string | null)[] = [];
-    serve(
-      `GET ${path}`,
-      (request) => answers[asked.push(new URL(request.url).searchParams.get('from')) - 1],
-    );
-    return asked;
-  }
-
-  test('rates grow by the new days, and are replaced when their source changes', async () => {
-    const asked = serveInTurn('/history/rates', [
-      { source: 'ecb', start: '2024-03-04', values: ['1330', '1331'] },
-      { source: 'ecb', start: '2024-03-07', values: ['1333'] },
-      { source: 'ecos', start: '2024-03-07', values: ['1335.7'] },
-      { source: 'ecos', start: '2024-03-06', values: ['1334', '1335.7'] },
-    ]);
-    await refreshRates('alpaca');
-    await refreshRates('alpaca');
-    expect(atoms.get(serverRatesAtom)).toMatchObject({
-      source: 'estimated',
-      values: ['1330', '1331', null, '1333'],
-    });
-    await refreshRates('alpaca');
-    expect(atoms.get(serverRatesAtom)).toMatchObject({
-      source: 'official',
-      values: ['1334', '1335.7'],
-    });
-    expect(asked).toEqual([null, '2024-03-05', '2024-03-07', null]);
-    atoms.set(providerAtom, 'sample');
-    expect(atoms.get(serverRatesAtom)).toBeNull();
-  });
-
-  test('closes are fetched whole again after a split, and another provider’s are ignored', async () => {
-    const splits = [{ date: '2024-06-10', ratio_new: 10, ratio_old: 1 }];
-    const answer = (start: string, values: unknown[], known: object[], provider = 'alpaca') => ({
-      provider,
-      pending: [],
-      items: [{ symbol: 'NVDA', start, values, splits: known }],
-    });
-    const asked = serveInTurn('/history/closes', [
-      answer('2024-06-06', ['1210', '1208'], []),
-      answer('2024-06-07', ['120.8', null, null, '121.8'], splits),
-      answer('2024-06-06', ['121', '120.8', null, null, '121.8'], splits),
-      answer('2024-06-10', ['1'], splits, 'sample'),
-    ]);
-    for (let round = 0; round < 3; round += 1)
-      await refreshCloses('alpaca', ['NVDA'], '2024-06-01');
-    expect(asked).toEqual(['2024-06-01', '2024-06-07', '2024-06-01', '2024-06-10']);
-    expect(atoms.get(savedClosesAtom).get('NVDA')?.values).toEqual([
-      '121',
-      '120.8',
-      null,
-      null,
-      '121.8',
-    ]);
-  });
+test('a dividend of December counts in the year in which the user says it arrived', async () => {
+  serveDividends('alpaca', ['2024-12-20']);
+  await seedLedger([HELD]);
+  await renderScreen(<DividendsScreen />);
+  await layOut('dividends');
+  fireEvent.press(await screen.findByTestId('record-proposal'));
+  fireEvent.press(screen.getByTestId('arrived-january'));
+  expect(await screen.findByText('2025년에 받은 배당 (세후)')).toBeOnTheScreen();
+  expect(screen.getByTestId('dividends-net')).toHaveTextContent('$2.55');
+  expect(screen.queryByTestId('proposals')).toBeNull();
 });

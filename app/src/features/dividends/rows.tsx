@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { formatMonthDay, useLanguage, useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { accountsAtom, useAccountName } from '../../state/ledger';
+import { hasAccountsAtom, useAccountName } from '../../state/ledger';
 import { useSymbolName } from '../../state/market';
 import { FigureRow, ListRow, space, Stack, Text } from '../../ui';
 import { CARD_INSET } from '../../ui/CardList';
@@ -33,7 +33,7 @@ function DividendRow({ dividend }: { dividend: ReceivedDividend }): ReactElement
   const navigation = useAppNavigation();
   const { textOf } = useShownAmounts();
   const nameOf = useAccountName();
-  const hasAccounts = useAtomValue(accountsAtom).length > 1;
+  const hasAccounts = useAtomValue(hasAccountsAtom);
   const date = formatMonthDay(dividend.receivedOn, language);
   return (
     <ListRow

@@ -11,7 +11,8 @@ import { toast } from '../../ui';
 import { useSaveEdits } from '../../widgets/useSaveEdits';
 
 export interface ProposalActions {
-  record: (proposals: readonly DividendProposal[]) => void;
+  /** Each is dated on its ex-date, and arrives on `arrivedOn` where that is given. */
+  record: (proposals: readonly DividendProposal[], arrivedOn?: string) => void;
   dismiss: (proposal: DividendProposal) => void;
 }
 
@@ -42,7 +43,7 @@ export function useProposalActions(): ProposalActions {
   };
 
   return {
-    record(proposals) {
+    record(proposals, arrivedOn) {
       const taken = new Set(store.get(entriesAtom).map(({ id }) => id));
       const firstSequence = actions.nextSequence();
       const entries = proposals.map((proposal, index) => ({
@@ -51,6 +52,7 @@ export function useProposalActions(): ProposalActions {
         kind: 'dividend',
         symbol: proposal.symbol,
         purchased_on: proposal.exDate,
+        settled_on: arrivedOn ?? null,
         sequence: firstSequence + index,
         account_id: toStoredAccountId(proposal.accountId),
         amount_usd: toPlain(proposal.gross),

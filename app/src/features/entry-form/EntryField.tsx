@@ -2,12 +2,13 @@ import { usTradeDate } from '@seohak/contract';
 import { defaultSettlementDate, isForeignAccount } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 
 import { formatDate, koreaDate, useLanguage, useMessages } from '../../i18n';
 import { accountsAtom, useAccountName } from '../../state/ledger';
 import { marketMinuteAtom } from '../../state/market';
 import { Chip, DateField, Field as FieldFrame, Row, Stack, TextField } from '../../ui';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { SymbolPicker } from '../../widgets';
 import { hintOf, labelOf, unitOf } from './field-text';
 import { withField } from './model/changes';
@@ -45,22 +46,23 @@ export function EntryField({
     testID: `entry-${field}`,
   };
 
+  // On a phone that key only closes the keypad: saving there would skip the fields that it hid.
+  const enterKey =
+    Platform.OS === 'web' ? { onSubmitEditing: onSubmit } : { returnKeyType: 'done' as const };
+
   switch (field) {
     case 'account_id':
     case 'to_account_id':
       if (accounts.length < 2 && values.kind !== 'transfer') return null;
       return (
         <FieldFrame {...frame}>
-          <Row wrap gap={6} role="group" aria-label={frame.label} style={{ rowGap: 0 }}>
-            {accounts.map(({ id }) => (
-              <Chip
-                key={id}
-                label={nameOf(id)}
-                selected={id === value}
-                onPress={() => onChange(id)}
-              />
-            ))}
-          </Row>
+          <ChipGroup
+            label={frame.label}
+            options={accounts.map(({ id }) => id)}
+            nameOf={nameOf}
+            value={value}
+            onChange={onChange}
+          />
         </FieldFrame>
       );
     case 'to_symbol':
@@ -90,7 +92,9 @@ export function EntryField({
       );
     }
     case 'note':
-      return <TextField {...frame} ref={inputRef} value={value} onChangeText={onChange} />;
+      return (
+        <TextField {...frame} ref={inputRef} value={value} onChangeText={onChange} {...enterKey} />
+      );
     default:
       return (
         <Stack gap={0}>
@@ -103,7 +107,7 @@ export function EntryField({
             suffix={field === 'quantity' ? t.sharesUnit : undefined}
             value={value}
             onChangeText={onChange}
-            onSubmitEditing={onSubmit}
+            {...enterKey}
           />
           {(field === 'quantity' || field === 'amount_usd') && (
             <QuantityShortcuts form={form} isNew={isNew} />

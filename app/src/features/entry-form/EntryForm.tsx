@@ -19,6 +19,7 @@ import {
 } from '../../ui';
 import { useDeleteEntry } from '../../widgets/useDeleteEntry';
 import { EntryField } from './EntryField';
+import { labelOf } from './field-text';
 import { KindChooser } from './KindChooser';
 import { withKind } from './model/changes';
 import { type Field, type FormValues, isTrade, layoutOf } from './model/values';
@@ -52,8 +53,15 @@ export function EntryForm({ initial, edited, onAnother }: EntryFormProps): React
   const submit = async (onSaved: () => void): Promise<void> => {
     const found = await form.submit(onSaved);
     if (details.some((field) => field in found)) setExpanded(true);
-    const first = [...main, ...details].find((field) => field in found);
-    if (first && !found.symbol) inputs.current.get(first)?.focus();
+    const first = (['symbol', ...main, ...details] as const).find((field) => field in found);
+    if (!first) return;
+    // Focus scrolls a text field into view. Any other field's error may be off the screen.
+    const input = inputs.current.get(first);
+    if (input) input.focus();
+    else
+      toast.error(t.problemIn(labelOf(first, kind, t), found[first] ?? ''), {
+        id: 'entry-problem',
+      });
   };
   const another = (): void => {
     toast(t.saved);

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useMessages } from '../../i18n';
 import { useGoBack } from '../../navigation';
-import { accountFilterAtom, ledgerAtom } from '../../state/ledger';
+import { accountFilterAtom, accountsAtom, ledgerAtom } from '../../state/ledger';
 import { marketNow } from '../../state/market';
 import { entriesAtom } from '../../state/user-data';
 import { EmptyState, Screen } from '../../ui';
@@ -20,13 +20,15 @@ interface Params {
   kind?: string;
 }
 
-/** The account in view, else the one that holds the symbol, else the one used last. */
+/** The account in view, else the one that holds the symbol, else the one used last, else a broker's. */
 function likelyAccount(atoms: ReturnType<typeof useStore>, symbol: string): string {
   const filter = atoms.get(accountFilterAtom);
   if (filter !== ALL_ACCOUNTS) return filter;
-  let latest = { sequence: -Infinity, account_id: null as string | null };
+  const atBroker = atoms.get(accountsAtom).find(({ broker }) => broker !== null);
+  let latest = { sequence: -Infinity, account_id: atBroker?.id ?? null };
   for (const entry of atoms.get(entriesAtom)) {
-    if (entry.kind === 'buy' && entry.sequence > latest.sequence) latest = entry;
+    const isAcquired = entry.kind === 'buy' || entry.kind === 'opening';
+    if (isAcquired && entry.sequence > latest.sequence) latest = entry;
   }
   return soleHolder(atoms.get(ledgerAtom), symbol) ?? latest.account_id ?? DEFAULT_ACCOUNT_ID;
 }

@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
 import { useMessages } from '../../i18n';
-import { accountsAtom } from '../../state/ledger';
+import { hasAccountsAtom } from '../../state/ledger';
 import { ActionMenu, Segmented } from '../../ui';
 
 const TRADES = ['buy', 'sell'] as const;
@@ -19,7 +19,7 @@ interface KindChooserProps {
 
 export function KindChooser({ value, tradesOnly, onChange }: KindChooserProps): ReactElement {
   const t = useMessages('entryForm');
-  const hasAccounts = useAtomValue(accountsAtom).length > 1;
+  const hasAccounts = useAtomValue(hasAccountsAtom);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const segments = tradesOnly ? TRADES : ([...COMMON, 'other'] as const);
   return (

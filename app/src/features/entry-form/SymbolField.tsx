@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { useMessages } from '../../i18n';
-import { demoEntriesAtom, holdingsAtom, ledgerAtom } from '../../state/ledger';
+import { holdingsAtom, isDemoAtom, ledgerAtom } from '../../state/ledger';
 import { Chip, Row, Stack } from '../../ui';
 import { SymbolPicker } from '../../widgets';
 import { soleHolder } from './model/changes';
@@ -21,7 +21,7 @@ export function SymbolField({
   const t = useMessages('entryForm');
   const ledger = useAtomValue(ledgerAtom);
   const { open } = useAtomValue(holdingsAtom);
-  const isDemo = useAtomValue(demoEntriesAtom) !== null;
+  const isDemo = useAtomValue(isDemoAtom);
   const { kind, symbol, account_id } = form.values;
   const isAboutHeld = isNew && kind !== 'buy' && kind !== 'opening';
   const choose = (chosen: string): void =>

@@ -24,7 +24,7 @@ export function labelOf(field: Field, kind: EntryKind, t: Catalog): string {
 export function hintOf(field: Field, kind: EntryKind, t: Catalog): string | undefined {
   const hints: Partial<Record<Field, string>> = {
     purchased_on: t.usDate,
-    rate: t.rateHint,
+    rate: kind === 'opening' ? t.averageRateHint : t.rateHint,
     base_rate: t.baseRateHint,
     ratio_new: t.ratioHint,
     ...(kind === 'dividend' && { tax_usd: t.withheldHint }),

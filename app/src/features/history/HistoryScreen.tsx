@@ -5,26 +5,26 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { demoEntriesAtom, usDateAtom, useHistory } from '../../state/ledger';
+import { isDemoAtom, usDateAtom, useHistory } from '../../state/ledger';
 import { onlineAtom } from '../../state/network';
 import { currencyAtom } from '../../state/preferences';
 import { Card, EmptyState, ErrorState, Notice, Screen, Segmented, Skeleton } from '../../ui';
 import { CurrencyToggle, MarketStatusBar } from '../../widgets';
 import { AccountFilter } from '../../widgets/AccountFilter';
 import { UserDataGate } from '../../widgets/UserDataGate';
+import { useSymbolList } from '../../widgets/useSymbolList';
 import { RANGE_NAMES, type RangeName, startOfRange } from './ranges';
 import { ReturnCards } from './ReturnCards';
 import { ValueCard } from './ValueCard';
-
-const MOST_NAMED = 5;
 
 function HistoryContent(): ReactElement {
   const t = useMessages('history');
   const portfolio = useMessages('portfolio');
   const common = useMessages('common');
   const navigation = useAppNavigation();
+  const list = useSymbolList();
   const isOnline = useAtomValue(onlineAtom);
-  const isDemo = useAtomValue(demoEntriesAtom) !== null;
+  const isDemo = useAtomValue(isDemoAtom);
   const { history, status, retry } = useHistory(useAtomValue(currencyAtom));
   const [rangeName, setRangeName] = useState<RangeName>('year');
   const from = startOfRange(rangeName, useAtomValue(usDateAtom));
@@ -59,8 +59,6 @@ function HistoryContent(): ReactElement {
     );
   }
   const { estimated, rateDoubt } = history;
-  const named = estimated.slice(0, MOST_NAMED).join(', ');
-  const unnamed = estimated.length - MOST_NAMED;
   return (
     <>
       {isDemo && <Notice message={portfolio.demoNotice} />}
@@ -81,9 +79,7 @@ function HistoryContent(): ReactElement {
       </ValueCard>
       {range.gain === null && <Notice tone="warning" message={t.missingRate} />}
       <ReturnCards range={range} />
-      {estimated.length > 0 && (
-        <Notice message={t.estimated(unnamed > 0 ? portfolio.andMore(named, unnamed) : named)} />
-      )}
+      {estimated.length > 0 && <Notice message={t.estimated(list(estimated))} />}
       {rateDoubt === 'estimated' && <Notice message={t.estimatedRates} />}
     </>
   );

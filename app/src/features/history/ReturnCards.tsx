@@ -2,7 +2,7 @@ import type { Decimal, HistoryRange } from '@seohak/ledger';
 import type { ReactElement } from 'react';
 
 import { formatPercent, useMessages } from '../../i18n';
-import { Card, Divider, FigureRow, toneOf } from '../../ui';
+import { Card, Divider, FigureRow } from '../../ui';
 import { useHistoryMoney } from './useHistoryMoney';
 
 interface ReturnRowProps {
@@ -13,8 +13,7 @@ interface ReturnRowProps {
 }
 
 function ReturnRow({ fraction, ...row }: ReturnRowProps): ReactElement {
-  const value = formatPercent(fraction);
-  return <FigureRow {...row} value={value} tone={toneOf(value)} />;
+  return <FigureRow {...row} isChange value={formatPercent(fraction)} />;
 }
 
 export function ReturnCards({ range }: { range: HistoryRange }): ReactElement {

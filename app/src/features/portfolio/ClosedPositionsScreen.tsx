@@ -13,7 +13,6 @@ import { CurrencyToggle } from '../../widgets';
 import { AccountFilter } from '../../widgets/AccountFilter';
 import { UserDataGate } from '../../widgets/UserDataGate';
 import { CARD_INSET, CardList } from '../../ui/CardList';
-import { SIGNED } from './figures/text';
 
 function ClosedRow({ holding }: { holding: Holding }): ReactElement {
   const navigation = useAppNavigation();
@@ -29,10 +28,10 @@ function ClosedRow({ holding }: { holding: Holding }): ReactElement {
         onPress={() => navigation.navigate('HoldingDetail', { symbol })}
         trailing={
           <Stack gap={0} align="flex-end">
-            {isWon && <ChangeText text={money.krw(holding.realizedKrw, SIGNED)} />}
+            {isWon && <ChangeText text={money.krw(holding.realizedKrw, { signed: true })} />}
             <ChangeText
               variant={isWon ? 'caption' : 'row'}
-              text={money.usd(holding.realized, SIGNED)}
+              text={money.usd(holding.realized, { signed: true })}
             />
           </Stack>
         }

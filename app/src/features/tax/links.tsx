@@ -8,15 +8,15 @@ import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { holdingAtom } from '../../state/ledger';
 import { LinkCard } from '../../ui/LinkCard';
+import { ShortcutTile } from '../../ui/ShortcutTile';
 
 export function TaxLink(): ReactElement {
   const t = useMessages('tax');
   const navigation = useAppNavigation();
   return (
-    <LinkCard
+    <ShortcutTile
       icon={Receipt}
-      title={t.title}
-      subtitle={t.teaser}
+      title={t.shortTitle}
       testID="open-tax"
       onPress={() => navigation.navigate('Tax')}
     />

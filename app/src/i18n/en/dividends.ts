@@ -4,7 +4,6 @@ const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 export const dividends: typeof ko = {
   title: 'Dividends',
-  teaser: 'By month, and toward the ₩20M threshold',
   waiting: (count) => `${count} to confirm`,
   received: (year) => `Received in ${year}, after tax`,
   gross: 'Before tax',
@@ -36,7 +35,13 @@ export const dividends: typeof ko = {
   confirm: 'Record',
   dismissOne: (symbol, exDate) => `Skip the ${symbol} dividend of ${exDate}`,
   confirmAll: 'Record all',
-  confirmAllQuestion: (count) => `Record all ${count} dividends?`,
+  confirmAllQuestion: (count) => `Record ${count} dividends?`,
+  decemberLeftOut: 'Those of December stay, for you to say in which year each arrived.',
+  arrivalQuestion: 'When did it arrive?',
+  arrivalHelp:
+    'A December dividend may be paid in January, and counts in the year it arrives. If it has not arrived, record it later.',
+  inDecember: (year) => `December ${year}`,
+  inJanuary: (year) => `January ${year} or later`,
   showMore: 'Show more',
   recorded: 'Recorded',
   dismissed: 'Skipped',

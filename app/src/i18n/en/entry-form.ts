@@ -62,6 +62,7 @@ export const entryForm: typeof ko = {
   },
   usDate: 'The date in New York.',
   rateHint: 'The won that you really exchanged for a dollar. Empty uses the base rate.',
+  averageRateHint: 'Empty uses the rate of its date, so currency gain and tax may be off.',
   settlementHint: (date) => `Empty counts as ${date}.`,
   baseRateHint: 'Used for tax. Empty looks it up.',
   withheldHint: 'Filled in at the US rate of 15%. Change it if yours differs.',
@@ -103,6 +104,7 @@ export const entryForm: typeof ko = {
   oversold: (available) => `More than the ${available} held on that day.`,
   leavesShort: (date) =>
     `This would leave too few shares for the entry of ${date}. Change that one first.`,
+  problemIn: (field, problem) => `${field}: ${problem}`,
   ledgerFull: 'No more entries can be saved. Delete some that you do not need.',
   gone: 'This entry has been deleted',
   cannotEdit: 'This version cannot edit this entry',

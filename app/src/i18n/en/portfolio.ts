@@ -70,6 +70,9 @@ export const portfolio: typeof ko = {
   missingPreviousClose: (symbols) => `No previous close, so left out of today's P/L: ${symbols}`,
   missingRate: (symbols) =>
     `Won paid is unknown, because a purchase has no exchange rate. Add one to the entry: ${symbols}`,
+  missingAverageRate: (symbols) =>
+    `An opening position has no average rate, so currency gain counts only from its date: ${symbols}`,
+  addAverageRate: 'Add the rate',
   missingCurrentRate: 'The exchange rate is unavailable, so won amounts cannot be shown.',
   showInDollars: 'Show in dollars',
   oversold: (symbols) => `More was sold or moved than was held: ${symbols}`,

@@ -9,7 +9,7 @@ function shares(quantity: string): string {
 
 export const tax: typeof ko = {
   title: 'Capital gains tax',
-  teaser: 'An estimate across all your brokers',
+  shortTitle: 'Tax',
   defaultAccount: 'Default account',
   unnamedAccount: 'Unnamed account',
   chooseYear: 'Choose a year',
@@ -39,7 +39,8 @@ export const tax: typeof ko = {
     },
     openingPosition: {
       badge: 'Opening position',
-      message: 'Some cost is estimated from an opening position’s average price and rate.',
+      message:
+        'Some cost is estimated from an opening position’s average price and rate, or the rate of its date.',
     },
     holidaySettlement: {
       badge: 'Estimated date',
@@ -126,7 +127,6 @@ export const tax: typeof ko = {
   riaOutside: 'Net purchases elsewhere, weighted',
   riaNote: 'Claim it with your return. Withdrawing principal within a year repays the tax.',
 
-  lines: 'Sales',
   lineCount: (count) => (count === '1' ? '1 sale' : `${count} sales`),
   linesOf: (year) => `Sales of ${year}`,
   linesHeading: 'By settlement date, cut to whole won',

@@ -8,7 +8,6 @@ const rateDoubts: Record<RateDoubt, string> = {
 
 export const dividends = {
   title: '배당금',
-  teaser: '월별 배당과 금융소득 2,000만 원 기준',
   waiting: (count: string): string => `확인할 배당 ${count}건`,
   received: (year: number): string => `${year}년에 받은 배당 (세후)`,
   gross: '세전 배당',
@@ -20,7 +19,7 @@ export const dividends = {
   withheldOf: (amount: string): string => `세금 ${amount}`,
   record: '배당 기록',
   empty: '이 해에 받은 배당이 없어요',
-  emptyHelp: '배당을 기록하거나 증권사 거래내역을 불러오면 월별로 모아 드려요.',
+  emptyHelp: '배당을 기록하거나 증권사 거래내역을 가져오면 월별로 모아 드려요.',
 
   threshold: '금융소득 종합과세 기준',
   outOf: (threshold: string): string => `/ ${threshold}`,
@@ -38,6 +37,12 @@ export const dividends = {
   dismissOne: (symbol: string, exDate: string): string => `${symbol} ${exDate} 배당 건너뛰기`,
   confirmAll: '모두 기록',
   confirmAllQuestion: (count: string): string => `배당 ${count}건을 모두 기록할까요?`,
+  decemberLeftOut: '12월 배당은 입금된 해를 하나씩 골라야 해서 남겨 둘게요.',
+  arrivalQuestion: '언제 입금됐나요?',
+  arrivalHelp:
+    '12월 배당은 1월에 들어오기도 하고, 입금된 해의 소득이 돼요. 아직이라면 입금된 뒤에 기록해 주세요.',
+  inDecember: (year: number): string => `${year}년 12월`,
+  inJanuary: (year: number): string => `${year}년 1월 이후`,
   showMore: '더 보기',
   recorded: '배당을 기록했어요',
   dismissed: '배당을 건너뛰었어요',

@@ -60,6 +60,7 @@ export const entryForm = {
   },
   usDate: '미국 현지 날짜예요.',
   rateHint: '1달러를 실제로 얼마에 환전했는지 적어요. 비워 두면 기준환율을 써요.',
+  averageRateHint: '비워 두면 기준일 환율을 써요. 환차익과 세금이 실제와 달라질 수 있어요.',
   settlementHint: (date: string): string => `비워 두면 ${date} 결제로 계산해요.`,
   baseRateHint: '양도소득세 계산에 써요. 비워 두면 자동으로 찾아요.',
   withheldHint: '미국 세율 15%로 채워 드려요. 다르면 고쳐 주세요.',
@@ -101,6 +102,7 @@ export const entryForm = {
   oversold: (available: string): string => `그날 보유한 ${available}주보다 많아요.`,
   leavesShort: (date: string): string =>
     `이렇게 저장하면 ${date} 기록에 쓸 주식이 모자라요. 그 기록을 먼저 고쳐 주세요.`,
+  problemIn: (field: string, problem: string): string => `${field}: ${problem}`,
   ledgerFull: '기록을 더 저장할 수 없어요. 필요 없는 기록을 지워 주세요.',
   gone: '이 기록은 삭제됐어요',
   cannotEdit: '이 버전에서는 고칠 수 없는 기록이에요',

@@ -74,6 +74,9 @@ export const portfolio = {
     `전일 종가가 없어 오늘 손익에서 뺐어요: ${symbols}`,
   missingRate: (symbols: string): string =>
     `매수한 날의 환율을 몰라 원화 매입금액을 계산할 수 없어요. 기록에 환율을 적어 주세요: ${symbols}`,
+  missingAverageRate: (symbols: string): string =>
+    `평균 매수 환율을 적지 않아 기준일 환율로 계산했어요. 환차익이 실제와 다를 수 있어요: ${symbols}`,
+  addAverageRate: '환율 입력하기',
   missingCurrentRate: '지금 환율을 받지 못해 원화 금액을 보여 드릴 수 없어요.',
   showInDollars: '달러로 보기',
   oversold: (symbols: string): string => `보유 수량보다 많이 팔거나 옮긴 기록이 있어요: ${symbols}`,

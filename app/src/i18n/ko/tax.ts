@@ -25,8 +25,9 @@ const doubts: Record<TaxDoubt, { badge: string; message: string }> = {
     message: '결제일 환율이 아직 나오지 않아 가장 최근 환율을 쓴 거래가 있어요.',
   },
   openingPosition: {
-    badge: '기초 잔고',
-    message: '기초 잔고의 평균단가와 평균 환율로 취득가액을 추정했어요.',
+    badge: '기존 보유',
+    message:
+      '빠르게 입력한 종목은 평균단가와 평균 환율(없으면 기준일 환율)로 취득가액을 추정했어요.',
   },
   holidaySettlement: {
     badge: '결제일 추정',
@@ -69,7 +70,7 @@ const typed: Record<TypedAmount, { title: string; help: string }> = {
 
 export const tax = {
   title: '양도소득세',
-  teaser: '모든 증권사를 합친 예상 세금',
+  shortTitle: '양도소득세',
   defaultAccount: '기본 계좌',
   unnamedAccount: '이름 없는 계좌',
   chooseYear: '연도 선택',
@@ -129,7 +130,6 @@ export const tax = {
   riaOutside: '다른 계좌 순매수 (기간 가중)',
   riaNote: '신고할 때 신청해야 공제돼요. 1년 안에 원금을 빼면 세금을 다시 내야 해요.',
 
-  lines: '매도 내역',
   lineCount: (count: string): string => `매도 내역 ${count}건`,
   linesOf: (year: number): string => `${year}년 매도 내역`,
   linesHeading: '결제일 순 · 원 미만 버림',

@@ -1,5 +1,11 @@
-import { ALL_ACCOUNTS, blankAccount, BROKERS, DEFAULT_ACCOUNT_ID } from '@seohak/ledger';
-import { readAccounts, type Account } from '@seohak/ledger';
+import {
+  type Account,
+  ALL_ACCOUNTS,
+  blankAccount,
+  brokerName,
+  DEFAULT_ACCOUNT_ID,
+  readAccounts,
+} from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 
@@ -21,6 +27,9 @@ const namedAndUsedAtom = atom((get): Account[] => {
 
 /** The default account first. One that another device deleted stays while entries name it. */
 export const accountsAtom = selectAtom(namedAndUsedAtom, (accounts) => accounts, isSameJson);
+
+/** Until then, no screen speaks of accounts. */
+export const hasAccountsAtom = atom((get) => get(accountsAtom).length > 1);
 
 const chosenAccountAtom = atom<string>(ALL_ACCOUNTS);
 
@@ -45,8 +54,7 @@ export function useAccountName(): (id: string) => string {
   return (id) => {
     const { name, broker } = accounts.find((account) => account.id === id) ?? blankAccount(id);
     if (name !== '') return name;
-    if (broker && broker !== 'other')
-      return BROKERS[broker][language === 'ko' ? 'nameKo' : 'nameEn'];
+    if (broker && broker !== 'other') return brokerName(broker, language);
     return id === DEFAULT_ACCOUNT_ID ? t.defaultAccount : t.unnamedAccount;
   };
 }

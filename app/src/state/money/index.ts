@@ -1,7 +1,7 @@
 import { type Decimal, multiply } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 
-import { formatKrw, formatPrice, formatUsd, type PriceOptions } from '../../i18n';
+import { formatKrw, formatPrice, formatQuantity, formatUsd, type PriceOptions } from '../../i18n';
 import { usdKrwAtom } from '../market';
 import { type Currency, currencyAtom, hideAmountsAtom } from '../preferences';
 
@@ -16,9 +16,11 @@ export interface Money {
   /** The user's own won, or dollars, shown as they are; masked while amounts are hidden. */
   krw: Format;
   usd: Format;
+  /** A count of shares is masked too, since the price beside it would give the amount away. */
+  quantity: (shares: Decimal) => string;
 }
 
-export const MASK = '••••';
+const MASK = '••••';
 
 const mask: Format = () => MASK;
 
@@ -37,6 +39,7 @@ const moneyAtom = atom((get): Money => {
     price: currency === 'KRW' ? inWon : formatPrice,
     krw: own(formatKrw),
     usd: own(formatUsd),
+    quantity: own(formatQuantity),
   };
 });
 

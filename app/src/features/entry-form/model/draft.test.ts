@@ -114,3 +114,10 @@ describe('editing an imported trade', () => {
     expect(edit({ symbol: 'MSFT' }).shares_as_of).toBeNull();
   });
 });
+
+test('a new average rate replaces the base rate of an imported opening position', () => {
+  const imported = { ...blank, ...purchase, kind: 'opening', rate: '1300', base_rate: '1310' };
+  const edited = (typed: Partial<FormValues>) => draftOf(form(typed, imported), imported).base_rate;
+  expect(edited({ quantity: '11' })).toBe('1310');
+  expect(edited({ rate: '1,200' })).toBeNull();
+});

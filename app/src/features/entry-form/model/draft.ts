@@ -84,6 +84,9 @@ export function draftOf(values: FormValues, base: EntryDraft): EntryDraft {
     symbol: values.symbol,
     shares_as_of: sharesAsOf(values, base),
   };
+  // An imported opening position's base rate, which the form does not show, would override the new rate in tax.
+  if (values.kind === 'opening' && numberOf(draft.rate) !== numberOf(base.rate))
+    draft.base_rate = null;
   return withTotal(draft, values, base);
 }
 

@@ -2,14 +2,13 @@ import type { Valuation } from '@seohak/ledger';
 import { useAtom } from 'jotai';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useMessages } from '../../../i18n';
+import { formatChange, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
 import { hideAmountsAtom } from '../../../state/preferences';
 import { ChangeText, IconButton, Row, Skeleton, Stack, Text } from '../../../ui';
-import { SIGNED, withPercent } from './text';
 
 interface HeadlineProps {
   label: string;
@@ -18,16 +17,24 @@ interface HeadlineProps {
   isLoading: boolean;
   /** The start of the figures' test ids. */
   scope: string;
+  /** A button beside the eye. */
+  action?: ReactNode;
 }
 
 /** The one number first: what it is worth, and the return under it. */
-export function Headline({ label, valuation, isLoading, scope }: HeadlineProps): ReactElement {
+export function Headline({
+  label,
+  valuation,
+  isLoading,
+  scope,
+  action,
+}: HeadlineProps): ReactElement {
   const t = useMessages('portfolio');
   const money = useMoney();
   const [isHidden, setHidden] = useAtom(hideAmountsAtom);
   return (
     <Stack gap={2}>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" style={styles.label}>
         {label}
       </Text>
       {isLoading ? (
@@ -43,7 +50,10 @@ export function Headline({ label, valuation, isLoading, scope }: HeadlineProps):
           <Row wrap gap={6} style={styles.gain}>
             <ChangeText
               testID={`${scope}-return`}
-              text={withPercent(money.amount(valuation.gain, SIGNED), valuation.gainPercent)}
+              text={formatChange(
+                money.amount(valuation.gain, { signed: true }),
+                valuation.gainPercent,
+              )}
             />
             <Text variant="caption" tone="muted">
               {t.totalReturn}
@@ -51,7 +61,8 @@ export function Headline({ label, valuation, isLoading, scope }: HeadlineProps):
           </Row>
         </>
       )}
-      <View style={styles.corner}>
+      <Row gap={0} style={styles.corner}>
+        {action}
         <IconButton
           icon={isHidden ? EyeOff : Eye}
           size={18}
@@ -60,12 +71,13 @@ export function Headline({ label, valuation, isLoading, scope }: HeadlineProps):
           testID={`${scope}-hide-amounts`}
           onPress={() => setHidden(!isHidden)}
         />
-      </View>
+      </Row>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { paddingRight: 72 },
   loading: { paddingTop: 4 },
   gain: { rowGap: 0 },
   corner: { position: 'absolute', top: -14, right: -12 },

@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
-import { Card } from '../../../ui';
-import { FigureLine } from './FigureLine';
-import { SIGNED } from './text';
+import { Card, FigureRow } from '../../../ui';
 
 /** Money that has already moved. It stays in dollars: today's rate has no bearing on it. */
 export function SettledCard({
@@ -25,23 +23,26 @@ export function SettledCard({
   return (
     <Card title={t.settled}>
       {hasSales && (
-        <FigureLine
+        <FigureRow
+          dense
           isChange
           label={t.realized}
-          value={money.usd(settled.realized, SIGNED)}
+          value={money.usd(settled.realized, { signed: true })}
           testID={`${scope}-realized`}
         />
       )}
       {hasSales && money.currency === 'KRW' && (
-        <FigureLine
+        <FigureRow
+          dense
           isChange
           label={t.realizedInWon}
-          value={money.krw(settled.realizedKrw, SIGNED)}
+          value={money.krw(settled.realizedKrw, { signed: true })}
           testID={`${scope}-realized-won`}
         />
       )}
       {others.map((name) => (
-        <FigureLine
+        <FigureRow
+          dense
           key={name}
           label={t[name]}
           value={money.usd(settled[name])}

@@ -1,11 +1,9 @@
 import type { Valuation } from '@seohak/ledger';
 import type { ReactElement } from 'react';
 
-import { useMessages } from '../../../i18n';
+import { formatChange, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
-import { Divider, Stack, Text } from '../../../ui';
-import { FigureLine } from './FigureLine';
-import { SIGNED, withPercent } from './text';
+import { Divider, FigureRow, Stack, Text } from '../../../ui';
 import { WonFigures } from './WonFigures';
 
 interface FiguresProps {
@@ -24,35 +22,42 @@ export function ValuationFigures({ valuation, scope }: FiguresProps): ReactEleme
       {isWon && <WonFigures valuation={valuation} scope={scope} />}
       <Divider />
       <Stack gap={6}>
-        <FigureLine
+        <FigureRow
+          dense
           label={isWon ? t.totalCostAtTodaysRate : t.totalCost}
           value={money.amount(valuation.cost)}
           testID={`${scope}-cost`}
         />
         {isWon && (
-          <FigureLine
+          <FigureRow
+            dense
             isChange
             label={t.gainWithCurrency}
-            value={money.krw(valuation.totalGainKrw, SIGNED)}
+            value={money.krw(valuation.totalGainKrw, { signed: true })}
             testID={`${scope}-gain-with-currency`}
           />
         )}
-        <FigureLine
+        <FigureRow
+          dense
           isChange
           label={t.today}
-          value={withPercent(money.amount(valuation.dayGain, SIGNED), valuation.dayGainPercent)}
+          value={formatChange(
+            money.amount(valuation.dayGain, { signed: true }),
+            valuation.dayGainPercent,
+          )}
           testID={`${scope}-today`}
         />
         {valuation.tradedToday && (
-          <FigureLine
+          <FigureRow
+            dense
             isChange
             label={t.todayWithTrades}
-            value={money.amount(valuation.dayGainWithTrades, SIGNED)}
+            value={money.amount(valuation.dayGainWithTrades, { signed: true })}
             testID={`${scope}-today-with-trades`}
           />
         )}
       </Stack>
-      {isWon && valuation.rateDoubt && (
+      {isWon && valuation.rateDoubt && valuation.rateDoubt !== 'opening' && (
         <Text variant="small" tone="muted">
           {t.rateDoubts[valuation.rateDoubt]}
         </Text>

@@ -4,9 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { formatPercent, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
-import { COLUMN_WIDTH, Figure, Row, Stack, toneOf } from '../../../ui';
-import { FigureLine } from './FigureLine';
-import { SIGNED } from './text';
+import { COLUMN_WIDTH, Figure, FigureRow, Row, Stack } from '../../../ui';
 
 const CARD_MARGINS = 68;
 const DIGIT_WIDTH = 9.2;
@@ -29,7 +27,7 @@ export function WonFigures({
   const paid = { label: t.paid, value: money.krw(valuation.paidKrw), testID: `${scope}-paid` };
   const gain = {
     label: t.currencyGain,
-    value: money.krw(valuation.currencyGainKrw, SIGNED),
+    value: money.krw(valuation.currencyGainKrw, { signed: true }),
     testID: `${scope}-currency-gain`,
   };
   const percent = {
@@ -43,14 +41,14 @@ export function WonFigures({
   return fits ? (
     <Row wrap align="flex-start" justify="space-between">
       <Figure {...paid} />
-      <Figure {...gain} tone={toneOf(gain.value)} />
-      <Figure {...percent} tone={toneOf(percent.value)} />
+      <Figure {...gain} isChange />
+      <Figure {...percent} isChange />
     </Row>
   ) : (
     <Stack gap={6}>
-      <FigureLine {...paid} />
-      <FigureLine {...gain} isChange />
-      <FigureLine {...percent} isChange />
+      <FigureRow dense {...paid} />
+      <FigureRow dense {...gain} isChange />
+      <FigureRow dense {...percent} isChange />
     </Stack>
   );
 }

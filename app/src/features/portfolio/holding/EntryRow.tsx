@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
+import { isDemoAtom } from '../../../state/ledger';
 import { pendingAtom } from '../../../state/user-data';
 import { Row, SwipeToDelete, Text, Touchable, useTheme } from '../../../ui';
 import { useDeleteEntry } from '../../../widgets/useDeleteEntry';
 import { CARD_INSET } from '../../../ui/CardList';
-import { isDemoAtom } from '../demo/DemoPortfolio';
 import { PendingIcon } from '../figures/PendingIcon';
 import type { EntryLine } from './entry-lines';
 import { useEntryText } from './useEntryText';

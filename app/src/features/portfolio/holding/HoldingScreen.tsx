@@ -5,14 +5,14 @@ import { type ReactElement, useMemo } from 'react';
 
 import { formatQuantity, useMessages } from '../../../i18n';
 import { Sections, useAppNavigation } from '../../../navigation';
-import { accountFilterAtom, holdingAtom, shownLedgerAtom } from '../../../state/ledger';
+import { accountFilterAtom, holdingAtom, isDemoAtom, shownLedgerAtom } from '../../../state/ledger';
 import { useLiveQuotes, useSymbolName } from '../../../state/market';
 import { Button, Card, EmptyState, IconButton, Row, Screen, Text } from '../../../ui';
 import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
 import { AccountFilter } from '../../../widgets/AccountFilter';
 import { UserDataGate } from '../../../widgets/UserDataGate';
 import { CardList } from '../../../ui/CardList';
-import { DemoNotice, isDemoAtom } from '../demo/DemoPortfolio';
+import { DemoNotice } from '../demo/DemoPortfolio';
 import { SettledCard } from '../figures/SettledCard';
 import { entryLines, findSecurity } from './entry-lines';
 import { EntryRow } from './EntryRow';

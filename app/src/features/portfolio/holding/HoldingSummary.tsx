@@ -1,22 +1,39 @@
-import { ZERO } from '@seohak/ledger';
+import { type Holding, ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { formatRate, useMessages } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
 import { useAccountName, valuedHoldingAtom } from '../../../state/ledger';
 import { quoteLoadingAtom } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { Card, Divider, Notice, Stack, Text } from '../../../ui';
-import { FigureLine } from '../figures/FigureLine';
+import { Card, Divider, FigureRow, Notice, Stack, Text } from '../../../ui';
 import { Headline } from '../figures/Headline';
 import { MissingRateNotice } from '../figures/MissingRateNotice';
-import { useShares } from '../figures/text';
 import { ValuationFigures } from '../figures/ValuationFigures';
+
+function AverageRateNotice({ holding }: { holding: Holding }): ReactElement {
+  const t = useMessages('portfolio');
+  const navigation = useAppNavigation();
+  const openings = holding.security.entries.filter(
+    ({ kind, paidRate }) => kind === 'opening' && !paidRate,
+  );
+  const entryId = openings[openings.length - 1]?.entry.id;
+  return (
+    <Notice
+      message={t.missingAverageRate(holding.symbol)}
+      action={{
+        label: t.addAverageRate,
+        testID: 'add-average-rate',
+        onPress: () => navigation.navigate('EntryForm', { entryId }),
+      }}
+    />
+  );
+}
 
 export function HoldingSummary({ symbol }: { symbol: string }): ReactElement {
   const t = useMessages('portfolio');
   const money = useMoney();
-  const shares = useShares();
   const nameOf = useAccountName();
   const valued = useAtomValue(valuedHoldingAtom(symbol));
   const isLoading = useAtomValue(quoteLoadingAtom(symbol));
@@ -44,21 +61,30 @@ export function HoldingSummary({ symbol }: { symbol: string }): ReactElement {
         <ValuationFigures valuation={valued} scope="holding" />
         <Divider />
         <Stack gap={6}>
-          <FigureLine
+          <FigureRow
+            dense
             label={t.quantity}
-            value={shares(holding.quantity)}
+            value={t.shares(money.quantity(holding.quantity))}
             testID="holding-quantity"
           />
-          <FigureLine
+          <FigureRow
+            dense
             label={isWon ? t.averageCostAtTodaysRate : t.averageCost}
             value={money.price(holding.averageCost)}
             testID="holding-average"
           />
-          <FigureLine label={t.price} value={money.price(price?.price)} />
-          {isWon && <FigureLine label={t.averageRate} value={formatRate(holding.averageRate)} />}
+          <FigureRow dense label={t.price} value={money.price(price?.price)} />
+          {isWon && (
+            <FigureRow dense label={t.averageRate} value={formatRate(holding.averageRate)} />
+          )}
           {holding.accounts.length > 1 &&
             holding.accounts.map(({ accountId, quantity }) => (
-              <FigureLine key={accountId} label={nameOf(accountId)} value={shares(quantity)} />
+              <FigureRow
+                dense
+                key={accountId}
+                label={nameOf(accountId)}
+                value={t.shares(money.quantity(quantity))}
+              />
             ))}
         </Stack>
       </Card>
@@ -66,6 +92,7 @@ export function HoldingSummary({ symbol }: { symbol: string }): ReactElement {
       {price?.previousClose === null && <Notice message={t.missingPreviousClose(symbol)} />}
       <MissingRateNotice />
       {isWon && holding.paidKrw === null && <Notice message={t.missingRate(symbol)} />}
+      {isWon && holding.rateDoubt === 'opening' && <AverageRateNotice holding={holding} />}
     </>
   );
 }

@@ -2,10 +2,9 @@ import { cashRate, inWon, receivingAccountOf, ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 
 import { formatDate, formatPrice, formatRate, useLanguage, useMessages } from '../../../i18n';
-import { accountsAtom, useAccountName } from '../../../state/ledger';
+import { hasAccountsAtom, useAccountName } from '../../../state/ledger';
 import { optionalDecimal } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { useShares } from '../figures/text';
 import type { EntryLine } from './entry-lines';
 
 interface EntryText {
@@ -25,17 +24,16 @@ export function useEntryText({ parsed, movement }: EntryLine): EntryText {
   const { kinds } = useMessages('entryForm');
   const language = useLanguage();
   const money = useMoney();
-  const shares = useShares();
   const nameOf = useAccountName();
-  const hasAccounts = useAtomValue(accountsAtom).length > 1;
+  const hasAccounts = useAtomValue(hasAccountsAtom);
   const { entry, kind, accountId } = parsed;
 
-  const trade = `${shares(parsed.quantity)} × ${formatPrice(optionalDecimal(entry.unit_price_usd))}`;
+  const trade = `${t.shares(money.quantity(parsed.quantity))} × ${formatPrice(optionalDecimal(entry.unit_price_usd))}`;
   const terms = {
     buy: trade,
     sell: trade,
     opening: trade,
-    transfer: shares(parsed.quantity),
+    transfer: t.shares(money.quantity(parsed.quantity)),
     dividend: t.beforeTax,
     split: t.ratio(entry.ratio_old ?? 1, entry.ratio_new ?? 1),
     rename: `${entry.symbol} → ${entry.to_symbol ?? ''}`,

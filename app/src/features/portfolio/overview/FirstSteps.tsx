@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 
 import { useMessages } from '../../../i18n';
 import { Sections, useAppNavigation } from '../../../navigation';
-import { accountsAtom } from '../../../state/ledger';
+import { hasAccountsAtom } from '../../../state/ledger';
 import { Card, EmptyState, ListRow } from '../../../ui';
 import { demoWantedAtom } from '../demo/DemoPortfolio';
 
@@ -16,7 +16,7 @@ export function FirstSteps(): ReactElement {
   const t = useMessages('portfolio');
   const navigation = useAppNavigation();
   const setDemoWanted = useSetAtom(demoWantedAtom);
-  const hasAccounts = useAtomValue(accountsAtom).length > 1;
+  const hasAccounts = useAtomValue(hasAccountsAtom);
   return (
     <>
       <Card>

@@ -11,7 +11,6 @@ import { useMoney } from '../../../state/money';
 import { ChangeText, Row, Stack, Text, TickTint, Touchable, useTheme } from '../../../ui';
 import { CARD_INSET } from '../../../ui/CardList';
 import { PendingIcon } from '../figures/PendingIcon';
-import { SIGNED, useShares } from '../figures/text';
 import { holdingPendingAtom } from './atoms';
 
 /** Below this, at the usual text size, the return moves down a line to leave room for the name. */
@@ -27,7 +26,6 @@ export const HoldingRow = memo(function HoldingRow({
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const money = useMoney();
-  const shares = useShares();
   const name = useSymbolName(symbol);
   const isPending = useAtomValue(holdingPendingAtom(symbol));
   const valued = useAtomValue(valuedHoldingAtom(symbol));
@@ -73,14 +71,15 @@ export const HoldingRow = memo(function HoldingRow({
       </Row>
       <Row wrap={isRoomy} align="flex-start" style={styles.line}>
         <Text variant="caption" tone="muted" testID={`${id}-position`} style={styles.name}>
-          {[shares(holding.quantity), t.averageShort(money.price(holding.averageCost))].join(
-            isRoomy ? ' · ' : '\n',
-          )}
+          {[
+            t.shares(money.quantity(holding.quantity)),
+            t.averageShort(money.price(holding.averageCost)),
+          ].join(isRoomy ? ' · ' : '\n')}
         </Text>
         <Stack gap={0} align="flex-end" style={styles.end}>
           {!isRoomy && percent}
           <Text variant="caption" tone="muted" testID={`${id}-today`}>
-            {t.todayShort(money.amount(dayGain, SIGNED))}
+            {t.todayShort(money.amount(dayGain, { signed: true }))}
           </Text>
         </Stack>
       </Row>

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import Archive from 'lucide-react-native/icons/archive';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -8,9 +7,8 @@ import type { ReactElement } from 'react';
 
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { holdingsAtom } from '../../../state/ledger';
+import { holdingsAtom, isDemoAtom } from '../../../state/ledger';
 import { Card, ListRow } from '../../../ui';
-import { isDemoAtom } from '../demo/DemoPortfolio';
 
 export function PortfolioLinks(): ReactElement {
   const t = useMessages('portfolio');
@@ -19,12 +17,6 @@ export function PortfolioLinks(): ReactElement {
   const isDemo = useAtomValue(isDemoAtom);
   return (
     <Card style={{ gap: 0, paddingVertical: 8 }}>
-      <ListRow
-        icon={ChartLine}
-        title={t.history}
-        testID="open-history"
-        onPress={() => navigation.navigate('History')}
-      />
       {closed.length > 0 && (
         <ListRow
           icon={Archive}

@@ -11,12 +11,17 @@ import {
 } from '../../../state/ledger';
 import { currencyAtom } from '../../../state/preferences';
 import { Notice } from '../../../ui';
+import { useSymbolList } from '../../../widgets/useSymbolList';
 import { MissingRateNotice } from '../figures/MissingRateNotice';
 import { unpricedSymbolsAtom } from './atoms';
 
-const MOST_NAMED = 3;
-
-type Subject = 'missingPrice' | 'missingPreviousClose' | 'missingRate' | 'oversold' | 'restated';
+type Subject =
+  | 'missingPrice'
+  | 'missingPreviousClose'
+  | 'missingRate'
+  | 'missingAverageRate'
+  | 'oversold'
+  | 'restated';
 
 interface SymbolsNoticeProps {
   subject: Subject;
@@ -34,10 +39,9 @@ function SymbolsNotice({
 }: SymbolsNoticeProps): ReactElement | null {
   const t = useMessages('portfolio');
   const navigation = useAppNavigation();
+  const list = useSymbolList();
   const [symbol] = symbols;
   if (symbol === undefined) return null;
-  const named = symbols.slice(0, MOST_NAMED).join(', ');
-  const unnamed = symbols.length - MOST_NAMED;
   const review = {
     label: t.review,
     onPress: () => navigation.navigate('HoldingDetail', { symbol }),
@@ -46,7 +50,7 @@ function SymbolsNotice({
     <Notice
       tone={tone}
       testID={`notice-${subject}`}
-      message={t[subject](unnamed > 0 ? t.andMore(named, unnamed) : named)}
+      message={t[subject](list(symbols))}
       action={isFixable ? review : undefined}
     />
   );
@@ -55,7 +59,7 @@ function SymbolsNotice({
 /** Why a total is incomplete or may be wrong. */
 export function PortfolioNotices(): ReactElement {
   const t = useMessages('portfolio');
-  const { missingPreviousClose, missingRate } = useAtomValue(portfolioAtom);
+  const { missingPreviousClose, missingRate, missingAverageRate } = useAtomValue(portfolioAtom);
   const { open, closed } = useAtomValue(holdingsAtom);
   const { unreadable } = useAtomValue(shownLedgerAtom);
   const unpriced = useAtomValue(unpricedSymbolsAtom);
@@ -81,6 +85,14 @@ export function PortfolioNotices(): ReactElement {
       <SymbolsNotice subject="missingPreviousClose" tone="info" symbols={missingPreviousClose} />
       <MissingRateNotice />
       {isWon && <SymbolsNotice isFixable subject="missingRate" tone="info" symbols={missingRate} />}
+      {isWon && (
+        <SymbolsNotice
+          isFixable
+          subject="missingAverageRate"
+          tone="info"
+          symbols={missingAverageRate}
+        />
+      )}
     </>
   );
 }

@@ -3,17 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 
 import { useMessages } from '../../../i18n';
-import { Sections, useAppNavigation } from '../../../navigation';
+import { useAppNavigation } from '../../../navigation';
 import { holdingsAtom, pricedSymbolsAtom, shownLedgerAtom } from '../../../state/ledger';
-import { refreshMarket, useLiveQuotes } from '../../../state/market';
-import { syncNow } from '../../../state/user-data';
-import { Card, EmptyState, IconButton, Screen, useRefresh } from '../../../ui';
-import { useAfterPaint } from '../../../ui/useAfterPaint';
+import { useLiveQuotes } from '../../../state/market';
+import { Card, EmptyState, IconButton, Screen } from '../../../ui';
 import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
 import { AccountFilter } from '../../../widgets/AccountFilter';
 import { UserDataGate } from '../../../widgets/UserDataGate';
 import { CardList } from '../../../ui/CardList';
-import { DemoNotice, isDemoAtom } from '../demo/DemoPortfolio';
+import { DemoNotice } from '../demo/DemoPortfolio';
 import { SettledCard } from '../figures/SettledCard';
 import { AllocationCard } from './AllocationCard';
 import { orderedSymbolsAtom } from './atoms';
@@ -22,10 +20,9 @@ import { HoldingRow } from './HoldingRow';
 import { HoldingsHeading } from './HoldingsHeading';
 import { PortfolioLinks } from './PortfolioLinks';
 import { PortfolioNotices } from './PortfolioNotices';
+import { Shortcuts } from './Shortcuts';
 import { SummaryCard } from './SummaryCard';
-
-/** Below a longer list than this, the links to tax and the rest would be out of reach. */
-const SHORT_LIST = 12;
+import { usePortfolioRefresh } from './usePortfolioRefresh';
 
 const isEmptyAtom = atom((get) => get(shownLedgerAtom).securities.size === 0);
 
@@ -44,6 +41,7 @@ const Overview = memo(function Overview(): ReactElement {
         </Card>
       )}
       <PortfolioNotices />
+      <Shortcuts />
       <AllocationCard />
     </>
   );
@@ -51,13 +49,9 @@ const Overview = memo(function Overview(): ReactElement {
 
 const More = memo(function More(): ReactElement {
   const holdings = useAtomValue(holdingsAtom);
-  const isDemo = useAtomValue(isDemoAtom);
-  // Other features work out tax and dividends for their sections.
-  const isPainted = useAfterPaint();
   return (
     <>
       <SettledCard settled={holdings} scope="total" />
-      {isPainted && !isDemo && <Sections slot="portfolio" />}
       <PortfolioLinks />
     </>
   );
@@ -66,8 +60,7 @@ const More = memo(function More(): ReactElement {
 function Holdings(): ReactElement {
   useLiveQuotes(useAtomValue(pricedSymbolsAtom));
   const symbols = useAtomValue(orderedSymbolsAtom);
-  const refresh = useRefresh(() => Promise.all([refreshMarket(), syncNow()]));
-  const isShort = symbols.length <= SHORT_LIST;
+  const refresh = usePortfolioRefresh();
   return (
     <CardList
       testID="holdings-list"
@@ -75,13 +68,8 @@ function Holdings(): ReactElement {
       keyOf={(symbol) => symbol}
       renderRow={(symbol) => <HoldingRow symbol={symbol} />}
       heading={<HoldingsHeading count={symbols.length} />}
-      before={
-        <>
-          <Overview />
-          {!isShort && <More />}
-        </>
-      }
-      after={isShort && <More />}
+      before={<Overview />}
+      after={<More />}
       refreshControl={refresh.control}
     />
   );

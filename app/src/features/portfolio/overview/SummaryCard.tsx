@@ -8,14 +8,23 @@ import { Headline } from '../figures/Headline';
 import { ValuationFigures } from '../figures/ValuationFigures';
 import { pricesLoadingAtom } from './atoms';
 import { HistoryLine } from './HistoryLine';
+import { usePortfolioRefresh } from './usePortfolioRefresh';
 
 export function SummaryCard(): ReactElement {
   const t = useMessages('portfolio');
   const portfolio = useAtomValue(portfolioAtom);
   const isLoading = useAtomValue(pricesLoadingAtom);
+  // The header has no room for it on a narrow screen.
+  const refresh = usePortfolioRefresh();
   return (
     <Card testID="summary">
-      <Headline label={t.totalValue} valuation={portfolio} isLoading={isLoading} scope="total" />
+      <Headline
+        label={t.totalValue}
+        valuation={portfolio}
+        isLoading={isLoading}
+        scope="total"
+        action={refresh.button}
+      />
       {!isLoading && (
         <>
           <HistoryLine />

@@ -1,9 +1,11 @@
 import type { Decimal, TaxLine } from '@seohak/ledger';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatQuantity, formatRate, useMessages } from '../../../i18n';
+import { formatRate, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
+import { hasAccountsAtom, useAccountName } from '../../../state/ledger';
 import { useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
 import { Badge, ChangeText, Row, space, Text, Touchable } from '../../../ui';
@@ -14,6 +16,8 @@ export function LineRow({ line }: { line: TaxLine }): ReactElement {
   const money = useMoney();
   const navigation = useAppNavigation();
   const name = useSymbolName(line.symbol);
+  const nameOf = useAccountName();
+  const hasAccounts = useAtomValue(hasAccountsAtom);
   const amounts: [string, Decimal | null][] = [
     [t.proceeds, line.proceedsKrw],
     [t.cost, line.costKrw],
@@ -23,6 +27,11 @@ export function LineRow({ line }: { line: TaxLine }): ReactElement {
     line.method === 'average' || !line.acquiredOn
       ? t.methods.average
       : t.acquiredOn(line.acquiredOn);
+  const origin = [
+    !line.doubts.includes('oversold') && acquired,
+    line.symbol,
+    hasAccounts && nameOf(line.accountId),
+  ];
   const doubts = line.doubts.filter((doubt) => doubt !== 'assumedMethod');
 
   // Where the cost is unknown, the fault lies with a purchase.
@@ -35,7 +44,7 @@ export function LineRow({ line }: { line: TaxLine }): ReactElement {
     <Touchable style={styles.row} testID="tax-line" onPress={open}>
       <Row wrap justify="space-between" style={styles.tight}>
         <Text variant="row" style={styles.name}>
-          {name} {t.shares(formatQuantity(line.quantity))}
+          {name} {t.shares(money.quantity(line.quantity))}
         </Text>
         <ChangeText variant="row" text={money.krw(line.gainKrw, { signed: true })} />
       </Row>
@@ -43,7 +52,7 @@ export function LineRow({ line }: { line: TaxLine }): ReactElement {
         {t.soldOn(line.settledOn, formatRate(line.saleRate))}
       </Text>
       <Text variant="caption" tone="muted">
-        {line.doubts.includes('oversold') ? line.symbol : `${acquired} · ${line.symbol}`}
+        {origin.filter(Boolean).join(' · ')}
       </Text>
       {amounts.map(([label, amount]) => (
         <Row key={label} justify="space-between">

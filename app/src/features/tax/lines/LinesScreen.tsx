@@ -7,7 +7,8 @@ import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { taxYearAtom, useAccountName } from '../../../state/ledger';
 import { useMoney } from '../../../state/money';
-import { Card, Chip, EmptyState, FigureRow, Row, Screen, Text } from '../../../ui';
+import { Card, EmptyState, FigureRow, Screen, Text } from '../../../ui';
+import { ChipGroup } from '../../../ui/ChipGroup';
 import { CardList } from '../../../ui/CardList';
 import { UserDataGate } from '../../../widgets/UserDataGate';
 import { useYearParam } from '../year-param';
@@ -59,16 +60,13 @@ function Lines({ year }: { year: number }): ReactElement {
         before={
           <>
             {accountIds.length > 1 && (
-              <Row wrap gap={6}>
-                {[ALL_ACCOUNTS, ...accountIds].map((id) => (
-                  <Chip
-                    key={id}
-                    label={id === ALL_ACCOUNTS ? t.allAccounts : nameOf(id)}
-                    selected={id === filter}
-                    onPress={() => choose(id)}
-                  />
-                ))}
-              </Row>
+              <ChipGroup
+                label={t.account}
+                options={[ALL_ACCOUNTS, ...accountIds]}
+                nameOf={(id) => (id === ALL_ACCOUNTS ? t.allAccounts : nameOf(id))}
+                value={filter}
+                onChange={choose}
+              />
             )}
             <Card>
               <FigureRow label={t.proceeds} value={money.krw(total.proceedsKrw)} />

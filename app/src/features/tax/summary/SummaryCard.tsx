@@ -1,5 +1,13 @@
-import { type Assessment, type Decimal, divide, dueDates, negate } from '@seohak/ledger';
-import { type TaxYear, toFloat, ZERO } from '@seohak/ledger';
+import {
+  type Assessment,
+  type Decimal,
+  divide,
+  dueDates,
+  negate,
+  type TaxYear,
+  toFloat,
+  ZERO,
+} from '@seohak/ledger';
 import type { ReactElement } from 'react';
 
 import { formatDate, formatPercent, useLanguage, useMessages } from '../../../i18n';
@@ -56,11 +64,9 @@ function AllowanceLeft({ tax, assessment }: PartProps): ReactElement {
           value={toFloat(divide(assessment.allowanceUsed, tax.rules.allowance))}
         />
       )}
-      {assessment.total === ZERO && (
-        <Text variant="caption" tone="muted">
-          {t.noTaxDue}
-        </Text>
-      )}
+      <Text variant="caption" tone="muted">
+        {t.noTaxDue}
+      </Text>
     </>
   );
 }
@@ -110,8 +116,11 @@ export function SummaryCard({ tax }: { tax: TaxYear }): ReactElement {
       {assessment && (
         <>
           <Divider />
-          {assessment.total > ZERO && <Payments tax={tax} assessment={assessment} />}
-          <AllowanceLeft tax={tax} assessment={assessment} />
+          {assessment.total > ZERO ? (
+            <Payments tax={tax} assessment={assessment} />
+          ) : (
+            <AllowanceLeft tax={tax} assessment={assessment} />
+          )}
         </>
       )}
     </Card>

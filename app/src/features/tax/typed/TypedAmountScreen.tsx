@@ -5,13 +5,15 @@ import {
   readTypedAmount,
   toPlain,
   TYPED_AMOUNTS,
+  type TypedAmount,
+  typedAmountKey,
+  ZERO,
 } from '@seohak/ledger';
-import { type TypedAmount, typedAmountKey, ZERO } from '@seohak/ledger';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { formatNumber, useMessages } from '../../../i18n';
+import { formatKrw, formatNumber, useMessages } from '../../../i18n';
 import { typedAmountsAtom } from '../../../state/ledger';
 import { Button, Screen, Segmented, Text, TextField, useDiscardGuard } from '../../../ui';
 import { UserDataGate } from '../../../widgets/UserDataGate';
@@ -55,9 +57,7 @@ function AmountForm({ year, name }: { year: number; name: TypedAmount }): ReactE
   // Read back with separators, where a zero too many shows.
   const hintOf = (text: string): string => {
     const typed = readTypedAmount(name, text);
-    return typeof typed === 'string' || typed === ZERO
-      ? t.emptyClears
-      : `₩${formatNumber(typed, 0)}`;
+    return typeof typed === 'string' || typed === ZERO ? t.emptyClears : formatKrw(typed);
   };
 
   return (

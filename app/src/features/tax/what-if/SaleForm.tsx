@@ -1,5 +1,12 @@
-import { type Decimal, parseTypedNumber, planSale, QUANTITY_PLACES } from '@seohak/ledger';
-import { round, toPlain, ZERO } from '@seohak/ledger';
+import {
+  type Decimal,
+  parseTypedNumber,
+  planSale,
+  QUANTITY_PLACES,
+  round,
+  toPlain,
+  ZERO,
+} from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { formatDate, formatMonthDay, formatRate, useLanguage, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
-import { Card, FigureRow, Notice, Stack, Text, toneOf } from '../../../ui';
+import { Card, FigureRow, Notice, Stack, Text } from '../../../ui';
 
 export function SaleResult({
   sale,
@@ -32,7 +32,7 @@ export function SaleResult({
             {money.krw(sale.taxChange, { signed: true })}
           </Text>
         </Stack>
-        <FigureRow label={t.saleGain} value={gain} tone={toneOf(gain)} testID="what-if-gain" />
+        <FigureRow label={t.saleGain} value={gain} isChange testID="what-if-gain" />
         <FigureRow label={t.taxNow} value={money.krw(before.assessment?.total)} />
         <FigureRow label={t.taxAfter} value={money.krw(sale.after?.total)} />
         <FigureRow label={t.allowanceLeft} value={money.krw(sale.after?.allowanceLeft)} />

@@ -1,10 +1,17 @@
-import { abs, lastTradeDate, type SalePreview, toPlain, ZERO } from '@seohak/ledger';
+import {
+  abs,
+  lastTradeDate,
+  QUANTITY_PLACES,
+  type SalePreview,
+  toPlain,
+  ZERO,
+} from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { formatMonthDay, formatQuantity, useLanguage, useMessages } from '../../../i18n';
+import { formatMonthDay, useLanguage, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { accountsAtom, useAccountName } from '../../../state/ledger';
+import { hasAccountsAtom, useAccountName } from '../../../state/ledger';
 import { useLiveQuotes, useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
 import { Card, Divider, ListRow, Row, space, Text, Touchable } from '../../../ui';
@@ -18,12 +25,12 @@ function LossRow({ loss }: { loss: SalePreview }): ReactElement {
   const navigation = useAppNavigation();
   const name = useSymbolName(loss.symbol);
   const nameOf = useAccountName();
-  const hasAccounts = useAtomValue(accountsAtom).length > 1;
+  const hasAccounts = useAtomValue(hasAccountsAtom);
   const realizes = t.realizesLoss(money.krw(abs(loss.gainKrw ?? ZERO)));
   const params = {
     symbol: loss.symbol,
     account: loss.accountId,
-    quantity: toPlain(loss.quantity, 6),
+    quantity: toPlain(loss.quantity, QUANTITY_PLACES),
   };
   return (
     <Touchable
@@ -35,7 +42,7 @@ function LossRow({ loss }: { loss: SalePreview }): ReactElement {
         <Text
           variant="row"
           style={{ flexShrink: 1 }}
-        >{`${name} ${t.shares(formatQuantity(loss.quantity))}`}</Text>
+        >{`${name} ${t.shares(money.quantity(loss.quantity))}`}</Text>
         <Text variant="row">{t.taxChangeOf(money.krw(loss.taxChange))}</Text>
       </Row>
       <Text variant="caption" tone="muted">

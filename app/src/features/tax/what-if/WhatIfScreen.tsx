@@ -5,7 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { useMessages } from '../../../i18n';
 import { type Routes, useAppNavigation } from '../../../navigation';
 import { useAccountName } from '../../../state/ledger';
-import { Chip, EmptyState, Row, Screen } from '../../../ui';
+import { EmptyState, Screen } from '../../../ui';
+import { ChipGroup } from '../../../ui/ChipGroup';
 import { MarketStatusBar } from '../../../widgets';
 import { UserDataGate } from '../../../widgets/UserDataGate';
 import { ownHoldingsAtom } from './atoms';
@@ -40,16 +41,13 @@ function WhatIf(initial: Choice): ReactElement {
             onChange={(symbol) => choose({ symbol })}
           />
           {holding.accounts.length > 1 && (
-            <Row wrap gap={6} role="group" aria-label={t.account}>
-              {holding.accounts.map(({ accountId }) => (
-                <Chip
-                  key={accountId}
-                  label={nameOf(accountId)}
-                  selected={accountId === position.accountId}
-                  onPress={() => choose({ symbol: holding.symbol, account: accountId })}
-                />
-              ))}
-            </Row>
+            <ChipGroup
+              label={t.account}
+              options={holding.accounts.map(({ accountId }) => accountId)}
+              nameOf={nameOf}
+              value={position.accountId}
+              onChange={(account) => choose({ symbol: holding.symbol, account })}
+            />
           )}
         </SaleForm>
       ) : (

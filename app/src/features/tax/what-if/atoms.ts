@@ -1,5 +1,10 @@
-import { defaultSettlementDate, holdingsOf, lossesWorthRealizing } from '@seohak/ledger';
-import { type SaleContext, yearOf } from '@seohak/ledger';
+import {
+  defaultSettlementDate,
+  holdingsOf,
+  lossesWorthRealizing,
+  type SaleContext,
+  yearOf,
+} from '@seohak/ledger';
 import { atom } from 'jotai';
 
 import { ledgerAtom, priceAtom, taxBookAtom, taxYearAtom } from '../../../state/ledger';

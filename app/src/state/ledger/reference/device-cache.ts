@@ -2,6 +2,7 @@ import { atom, getDefaultStore, type Atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
 
 import { providerAtom, providerCache } from '../../market';
+import { credentialsAtom } from '../../session';
 
 type Values<Value> = ReadonlyMap<string, Value>;
 
@@ -16,6 +17,13 @@ export interface DeviceCache<Value> {
 
 const store = getDefaultStore();
 
+/** Closes and splits show which symbols were held, so each sign-out starts the caches afresh. */
+export const signOutsAtom = atom(0);
+
+store.sub(credentialsAtom, () => {
+  if (store.get(credentialsAtom) === null) store.set(signOutsAtom, (count) => count + 1);
+});
+
 export function isSameJson(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
@@ -28,10 +36,16 @@ export function deviceCache<Value>(name: string): DeviceCache<Value> {
     if (added.length > 0) store.set(memory(provider), (held) => new Map([...held, ...added]));
   };
 
+  store.sub(signOutsAtom, () => {
+    for (const provider of memory.getParams()) store.set(memory(provider), new Map());
+  });
+
   return {
     valuesAtom: atom((get) => get(memory(get(providerAtom)))),
 
     async load(provider, keys) {
+      // What the device still holds from before a sign-out is being erased.
+      if (store.get(signOutsAtom) > 0) return store.get(memory(provider));
       const isMissing = (key: string): boolean => !store.get(memory(provider)).has(key);
       const read = await Promise.all(
         keys.filter(isMissing).map(async (key) => [key, await disk(key).read(provider)] as const),

@@ -7,7 +7,7 @@ import { entriesAtom } from '../../user-data';
 import { demoEntriesAtom } from '../demo';
 import { refreshActions } from './actions';
 import { refreshCloses } from './closes';
-import { isSameJson } from './device-cache';
+import { isSameJson, signOutsAtom } from './device-cache';
 import { refreshRates } from './rates';
 
 export const BENCHMARK_SYMBOL = '^GSPC';
@@ -42,7 +42,7 @@ const needsAtom = selectAtom(
 const roundAtom = atom((get) => {
   const { session, hours } = get(sessionAtom);
   const hour = session === 'REGULAR' ? Math.floor(get(marketMinuteAtom) / HOUR_MS) : '';
-  return `${hours.date} ${session} ${hour}`;
+  return `${hours.date} ${session} ${hour} ${get(signOutsAtom)}`;
 });
 
 /** Asks about each symbol once a round, and again while the server is still fetching it. */
@@ -91,7 +91,12 @@ function useReferenceQuery(
 }
 
 export function useBaseRates(): ReferenceState {
-  return useReferenceQuery(['rates'], (provider) => refreshRates(provider).then(() => 0), HOUR_MS);
+  const signOuts = useAtomValue(signOutsAtom);
+  return useReferenceQuery(
+    ['rates', signOuts],
+    (provider) => refreshRates(provider).then(() => 0),
+    HOUR_MS,
+  );
 }
 
 export function useCorporateActions(): ReferenceState {

@@ -1,0 +1,27 @@
+import { useAtomValue } from 'jotai';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactElement } from 'react';
+
+import { useMessages } from '../../../i18n';
+import { Sections, useAppNavigation } from '../../../navigation';
+import { isDemoAtom } from '../../../state/ledger';
+import { Row, space } from '../../../ui';
+import { ShortcutTile } from '../../../ui/ShortcutTile';
+
+/** History, and what other features add. It stands above the holdings, however many they are. */
+export function Shortcuts(): ReactElement {
+  const t = useMessages('portfolio');
+  const navigation = useAppNavigation();
+  const isDemo = useAtomValue(isDemoAtom);
+  return (
+    <Row wrap gap={space.gap} align="stretch">
+      <ShortcutTile
+        icon={ChartLine}
+        title={t.history}
+        testID="open-history"
+        onPress={() => navigation.navigate('History')}
+      />
+      {!isDemo && <Sections slot="portfolio" />}
+    </Row>
+  );
+}

@@ -128,18 +128,19 @@ describe('faults that trackers are prone to', () => {
 });
 
 test('the cost methods agree with the Portfolio Performance manual', () => {
-  const atPar = { base_rate: '1' };
+  // At ₩1,000, a won figure is the manual's with three more zeros.
+  const at = { base_rate: '1000' };
   const ledger = replay([
-    buy('2024-01-02', 100, 95, atPar),
-    buy('2024-02-02', 200, 105, atPar),
-    buy('2024-03-04', 100, 107, atPar),
-    sell('2024-04-02', 150, 110, atPar),
+    buy('2024-01-02', 100, 95, at),
+    buy('2024-02-02', 200, 105, at),
+    buy('2024-03-04', 100, 107, at),
+    sell('2024-04-02', 150, 110, at),
   ]);
   expect(plain(holdingsOf(ledger).open)).toMatchObject([{ realized: '1050', averageCost: '103' }]);
-  expect(plain(taxYear(taxBook(ledger, 'average'), 2024).gain)).toBe('1050');
+  expect(plain(taxYear(taxBook(ledger, 'average'), 2024).gain)).toBe('1050000');
   const fifo = taxBook(ledger, 'fifo');
-  expect(plain(taxYear(fifo, 2024).gain)).toBe('1750');
+  expect(plain(taxYear(fifo, 2024).gain)).toBe('1750000');
   // 250 shares at 105.80.
   const rest = fifo.openLots.get('NVDA').get('default').open('average');
-  expect(plain(rest)).toMatchObject([{ costKrw: '26450' }]);
+  expect(plain(rest)).toMatchObject([{ costKrw: '26450000' }]);
 });

@@ -1,7 +1,9 @@
 import { getDefaultStore } from 'jotai';
 
 import { serve } from '../../../testing';
+import { sessionOf } from '../../../testing/session';
 import { providerAtom } from '../../market';
+import { endSession, startSessionAtom } from '../../session';
 import { corporateActionsAtom, refreshActions } from './actions';
 import { refreshCloses, savedClosesAtom } from './closes';
 import { refreshRates, serverRatesAtom } from './rates';
@@ -65,4 +67,21 @@ test('closes are fetched whole again after a split, and another provider’s are
     null,
     '121.8',
   ]);
+});
+
+test('after a sign-out, no symbol that was held is remembered or saved again', async () => {
+  const answer = (symbol: string) => ({
+    provider: 'alpaca',
+    pending: [],
+    items: [{ symbol, splits: [], dividends: [] }],
+  });
+  serveInTurn('/history/actions', [answer('NVDA'), answer('KO')]);
+  atoms.set(startSessionAtom, sessionOf());
+  await refreshActions('alpaca', ['NVDA']);
+  expect(atoms.get(corporateActionsAtom)).toHaveLength(1);
+
+  endSession();
+  expect(atoms.get(savedClosesAtom).size).toBe(0);
+  await refreshActions('alpaca', ['KO']);
+  expect(atoms.get(corporateActionsAtom)).toMatchObject([{ symbol: 'KO' }]);
 });

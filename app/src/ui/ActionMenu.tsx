@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -22,12 +22,15 @@ interface ActionMenuProps {
   actions: readonly MenuAction[];
   onClose: () => void;
   testID?: string;
+  /** What the actions are about, above them. */
+  children?: ReactNode;
 }
 
-export function ActionMenu({ actions, ...sheet }: ActionMenuProps): ReactElement {
+export function ActionMenu({ actions, children, ...sheet }: ActionMenuProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Sheet {...sheet}>
+      {children}
       {actions.map(({ label, icon, destructive, chosen, onPress, testID }) => (
         <ListRow
           key={label}

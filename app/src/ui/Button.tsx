@@ -89,7 +89,7 @@ export function Chip({
       {...props}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      style={props.disabled && styles.disabled}
+      style={[styles.chipTarget, props.disabled && styles.disabled]}
     >
       <View style={[styles.chip, { backgroundColor: selected ? colors.ink : colors.fill }]}>
         {Icon && <Icon size={14} color={colors[tone]} />}
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },
   icon: { alignItems: 'center' },
+  chipTarget: { paddingVertical: space.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -42,8 +42,13 @@ export function Segmented<Value extends string | number>({
               onChange(option.value);
             }}
           >
-            <View style={[styles.thumb, chosen && styles.chosen]}>
-              <Text variant="label" tone={chosen ? 'ink' : 'muted'} align="center">
+            <View style={[styles.thumb, !compact && styles.sharedThumb, chosen && styles.chosen]}>
+              <Text
+                variant="label"
+                tone={chosen ? 'ink' : 'muted'}
+                align="center"
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </Text>
             </View>
@@ -68,6 +73,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   option: { paddingHorizontal: 3, paddingVertical: 7 },
   shared: { flexGrow: 1, flexShrink: 1 },
+  // Its option is already wider than the label, unless many share a narrow screen.
+  sharedThumb: { paddingHorizontal: 2 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

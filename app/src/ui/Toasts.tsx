@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
+import { toast, Toaster } from 'sonner-native';
 
 import { fonts } from './fonts';
 import { radius, space, TOUCH_TARGET, useTheme } from './theme';
@@ -11,6 +11,15 @@ const BOTTOM_OFFSET = 76;
 
 // The library's own animation is of a kind that Reanimated cannot play in a browser.
 const animation = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
+
+/** Says what was done, with a button that undoes it. The toast closes so that it cannot undo twice. */
+export function offerUndo(message: string, label: string, onUndo: () => void): void {
+  const onClick = (): void => {
+    toast.dismiss(id);
+    onUndo();
+  };
+  const id = toast(message, { action: { label, onClick } });
+}
 
 export function Toasts(): ReactElement {
   const { dark, colors } = useTheme();

@@ -28,7 +28,7 @@ export { Text, type Tone } from './Text';
 export { TextField } from './TextField';
 export * from './theme';
 export { TickTint } from './TickTint';
-export { Toasts } from './Toasts';
+export { offerUndo, Toasts } from './Toasts';
 export { Touchable } from './Touchable';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useRefresh } from './useRefresh';

@@ -3,6 +3,7 @@ import type { PdfReader } from './files/pdf';
 import type { Source } from './files/source';
 import { unpackFile, unpackText } from './files/unpack';
 import type { Layout } from './layouts/layout';
+import type { OnProgress } from './progress';
 import { findRateTable } from './rates-file';
 import { recognise } from './reading/recognise';
 import type { Table } from './reading/table';
@@ -24,8 +25,11 @@ function identify(source: Source): OpenedFile {
 export async function openFile(
   content: Uint8Array | string,
   pdfReader?: PdfReader,
+  onProgress?: OnProgress,
 ): Promise<OpenedFile> {
   return identify(
-    typeof content === 'string' ? unpackText(content) : await unpackFile(content, pdfReader),
+    typeof content === 'string'
+      ? await unpackText(content, onProgress)
+      : await unpackFile(content, pdfReader, onProgress),
   );
 }

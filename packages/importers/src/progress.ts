@@ -13,3 +13,8 @@ export async function forEachPaced<Item>(
     for (const item of items.slice(start, start + ITEMS_PER_STEP)) visit(item);
   }
 }
+
+/** Reports one part of a stage, which runs from `start` to `end` of it. */
+export function within(start: number, end: number, onProgress?: OnProgress): OnProgress {
+  return (fraction) => onProgress?.(start + (end - start) * fraction);
+}

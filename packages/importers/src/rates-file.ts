@@ -5,7 +5,11 @@ import { keyOf } from './cells/text';
 import { FileError } from './file-error';
 import type { Grid, Source } from './files/source';
 import type { Problem } from './reading/activity';
-import { findSpelling, type SpellingAnswers, type SpellingQuestion } from './reading/conventions';
+import {
+  SpellingEvidence,
+  type SpellingAnswers,
+  type SpellingQuestion,
+} from './reading/conventions';
 import { HEADER_SEARCH_ROWS, tableAt, type Table } from './reading/table';
 
 const DATE_HEADER = /^(date|날짜|일자|기준일|기준일자)$/;
@@ -51,11 +55,9 @@ export interface RateFile {
 }
 
 export function readRates(table: Table, answers: SpellingAnswers): RateFile | SpellingQuestion {
-  const spelling = findSpelling(
-    table.records.map(({ cells: [date, rate] }) => ({ date, rate })),
-    answers,
-    table,
-  );
+  const evidence = new SpellingEvidence();
+  for (const { cells } of table.records) evidence.see({ date: cells[0], rate: cells[1] });
+  const spelling = evidence.verdict(answers, table);
   if ('kind' in spelling) return spelling;
   const file: RateFile = { rates: [], problems: [] };
   for (const {

@@ -1,9 +1,11 @@
 import Papa from 'papaparse';
 import { FileError } from '../file-error';
 import { MAX_GRID_ROWS } from '../limits';
+import type { OnProgress } from '../progress';
 import type { Grid, Source } from './source';
 
 const SEPARATORS = ['\t', ',', ';', '|'];
+const ROWS_PER_STEP = 5000;
 const SAMPLE_CHARACTERS = 32 * 1024;
 
 /** The most cells that two rows share. Papa's own guess is misled by titles above a table. */
@@ -28,15 +30,26 @@ function unpad(text: string, separator: string): string {
   return text.replace(quotedOrPadding, (match, padded?: string) => padded ?? match);
 }
 
-export function readDelimited(raw: string): Source {
+export async function readDelimited(raw: string, onProgress?: OnProgress): Promise<Source> {
   const text = raw.replace(/\r\n?/g, '\n');
   const separator = chooseSeparator(text);
-  const { data, errors } = Papa.parse<Grid[number]>(unpad(text, separator), {
+  const unpadded = unpad(text, separator);
+  const grid: Grid = [];
+  // Papa's fast mode would split all the rest of the text at every step.
+  const options = {
     delimiter: separator,
     newline: '\n',
-    preview: MAX_GRID_ROWS + 1,
-  });
-  if (data.length > MAX_GRID_ROWS) throw new FileError('too-many-rows');
-  const hasOpenQuote = errors.some(({ code }) => code === 'MissingQuotes');
-  return { grids: [data], text, separator, hasOpenQuote };
+    preview: ROWS_PER_STEP,
+    fastMode: false,
+  } as const;
+  for (let start = 0; ;) {
+    const { data, errors, meta } = Papa.parse<string[]>(unpadded.slice(start), options);
+    if (grid.push(...data) > MAX_GRID_ROWS) throw new FileError('too-many-rows');
+    if (!meta.truncated) {
+      const hasOpenQuote = errors.some(({ code }) => code === 'MissingQuotes');
+      return { grids: [grid], text, separator, hasOpenQuote };
+    }
+    start += meta.cursor;
+    await onProgress?.(start / unpadded.length);
+  }
 }

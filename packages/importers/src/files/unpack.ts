@@ -1,5 +1,6 @@
 import { FileError } from '../file-error';
 import { FILE_LIMITS } from '../limits';
+import type { OnProgress } from '../progress';
 import { readBinaryWorkbook } from './binary-workbook';
 import { decodeText } from './decode';
 import { readDelimited } from './delimited';
@@ -19,16 +20,20 @@ function parseJson(text: string): unknown {
   }
 }
 
-export function unpackText(text: string): Source {
+export async function unpackText(text: string, onProgress?: OnProgress): Promise<Source> {
   if (text.length > FILE_LIMITS.bytes) throw new FileError('too-large');
   if (!/\S/.test(text)) throw new FileError('empty');
   if (/^\s*(\{\s*["}]|\[\s*[{\]])/.test(text)) return { grids: [], json: parseJson(text) };
   if (/^\s*<[a-z!?]/i.test(text)) return { grids: [readHtml(text)] };
-  return readDelimited(text);
+  return readDelimited(text, onProgress);
 }
 
 /** Goes by content alone: brokers name HTML `.xls`. */
-export async function unpackFile(bytes: Uint8Array, pdfReader?: PdfReader): Promise<Source> {
+export async function unpackFile(
+  bytes: Uint8Array,
+  pdfReader?: PdfReader,
+  onProgress?: OnProgress,
+): Promise<Source> {
   if (bytes.length > FILE_LIMITS.bytes) throw new FileError('too-large');
   const magic = String.fromCharCode(...bytes.subarray(0, 4));
   if (magic === COMPOUND_FILE) return { grids: readBinaryWorkbook(bytes) };
@@ -38,5 +43,8 @@ export async function unpackFile(bytes: Uint8Array, pdfReader?: PdfReader): Prom
   }
   if (magic === PDF) return { grids: [], text: await readPdf(bytes, pdfReader) };
   const text = decodeText(bytes);
-  return { ...unpackText(text), endsAbruptly: !/[\r\n]\s*$/.test(text.slice(-100)) };
+  return {
+    ...(await unpackText(text, onProgress)),
+    endsAbruptly: !/[\r\n]\s*$/.test(text.slice(-100)),
+  };
 }

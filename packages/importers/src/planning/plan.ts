@@ -1,7 +1,7 @@
 import type { Entry } from '@seohak/contract';
 import { holdingsOf, type Decimal, type Holding, type Documents } from '@seohak/ledger';
 import { batchDocument, readBatches } from '../batches';
-import type { OnProgress } from '../progress';
+import { within, type OnProgress } from '../progress';
 import type { Problem, Skipped } from '../reading/activity';
 import type { Statement } from '../reading/read-statement';
 import { AccountBook, type AccountChoice } from './accounts';
@@ -95,7 +95,7 @@ function newDocuments(
 /** Works out what a statement adds to the ledger, or what must be asked first. It changes nothing. */
 export async function planImport(statement: Statement, options: PlanOptions): Promise<Planned> {
   const { layout, activities } = statement;
-  const { entries: existing, documents, importId, now, firstSequence } = options;
+  const { entries: existing, documents, importId, now, firstSequence, onProgress } = options;
   const interview = new Interview(options.answers);
   const work: Workspace = {
     existing,
@@ -130,13 +130,15 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
     new Duplicates(existing, new Set(sameLayout.map(({ id }) => id))),
     providerSplits,
   );
-  await ledger.admit(toDrafts(placed, layout, accountId, work), options.onProgress);
+  const drafts = await toDrafts(placed, layout, accountId, work, within(0, 0.1, onProgress));
+  await ledger.admit(drafts, within(0.1, 0.8, onProgress));
   await admitRelativeRows(placed, ledger, work);
   if (layout.handKept && markRestated(ledger.whole, ledger.added, work)) ledger.changed();
   if (interview.open.length > 0) return asking();
 
   const beforeSplits = ledger.added.length;
   await ledger.admit(missingSplits(ledger.whole, ledger.added, layout.broker !== undefined, work));
+  await onProgress?.(0.9);
   const addedSplits = ledger.added.slice(beforeSplits).map(({ entry }) => entry);
   const isRounded = activities.some((activity) => activity.isRounded);
   if (isRounded && sellOutExactly(ledger.whole, ledger.added)) ledger.changed();
@@ -146,6 +148,7 @@ export async function planImport(statement: Statement, options: PlanOptions): Pr
     if (buyBeforeSelling(ledger.whole, ledger.added)) ledger.changed();
   }
 
+  await onProgress?.(1);
   const entries = ledger.added.map(({ entry }) => entry);
   const created = newDocuments(entries, securities, work);
   const createdKeys = created.map(({ key }) => key);

@@ -1,6 +1,7 @@
 import { toStoredAccountId } from '@seohak/ledger';
 import { tickerOf } from '../cells/tickers';
 import type { Action, Layout } from '../layouts/layout';
+import { forEachPaced, type OnProgress } from '../progress';
 import { exchanges, pairedSplits } from './corporate-actions';
 import { draftOf, type Draft, type Placed, type Workspace } from './draft';
 import { sharesMoved } from './transfers';
@@ -31,14 +32,15 @@ function directDraft(from: Placed, ownAccountId: string, work: Workspace): Draft
 }
 
 /** The entries that follow from the rows alone, whatever the account holds. */
-export function toDrafts(
+export async function toDrafts(
   placed: readonly Placed[],
   layout: Layout,
   ownAccountId: string,
   work: Workspace,
-): Draft[] {
+  onProgress: OnProgress,
+): Promise<Draft[]> {
   const direct: Draft[] = [];
-  for (const from of placed) {
+  function visit(from: Placed): void {
     const { action, balance, date, settled } = from.activity;
     if (balance !== null && action !== 'splitOut' && action !== 'splitIn') {
       work.balances.push({
@@ -51,6 +53,7 @@ export function toDrafts(
     const draft = directDraft(from, ownAccountId, work);
     if (draft) direct.push(draft);
   }
+  await forEachPaced(placed, visit, onProgress);
   attachWithholding(
     rowsOf(placed, 'withholding'),
     direct.filter(({ entry }) => entry.kind === 'dividend'),

@@ -17,22 +17,26 @@ interface Hints {
 }
 
 /** How a file spells dates and numbers, judged from all of its rows. What they leave open is asked. */
-export function findSpelling(
-  rows: Iterable<Cells>,
-  answers: SpellingAnswers,
-  { usualOrder, separator }: Hints,
-): Required<SpellingAnswers> | SpellingQuestion {
-  const dates = new Set<string>();
-  const evidence = new MarkEvidence();
-  for (const cells of rows) {
+export class SpellingEvidence {
+  private readonly dates = new Set<string>();
+  private readonly marks = new MarkEvidence();
+
+  see(cells: Cells): void {
     for (const field of DATE_FIELDS)
-      if (cells[field]) dates.add(cells[field].replace(/,? \d\d?:\d\d.*$/, ''));
-    for (const field of NUMBER_FIELDS) if (cells[field]) evidence.see(cells[field]);
+      if (cells[field]) this.dates.add(cells[field].replace(/,? \d\d?:\d\d.*$/, ''));
+    for (const field of NUMBER_FIELDS) if (cells[field]) this.marks.see(cells[field]);
   }
-  const dateOrder = answers.dateOrder ?? findDateOrder(dates, usualOrder);
-  if (typeof dateOrder !== 'string') return { kind: 'date-order', ...dateOrder };
-  const decimalMark = answers.decimalMark ?? evidence.mark;
-  const isUnsure = decimalMark === 'mixed' || (!decimalMark && separator === ';');
-  if (isUnsure && evidence.doubtful) return { kind: 'decimal-mark', example: evidence.doubtful };
-  return { dateOrder, decimalMark: decimalMark ?? 'point' };
+
+  verdict(
+    answers: SpellingAnswers,
+    { usualOrder, separator }: Hints,
+  ): Required<SpellingAnswers> | SpellingQuestion {
+    const dateOrder = answers.dateOrder ?? findDateOrder(this.dates, usualOrder);
+    if (typeof dateOrder !== 'string') return { kind: 'date-order', ...dateOrder };
+    const decimalMark = answers.decimalMark ?? this.marks.mark;
+    const isUnsure = decimalMark === 'mixed' || (!decimalMark && separator === ';');
+    if (isUnsure && this.marks.doubtful)
+      return { kind: 'decimal-mark', example: this.marks.doubtful };
+    return { dateOrder, decimalMark: decimalMark ?? 'point' };
+  }
 }

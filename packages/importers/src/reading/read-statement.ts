@@ -1,7 +1,7 @@
 import { countSkip, type Activity, type Problem, type Skipped } from './activity';
 import type { Cells, Layout } from '../layouts/layout';
-import { forEachPaced, type OnProgress } from '../progress';
-import { findSpelling, type SpellingAnswers, type SpellingQuestion } from './conventions';
+import { forEachPaced, within, type OnProgress } from '../progress';
+import { SpellingEvidence, type SpellingAnswers, type SpellingQuestion } from './conventions';
 import { RowFault } from './figures';
 import { isHarmless } from './harmless';
 import { inTimeOrder } from './order';
@@ -25,10 +25,6 @@ export interface ReadOptions extends SpellingAnswers {
   onProgress?: OnProgress;
 }
 
-function* allCells(table: Table, records: RecordReader): Iterable<Cells> {
-  for (const record of table.records) if (!record.isShifted) yield records.cellsOf(record);
-}
-
 /** Of a file that lists holdings date by date, only the newest list counts. */
 function newestSnapshot(activities: Activity[], skipped: Skipped): Activity[] {
   const newest = activities.filter(({ date }) => date === activities[activities.length - 1]?.date);
@@ -43,7 +39,15 @@ export async function readStatement(
   options: ReadOptions,
 ): Promise<Statement | SpellingQuestion> {
   const records = new RecordReader(layout, table);
-  const spelling = findSpelling(allCells(table, records), options, {
+  const evidence = new SpellingEvidence();
+  await forEachPaced(
+    table.records,
+    (record) => {
+      if (!record.isShifted) evidence.see(records.cellsOf(record));
+    },
+    within(0, 0.3, options.onProgress),
+  );
+  const spelling = evidence.verdict(options, {
     usualOrder: layout.dateOrder,
     separator: table.separator,
   });
@@ -84,7 +88,7 @@ export async function readStatement(
       if (typeof adapted === 'string') countSkip(skipped, adapted);
       else for (const part of adapted) readCells(part, record);
     },
-    options.onProgress,
+    within(0.3, 1, options.onProgress),
   );
   const ordered = inTimeOrder(activities, layout.newestFirst);
   return {

@@ -3,6 +3,7 @@ import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { readWorkbook } from '../files/workbook';
+import { openFile } from '../open-file';
 import { fixture, fixtureText, imported } from '../testing/device';
 
 type Grid = string[][];
@@ -118,4 +119,17 @@ it.each(['euc-kr', 'utf-8'])('reads %s whose only Korean word comes late', async
   const text = `date,type,symbol,quantity,price,note\n${'2025-01-02,buy,ZZZ,1,5,\n'.repeat(3000)}2025-01-03,buy,ZZZ,1,5,똠\n`;
   const bytes = encoding === 'utf-8' ? utf8(text) : createMultibyteEncoder(encoding)(text);
   expect((await imported(bytes)).plan.entries.at(-1)?.note).toBe('똠');
+});
+
+it.each([4999, 5000, 10_001])('reads all of %i rows whose notes span lines', async (count) => {
+  const rows = Array.from({ length: count }, (_, row) => [
+    '2025-01-02',
+    'buy',
+    'ZZZ',
+    `${row}\n,"`,
+  ]);
+  const file = await openFile(csv([['date', 'type', 'symbol', 'note'], ...rows]));
+  expect(file).toMatchObject({
+    table: { records: rows.map((cells, at) => ({ row: at + 2, cells })) },
+  });
 });

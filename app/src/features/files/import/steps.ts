@@ -81,10 +81,14 @@ export interface Tools {
 
 const atoms = getDefaultStore();
 
-export async function openJob(source: ChosenFile | string): Promise<Job> {
+export async function openJob(source: ChosenFile | string, tools: Tools): Promise<Job> {
   if (typeof source !== 'string' && source.size > FILE_LIMITS.bytes)
     throw new FileError('too-large');
-  const file = await openFile(typeof source === 'string' ? source : await source.read(), pdfReader);
+  const file = await openFile(
+    typeof source === 'string' ? source : await source.read(),
+    pdfReader,
+    (fraction) => tools.report('opening', fraction),
+  );
   // Columns that go by number say nothing of what they hold, so they are confirmed every time.
   const hasHeader =
     file.type === 'history' && file.table.header.some((name) => !name.startsWith('#'));

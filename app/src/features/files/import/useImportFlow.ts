@@ -64,7 +64,7 @@ export function useImportFlow(): ImportFlow {
   return {
     step,
     progress,
-    open: (source) => run('opening', async (tools) => advance(await openJob(source), tools)),
+    open: (source) => run('opening', async (tools) => advance(await openJob(source, tools), tools)),
     resume: (job) => run(job.statement ? 'checking' : 'reading', (tools) => advance(job, tools)),
     commit: (save) => run('saving', save),
     show,

@@ -39,7 +39,7 @@ function answerOption(
     const [, subject, value] = /^(.+)=(.+)$/.exec(pair) ?? [];
     const answer = value ? read(value.trim()) : null;
     if (!subject || !answer)
-      throw new InvalidArgumentError(`Write it as ${/<(.*)>/.exec(flags)?.[1]}.`);
+      throw new InvalidArgumentError(`Write it as ${/<(.*)>/.exec(flags)?.[1]}: ${description}.`);
     return new Map(earlier).set(keyOf(subject), answer);
   });
 }
@@ -77,7 +77,7 @@ const ANSWERS = [
   }),
   answerOption(
     '--opening <TICKER=PRICE[@RATE]>',
-    'the average cost of shares bought outside the files',
+    'the average cost of shares bought outside the files, and the won paid for a dollar',
     readCost,
   ),
   answerOption(

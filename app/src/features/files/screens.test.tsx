@@ -9,6 +9,7 @@ import { renderScreen } from '../../testing';
 const nodeBuffer = Buffer;
 Object.assign(globalThis, { Buffer: undefined });
 require('@exodus/bytes/encoding.js');
+const { utils, write } = require('@e965/xlsx') as typeof import('@e965/xlsx');
 Object.assign(globalThis, { Buffer: nodeBuffer });
 const { ExportScreen, ImportScreen } = require('./screens') as typeof import('./screens');
 
@@ -34,6 +35,22 @@ it('names what is wrong with a file, and tells phones to paste a PDF', async () 
   await screen.findByText(/PDF의 글자를 모두 복사해 붙여넣어 주세요/);
   expect(entries()).toEqual([]);
 });
+
+it.each(['xlsx', 'biff8'] as const)(
+  'reads the Korean of a workbook saved as %s',
+  async (bookType) => {
+    const rows = [
+      ['date', 'type', 'symbol', 'quantity', 'price'],
+      ['2025-03-04', '매수', '엔비디아', 3, 110.5],
+    ];
+    offer(
+      new Uint8Array(write(utils.book_new(utils.aoa_to_sheet(rows)), { type: 'array', bookType })),
+    );
+    await renderScreen(<ImportScreen />);
+    await press('import-pick');
+    expect(await screen.findByTestId('preview-NVDA')).toHaveTextContent('3주');
+  },
+);
 
 it('reads a CP949 file, asks for the opening cost, imports and exports', async () => {
   const { createMultibyteEncoder } = require('@exodus/bytes/multi-byte.js');

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 
+import { cacheStorage, settingsStorage } from '../../platform/key-value';
 import { currencyAtom } from '../../state/preferences';
 import { credentialsAtom, startSessionAtom } from '../../state/session';
 import { useUserDataActions as userDataActions } from '../../state/user-data';
@@ -47,6 +48,17 @@ test('unsent edits are dropped only when the user says so', async () => {
   await waitFor(() => {
     expect(store.get(credentialsAtom)).toBeNull();
   });
+});
+
+test('signing out clears the cached prices, and no setting', async () => {
+  store.set(startSessionAtom, sessionOf());
+  await cacheStorage.write('cache/sample/closes', { AAPL: [] });
+  await renderScreen(<SettingsScreen />, { language: 'en' });
+  await press('Sign out');
+  await agree();
+  await screen.findByText('Signed out');
+  expect(await cacheStorage.read('cache/sample/closes')).toBeUndefined();
+  expect(settingsStorage.getItem('seohak.currency')).not.toBeNull();
 });
 
 test('the attribution names the provider in use', async () => {

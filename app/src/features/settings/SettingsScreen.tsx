@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { useAtomValue } from 'jotai';
-import Download from 'lucide-react-native/icons/download';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 
 import { useMessages } from '../../i18n';
@@ -49,13 +49,13 @@ export function SettingsScreen(): ReactElement {
             onPress={to('BrokerAccounts')}
           />
           <ListRow
-            icon={Download}
+            icon={FileDown}
             title={t.importing}
             testID="settings-import"
             onPress={to('Import')}
           />
           <ListRow
-            icon={Upload}
+            icon={FileUp}
             title={t.exporting}
             testID="settings-export"
             onPress={to('Export')}

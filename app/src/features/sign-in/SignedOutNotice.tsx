@@ -11,7 +11,7 @@ import { useErasedAccount } from './useErasedAccount';
 /** Stays until it is acted on: a missed toast would leave the user believing their records lost. */
 export function SignedOutNotice(): ReactElement | null {
   const t = useMessages('signIn');
-  const { confirm } = useMessages('common');
+  const { close } = useMessages('common');
   const language = useLanguage();
   const navigation = useAppNavigation();
   const [signedOut, setSignedOut] = useAtom(signedOutByServerAtom);
@@ -37,7 +37,7 @@ export function SignedOutNotice(): ReactElement | null {
         <Notice
           title={t.accountDeleted}
           message={keptEdits > 0 ? t.editsKept(formatCount(keptEdits, language)) : t.copyErased}
-          action={{ label: confirm, onPress: () => setDeletedAccount(null) }}
+          action={{ label: close, onPress: () => setDeletedAccount(null) }}
           testID="account-deleted-notice"
         />
       )}

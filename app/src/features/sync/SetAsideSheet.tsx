@@ -62,7 +62,7 @@ function SetAsideItem({ item }: { item: SetAside }): ReactElement {
           key={label}
           label={label}
           value={value ?? MISSING}
-          hint={now === undefined ? undefined : t.currently(now ?? MISSING)}
+          hint={now === undefined ? undefined : t.currently(now)}
           strong={now !== undefined}
         />
       ))}

@@ -1,9 +1,9 @@
 import type { Entry, EntryKind, UserDocument } from '@seohak/contract';
-import { DEFAULT_ACCOUNT_ID } from '@seohak/ledger';
+import { DEFAULT_ACCOUNT_ID, parseDecimal } from '@seohak/ledger';
 import { isEntry, symbolOfKey, type SetAside } from '@seohak/sync';
 import { useAtomValue } from 'jotai';
 
-import { formatDate, type Messages, useLanguage, useMessages } from '../../i18n';
+import { formatDate, formatQuantity, type Messages, useLanguage, useMessages } from '../../i18n';
 import { useAccountName } from '../../state/ledger';
 import { entriesAtom } from '../../state/user-data';
 
@@ -43,7 +43,9 @@ export function useSetAsideWording({ reason, record }: SetAside): Wording {
     const value = entry[field]?.toString();
     if (value === undefined) return null;
     if (field === 'to_account_id') return accountName(value);
-    return field === 'purchased_on' || field === 'settled_on' ? formatDate(value, language) : value;
+    if (field === 'purchased_on' || field === 'settled_on') return formatDate(value, language);
+    const isText = field === 'note' || field === 'symbol' || field === 'to_symbol';
+    return isText ? value : formatQuantity(parseDecimal(value));
   }
 
   const current = entries.find(({ id }) => id === record.id);

@@ -1,5 +1,8 @@
 import type { questions as ko } from '../ko/import-questions';
 
+const shares = (quantity: string, name: string): string =>
+  `${quantity} ${name} ${quantity === '1' ? 'share' : 'shares'}`;
+
 export const questions: typeof ko = {
   position: (index, total) => `Question ${index} of ${total}`,
   previous: 'Previous',
@@ -10,15 +13,15 @@ export const questions: typeof ko = {
     lead: `The file calls it “${name}”. Your answer is remembered. Skip it if it is not a US stock.`,
   }),
   opening: (name, date, quantity) => ({
-    heading: `What did ${quantity} ${name} cost?`,
+    heading: `What did ${shares(quantity, name)} cost?`,
     lead: `You already held them on ${date}. Importing the earlier period first gives a more exact tax.`,
   }),
   'shares-in': (name, date, quantity) => ({
-    heading: `Where did ${quantity} ${name} come from?`,
+    heading: `Where did ${shares(quantity, name)} come from?`,
     lead: `They arrived on ${date} without a purchase. Shares from your own account keep their cost.`,
   }),
   'shares-out': (name, date, quantity) => ({
-    heading: `Where did ${quantity} ${name} go?`,
+    heading: `Where did ${shares(quantity, name)} go?`,
     lead: `They left on ${date} without a sale. If you skip this, they stay in this account.`,
   }),
   ratio: (name, date) => ({
@@ -27,7 +30,7 @@ export const questions: typeof ko = {
   }),
   split: (name, date, before, after) => ({
     heading: `Do your ${name} lots already count the split?`,
-    lead: `On ${date}, every ${before} became ${after}. How does the file list the trades before that?`,
+    lead: `On ${date}, the shares split ${after} for ${before}. How does the file list the earlier trades?`,
   }),
   asTraded: { title: 'As they were traded', subtitle: 'The split is applied to them' },
   restated: { title: 'Already restated', subtitle: 'Quantities are taken as written' },

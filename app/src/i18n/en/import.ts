@@ -107,7 +107,7 @@ export const importing: typeof ko = {
     },
   },
   account: {
-    target: 'Into account',
+    target: 'Account for this file',
     namedInFile: 'Rows that name an account go into that one.',
     choose: 'Choose an account',
     isNew: (name) => `${name} · new`,
@@ -150,7 +150,7 @@ export const importing: typeof ko = {
     answerAgain: 'Answer the questions again',
   },
   rates: {
-    heading: (count) => `Load base rates (${count})?`,
+    heading: (count) => `Load ${count} base ${count === '1' ? 'rate' : 'rates'}?`,
     use: 'They count as the official 매매기준율, for tax and won paid. They replace loaded rates of the same days.',
     confirm: 'Load',
     saved: 'Base rates loaded',
@@ -160,6 +160,7 @@ export const importing: typeof ko = {
     lead: 'It adds what you lack, and changes or removes nothing.',
     watchlist: 'Watchlist symbols to add',
     settings: 'Accounts and settings to add',
+    count: (count) => count,
     watchlistFull: (symbols) => `The watchlist has no room for ${symbols}.`,
     confirm: 'Restore',
     restored: 'Backup restored',

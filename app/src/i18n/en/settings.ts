@@ -40,10 +40,12 @@ export const settings: typeof ko = {
 
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
-  signOutMessage: 'Your records stay in your account, and are back when you sign in again.',
+  signOutMessage:
+    'Your records leave this device but stay in your account, for when you sign in again.',
   signedOut: 'Signed out',
   copyNotErased: 'You are signed out, but the records on this device could not be erased.',
-  unsentTitle: (count) => `Changes not saved to your account: ${count}`,
+  unsentTitle: (count) =>
+    `${count} ${count === '1' ? 'change is' : 'changes are'} not in your account yet`,
   unsentMessage: 'Keep them on this device, and they can be saved when you next sign in.',
   keepAndSignOut: 'Keep them and sign out',
   discardAndSignOut: 'Discard them and sign out',

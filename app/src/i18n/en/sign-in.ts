@@ -64,6 +64,7 @@ export const signIn: typeof ko = {
     too_many_guesses: 'Too many wrong codes. Try again tomorrow.',
     provider_not_configured: 'This way of signing in is not available.',
     identity_rejected: 'Your account could not be confirmed. Try again.',
+    account_deleted: 'This account was deleted.',
     invalid_nickname: 'Use 2–16 Hangul syllables, letters, digits or underscores.',
     reserved_nickname: 'That nickname is reserved.',
     nickname_taken: 'That nickname, or one like it, is taken.',

@@ -29,7 +29,7 @@ export const sync: typeof ko = {
   refused: 'The server did not accept this edit.',
 
   deletion: (subject) => `Delete: ${subject}`,
-  currently: (value) => `Now ${value}`,
+  currently: (value) => `Now ${value ?? 'empty'}`,
   deletedNow: 'The record is now deleted.',
   watchlist: (symbol) => `${symbol} on the watchlist`,
   documents: {

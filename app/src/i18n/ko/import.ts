@@ -121,7 +121,7 @@ export const importing = {
     },
   },
   account: {
-    target: '넣을 계좌',
+    target: '이 파일을 넣을 계좌',
     namedInFile: '파일에 계좌가 적힌 행은 그 계좌로 들어가요.',
     choose: '계좌 선택',
     isNew: (name: string): string => `${name} · 새 계좌`,
@@ -174,6 +174,7 @@ export const importing = {
     lead: '지금 없는 것만 더해요. 있는 기록은 바꾸거나 지우지 않아요.',
     watchlist: '추가할 관심종목',
     settings: '추가할 계좌와 설정',
+    count: (count: string): string => `${count}개`,
     watchlistFull: (symbols: string): string => `관심종목이 가득 차서 넣지 못해요: ${symbols}`,
     confirm: '복원하기',
     restored: '백업을 복원했어요',

@@ -30,7 +30,7 @@ export const settings = {
 
   signOut: '로그아웃',
   signOutTitle: '로그아웃할까요?',
-  signOutMessage: '기록은 계정에 남아 있어서, 다시 로그인하면 그대로 볼 수 있어요.',
+  signOutMessage: '기록은 이 기기에서만 지워져요. 다시 로그인하면 그대로 볼 수 있어요.',
   signedOut: '로그아웃했어요',
   copyNotErased: '로그아웃했지만, 이 기기에 저장된 기록은 지우지 못했어요.',
   unsentTitle: (count: string): string => `계정에 저장되지 않은 변경이 ${count}건 있어요`,

@@ -10,6 +10,7 @@ const refusals: Record<Schemas['AccountErrorCode'], string> = {
   too_many_guesses: '인증번호를 너무 많이 틀렸어요. 내일 다시 시도해 주세요.',
   provider_not_configured: '지금은 이 방법으로 로그인할 수 없어요.',
   identity_rejected: '계정을 확인하지 못했어요. 다시 시도해 주세요.',
+  account_deleted: '삭제된 계정이에요.',
   invalid_nickname: '한글, 영문, 숫자, 밑줄(_)로 2~16자를 입력해 주세요.',
   reserved_nickname: '쓸 수 없는 닉네임이에요.',
   nickname_taken: '같거나 비슷한 닉네임이 이미 있어요.',

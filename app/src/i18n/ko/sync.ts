@@ -25,7 +25,7 @@ export const sync = {
   refused: '서버가 이 변경을 받지 않았어요.',
 
   deletion: (subject: string): string => `${subject} 삭제`,
-  currently: (value: string): string => `지금은 ${value}`,
+  currently: (value: string | null): string => `지금은 ${value ?? '비어 있어요'}`,
   deletedNow: '지금은 삭제된 기록이에요.',
   watchlist: (symbol: string): string => `관심종목 ${symbol}`,
   documents: {

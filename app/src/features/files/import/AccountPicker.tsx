@@ -49,6 +49,11 @@ export function AccountPicker({
     onChange(choice);
   }
 
+  const canCreate = name.trim() !== '' && !isTaken;
+  function create(): void {
+    if (canCreate) choose({ name: name.trim(), broker });
+  }
+
   const text = value && ('id' in value ? nameOf(value.id) : t.isNew(value.name));
   return (
     <>
@@ -78,13 +83,14 @@ export function AccountPicker({
           error={isTaken ? t.taken : undefined}
           testID="new-account-name"
           onChangeText={setName}
+          onSubmitEditing={create}
         />
         <Button
           variant="secondary"
           label={t.create}
-          disabled={name.trim() === '' || isTaken}
+          disabled={!canCreate}
           testID="new-account"
-          onPress={() => choose({ name: name.trim(), broker })}
+          onPress={create}
         />
       </Sheet>
     </>

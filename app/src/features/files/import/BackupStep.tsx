@@ -55,8 +55,11 @@ export function BackupStep({
           testID="tally-added"
         />
         <FigureRow label={t.preview.duplicates} value={t.entryCount(counted(alreadyThere))} />
-        <FigureRow label={t.backup.watchlist} value={counted(symbols.length)} />
-        <FigureRow label={t.backup.settings} value={counted(restoration.settingCount)} />
+        <FigureRow label={t.backup.watchlist} value={t.backup.count(counted(symbols.length))} />
+        <FigureRow
+          label={t.backup.settings}
+          value={t.backup.count(counted(restoration.settingCount))}
+        />
       </Card>
       {leftOver.length > 0 && (
         <Notice tone="warning" message={t.backup.watchlistFull(leftOver.join(', '))} />

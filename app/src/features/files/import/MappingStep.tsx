@@ -1,6 +1,5 @@
 import { MAPPED_FIELDS, missingFields, type MappedField } from '@seohak/importers';
 import { useForm, useStore } from '@tanstack/react-form';
-import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 
 import { useMessages } from '../../../i18n';
@@ -69,7 +68,7 @@ export function MappingStep({
               title={t.mapping.fields[field]}
               subtitle={column && example(column) ? t.mapping.example(example(column)) : undefined}
               detail={column ?? t.mapping.none}
-              tone={column ? 'ink' : 'muted'}
+              tone={column ? 'ink' : missing.includes(field) ? 'warning' : 'muted'}
               testID={`map-${field}`}
               onPress={() => setChoosing(field)}
             />
@@ -90,7 +89,7 @@ export function MappingStep({
               column === undefined
                 ? t.mapping.none
                 : [column, example(column)].filter(Boolean).join(' · '),
-            icon: column === mapping[choosing] ? Check : undefined,
+            chosen: column === mapping[choosing],
             testID: `column-${column ?? 'none'}`,
             onPress: () => choose(choosing, column),
           }))}

@@ -6,17 +6,15 @@ import type { ReactElement } from 'react';
 import { formatDate, formatQuantity, useLanguage, useMessages } from '../../../i18n';
 import { useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { ListRow, Stack, Text, type Tone } from '../../../ui';
+import { ListRow, Stack, Text } from '../../../ui';
 
 function Figures({
   main,
   note,
-  tone = 'muted',
   testID,
 }: {
   main: string;
   note?: string;
-  tone?: Tone;
   testID?: string;
 }): ReactElement {
   return (
@@ -25,7 +23,7 @@ function Figures({
         {main}
       </Text>
       {note !== undefined && (
-        <Text variant="caption" tone={tone} align="right">
+        <Text variant="caption" tone="muted" align="right">
           {note}
         </Text>
       )}
@@ -86,17 +84,12 @@ export function HoldingRow({
           quantity === ZERO ? `${symbol} · ${t.closed}` : `${symbol} · ${t.cost(money.usd(cost))}`
         }
         trailing={
-          <Figures
-            main={t.shares(formatQuantity(quantity))}
-            note={check?.agrees ? t.balanceAgrees : undefined}
-            tone="success"
-            testID={`preview-${symbol}`}
-          />
+          <Figures main={t.shares(formatQuantity(quantity))} testID={`preview-${symbol}`} />
         }
       />
-      {!!warning && (
-        <Text variant="caption" tone="warning">
-          {warning}
+      {(!!warning || check?.agrees) && (
+        <Text variant="caption" tone={warning ? 'warning' : 'success'}>
+          {warning || t.balanceAgrees}
         </Text>
       )}
     </Stack>

@@ -51,7 +51,7 @@ export function QuestionsStep({
   // An unanswered split question would not leave rows out, but count them wrongly.
   const skippable = open.filter(({ kind }) => kind !== 'restated');
   const footer = (
-    <Row>
+    <Row align="stretch">
       {given.length > 0 && (
         <Button
           grow
@@ -88,7 +88,7 @@ export function QuestionsStep({
     <StepScreen
       key={question.key}
       flow={flow}
-      overline={t.position(position, questions.length)}
+      overline={questions.length > 1 ? t.position(position, questions.length) : undefined}
       {...useWording(question)}
       footer={footer}
     >

@@ -30,8 +30,7 @@ export function SpellingStep({
   return (
     <StepScreen
       flow={flow}
-      overline={question.example}
-      heading={question.kind === 'date-order' ? t.whichDate : t.whichNumber}
+      heading={`${question.example}\n${question.kind === 'date-order' ? t.whichDate : t.whichNumber}`}
       lead={t.lead}
     >
       <Card>

@@ -1,6 +1,6 @@
 import { FILE_LIMITS } from '@seohak/importers';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import FileUp from 'lucide-react-native/icons/file-up';
+import FileDown from 'lucide-react-native/icons/file-down';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -71,7 +71,7 @@ export function StartStep({
       )}
       <Card style={[styles.target, drop.isOver && styles.over]}>
         <View style={styles.disc}>
-          <FileUp size={26} color={colors.ink} />
+          <FileDown size={26} color={colors.ink} />
         </View>
         <Text variant="heading" role="heading" aria-level={2} align="center">
           {drop.isOver ? t.dropHere : t.invitation}

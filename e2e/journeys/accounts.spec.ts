@@ -72,7 +72,7 @@ test('a guest signs in, merges, signs out, comes back and deletes the account', 
     await phone.seeText('계정을 삭제했어요');
     await phone.see('settings-sign-in');
   });
-  expect(await outcomeOf(account.api.GET('/me'))).toBe('401 unauthorized');
+  expect(await outcomeOf(account.api.GET('/me'))).toBe('401 account_deleted');
   expect(await server.sql('SELECT id FROM profiles UNION SELECT id FROM entries')).toEqual([]);
   expect(JSON.stringify(await context.storageState({ indexedDB: true }))).not.toMatch(
     /새벽매수|@example\.com|purchased_on/,
@@ -139,6 +139,35 @@ test('signing out offline asks about unsent edits, and kept ones are sent at the
   await expect.poll(() => sessionCount(server)).toBe(1);
   await signInOn(phone, server, account.email);
   await expect.poll(() => symbolsOf(account)).toEqual(['MSFT']);
+});
+
+test('deletion on another device erases the copy here, and an unsent edit can still be merged', async ({
+  page,
+  context,
+  server,
+}) => {
+  const account = await signIn(server, { nickname: '장기투자' });
+  await openSignedIn(context, account);
+  const phone = await openApp(page);
+  await recordPurchase(phone, 'AAPL', '10', '100');
+  await expect.poll(() => lotsOf(account)).toHaveLength(1);
+  await phone.seeNo('pending-icon');
+  await phone.setOffline(true);
+  await addToWatchlist(phone, ['MSFT']);
+  await answerOf(account.api.DELETE('/me'));
+
+  await phone.setOffline(false);
+  await phone.see('account-deleted-notice', '변경 1건만 남겼어요');
+  expect(JSON.stringify(await context.storageState({ indexedDB: true }))).not.toMatch(
+    /장기투자|purchased_on/,
+  );
+  const again = await signIn(server, { email: account.email, nickname: '새출발' });
+  await phone.tap('open-settings');
+  await phone.tap('settings-sign-in');
+  await enterEmailAndCode(phone, server, account.email);
+  await phone.see('merge-entries', '0건 추가');
+  await phone.tap('merge-accept');
+  await expect.poll(() => symbolsOf(again)).toEqual(['MSFT']);
 });
 
 test('with the server unreachable, a guest stays a guest and can retry', async ({

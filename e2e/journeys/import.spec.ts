@@ -1,38 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from '../support/browser-test';
+import { confirm, csv, fixture, paste, pick } from '../support/import-page';
+import { shown } from '../support/shown';
 import { signIn } from '../support/sign-in';
 import { openSignedIn } from '../support/sign-in-page';
 
-const fixture = (path: string) =>
-  fileURLToPath(new URL(`../../packages/importers/fixtures/${path}`, import.meta.url));
-const csv = (text: string) => ({
-  name: 'file.csv',
-  mimeType: 'text/csv',
-  buffer: Buffer.from(text),
-});
 const RATES = csv('date,rate\n2024-03-07,1335.70\n2024-05-31,1376.50\n2024-12-05,1413.00\n');
-/** Screens further down the stack stay in the page. */
-const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
-
-async function pick(page: Page, file: string | ReturnType<typeof csv>, button = 'import-pick') {
-  const chooser = page.waitForEvent('filechooser');
-  await shown(page, button).click();
-  await (await chooser).setFiles(file);
-}
-
-async function paste(page: Page, text: string) {
-  await page.getByTestId('import-paste').click();
-  await page.getByTestId('import-pasted').fill(text);
-  await page.getByTestId('import-read-pasted').click();
-}
-
-async function confirm(page: Page) {
-  await page.getByTestId('import-confirm').click();
-  await expect(page.getByTestId('import-done')).toBeVisible();
-}
 
 async function download(page: Page, button: string) {
   const started = page.waitForEvent('download');
@@ -125,7 +100,9 @@ test('pasted rows are mapped and asked about once', async ({ page }) => {
   await expect(page.getByText('2025년 4월 3일', { exact: true }).last()).toBeVisible();
   await confirm(page);
 
-  await page.getByTestId('import-another').click();
+  await page.getByTestId('import-undo').click();
+  await page.getByText('다시 넣기').click();
+  await expect(page.getByTestId('undo-mapped')).toBeVisible();
   await paste(page, rows('2025-05-01'));
   await expect(page.getByTestId('preview-TINY')).toHaveText('6주');
 });

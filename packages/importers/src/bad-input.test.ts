@@ -137,10 +137,11 @@ it('counts a fee once where the amount includes it', async () => {
 });
 
 it("keeps a ledger file's impossible rate, and names its row", async () => {
-  const { plan } = await imported(
+  const { device, plan } = await imported(
     `${HEADER},rate,base_rate\n2025-01-02,buy,ZZZ,1,50,,1400,1350\n2025-01-03,buy,ZZZ,1,50,,,1.35\n`,
   );
   expect(plan.entries.map(({ base_rate }) => base_rate)).toEqual(['1350', '1.35']);
+  expect(device.figures().holdings).toEqual([['ZZZ', '2', '100.00', null]]);
   expect(plan.impossibleRates).toEqual([{ row: 3, value: '1.35' }]);
 });
 

@@ -2,7 +2,7 @@ import {
   accountKey,
   blankAccount,
   BROKER_IDS,
-  BROKERS,
+  brokerName,
   COST_METHODS,
   methodOf,
   readAccounts,
@@ -47,9 +47,7 @@ export function suggestAccount(
   language: 'ko' | 'en',
 ): AccountChoice {
   const own = readAccounts(documents).find((account) => account.broker === broker);
-  return own
-    ? { id: own.id }
-    : { name: BROKERS[broker][language === 'ko' ? 'nameKo' : 'nameEn'], broker };
+  return own ? { id: own.id } : { name: brokerName(broker, language), broker };
 }
 
 /** The user's accounts, with those that an import adds. */

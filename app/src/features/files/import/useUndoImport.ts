@@ -3,7 +3,7 @@ import { getDefaultStore } from 'jotai';
 
 import { useMessages } from '../../../i18n';
 import { documentsAtom, entriesAtom } from '../../../state/user-data';
-import { toast } from '../../../ui';
+import { offerUndo } from '../../../ui';
 import { useSaveEdits } from '../../../widgets/useSaveEdits';
 import { counted } from '../counted';
 
@@ -23,9 +23,7 @@ export function useUndoImport(): (batch: Batch) => Promise<boolean> {
         .map((key) => ({ key, value: documents.get(key) })),
     };
     if (!(await save(edits))) return false;
-    toast(t.undone(counted(removed.entries.length)), {
-      action: { label: t.redo, onClick: () => void save(removed) },
-    });
+    offerUndo(t.undone(counted(removed.entries.length)), t.redo, () => void save(removed));
     return true;
   };
 }

@@ -2,7 +2,8 @@
 import { accountKey } from '@seohak/ledger';
 import { purchase } from '@seohak/sync/testing';
 import { answerOf } from '@seohak/contract';
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
+import { browserDevice } from '../acceptance/browser-device';
 import type { TestServer } from '../support/server';
 import { signIn } from '../support/sign-in';
 import { openSignedIn } from '../support/sign-in-page';
@@ -33,3 +34,5 @@ export async function openLedger(context: BrowserContext, server: TestServer, en
   await device.sync();
   await openSignedIn(context, user);
 }
+
+export const deviceOf = (page: Page) => browserDevice(page.context(), page, page.url());

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
 import { Text, type Tone } from './Text';
 import { space, TOUCH_TARGET, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -21,6 +21,9 @@ interface ListRowProps {
   testID?: string;
 }
 
+/** A title wraps down to this width. With less, the detail takes a line of its own. */
+const TITLE_WIDTH = 72;
+
 export function ListRow({
   title,
   subtitle,
@@ -32,24 +35,27 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {Icon && <Icon size={20} color={colors[tone]} />}
-      <Stack gap={0} grow>
-        <Text variant="row" tone={tone}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" tone="muted">
-            {subtitle}
+      <Row wrap grow gap={space.md} style={styles.texts}>
+        <Stack gap={0} style={[styles.titles, { flexBasis: TITLE_WIDTH * fontScale }]}>
+          <Text variant="row" tone={tone}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {detail !== undefined && (
+          <Text tone="muted" align="right" style={styles.detail}>
+            {detail}
           </Text>
         )}
-      </Stack>
-      {detail !== undefined && (
-        <Text tone="muted" align="right" style={styles.detail}>
-          {detail}
-        </Text>
-      )}
+      </Row>
       {trailing === undefined && onPress ? (
         <ChevronRight size={18} color={colors.muted} />
       ) : (
@@ -114,6 +120,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.xs,
   },
-  detail: { maxWidth: '64%' },
+  texts: { rowGap: 0 },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexShrink: 1, marginLeft: 'auto' },
   switch: { height: 28 },
 });

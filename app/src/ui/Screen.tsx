@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for a screen with a list of its own, which takes its pull from `useRefresh`. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   surface?: 'page' | 'card';
   onRefresh?: () => Promise<unknown>;
   testID?: string;
@@ -32,6 +33,7 @@ export function Screen({
   banner,
   footer,
   scroll = true,
+  scrollRef,
   surface = 'page',
   onRefresh,
   testID,
@@ -55,6 +57,7 @@ export function Screen({
         {tab && <Sections slot="tabNotice" />}
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             testID={testID && `${testID}-scroll`}
             keyboardShouldPersistTaps="handled"

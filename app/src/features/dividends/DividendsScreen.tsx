@@ -11,7 +11,7 @@ import { CardList } from '../../ui/CardList';
 import { MarketStatusBar } from '../../widgets';
 import { UserDataGate } from '../../widgets/UserDataGate';
 import { YearPicker } from '../../widgets/YearPicker';
-import { dividendYearAtom, yearsWithDividendsAtom } from './atoms';
+import { dividendYearAtom, proposalsAtom, yearsWithDividendsAtom } from './atoms';
 import { ProposalsCard, ProposalsNotice } from './ProposalsCard';
 import { historyItems, HistoryRow } from './rows';
 import { ThresholdCard } from './ThresholdCard';
@@ -25,6 +25,7 @@ function Dividends(): ReactElement {
   const [chosen, choose] = useState<number>();
   const year = useAtomValue(dividendYearAtom(chosen ?? years[0] ?? current));
   const items = useMemo(() => historyItems(year), [year]);
+  const hasProposals = useAtomValue(proposalsAtom).length > 0;
   const record = {
     label: t.record,
     onPress: () => navigation.navigate('EntryForm', { kind: 'dividend' }),
@@ -60,7 +61,7 @@ function Dividends(): ReactElement {
           <>
             {items.length > 0 && <YearCard year={year} />}
             <ProposalsCard />
-            {items.length === 0 && (
+            {items.length === 0 && !hasProposals && (
               <Card>
                 <EmptyState icon={Coins} title={t.empty} message={t.emptyHelp} action={record} />
               </Card>

@@ -78,7 +78,7 @@ export function ProposalRow({
           {name} {money.usd(proposal.net)}
         </Text>
         <Text variant="caption" tone="muted">
-          {hasAccounts ? `${detail} · ${nameOf(accountId)}` : detail}
+          {hasAccounts ? `${detail}\n${nameOf(accountId)}` : detail}
         </Text>
       </Stack>
       <Button

@@ -30,7 +30,7 @@ export function EntryField({
   isNew,
   inputRef,
   onSubmit,
-}: EntryFieldProps): ReactElement | null {
+}: EntryFieldProps): ReactElement {
   const t = useMessages('entryForm');
   const language = useLanguage();
   const accounts = useAtomValue(accountsAtom);
@@ -53,7 +53,6 @@ export function EntryField({
   switch (field) {
     case 'account_id':
     case 'to_account_id':
-      if (accounts.length < 2 && values.kind !== 'transfer') return null;
       return (
         <FieldFrame {...frame}>
           <ChipGroup

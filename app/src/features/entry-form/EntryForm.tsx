@@ -1,10 +1,12 @@
 import type { Entry } from '@seohak/contract';
+import { useAtomValue } from 'jotai';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { formatDate, useLanguage, useMessages } from '../../i18n';
+import { hasAccountsAtom } from '../../state/ledger';
 import {
   Button,
   IconButton,
@@ -12,20 +14,20 @@ import {
   Row,
   Screen,
   space,
-  Stack,
   SwitchRow,
   toast,
   useDiscardGuard,
 } from '../../ui';
 import { useDeleteEntry } from '../../widgets/useDeleteEntry';
 import { EntryField } from './EntryField';
-import { labelOf } from './field-text';
+import { detailsLabelOf } from './field-text';
 import { KindChooser } from './KindChooser';
 import { withKind } from './model/changes';
 import { type Field, type FormValues, isTrade, layoutOf } from './model/values';
 import { SymbolField } from './SymbolField';
 import { TradeTotal } from './TradeTotal';
 import { useEntryForm } from './useEntryForm';
+import { useRevealField } from './useRevealField';
 
 interface EntryFormProps {
   initial: FormValues;
@@ -41,7 +43,8 @@ export function EntryForm({ initial, edited, onAnother }: EntryFormProps): React
   const form = useEntryForm(initial, edited);
   const leave = useDiscardGuard(form.isDirty);
   const deleteEntry = useDeleteEntry();
-  const inputs = useRef(new Map<Field, TextInput | null>());
+  const hasAccounts = useAtomValue(hasAccountsAtom);
+  const { scrollRef, contentRef, frameRef, inputRef, reveal } = useRevealField();
   const { values, errors } = form;
   const { kind } = values;
   const { main, details } = layoutOf(values);
@@ -54,14 +57,7 @@ export function EntryForm({ initial, edited, onAnother }: EntryFormProps): React
     const found = await form.submit(onSaved);
     if (details.some((field) => field in found)) setExpanded(true);
     const first = (['symbol', ...main, ...details] as const).find((field) => field in found);
-    if (!first) return;
-    // Focus scrolls a text field into view. Any other field's error may be off the screen.
-    const input = inputs.current.get(first);
-    if (input) input.focus();
-    else
-      toast.error(t.problemIn(labelOf(first, kind, t), found[first] ?? ''), {
-        id: 'entry-problem',
-      });
+    if (first) reveal(first);
   };
   const another = (): void => {
     toast(t.saved);
@@ -70,21 +66,24 @@ export function EntryForm({ initial, edited, onAnother }: EntryFormProps): React
   const remove = async (entry: Entry): Promise<void> => {
     if (await deleteEntry(entry)) leave();
   };
-  const draw = (field: Field): ReactElement => (
-    <EntryField
-      key={field}
-      field={field}
-      form={form}
-      isNew={!edited}
-      inputRef={(input) => void inputs.current.set(field, input)}
-      onSubmit={() => void submit(leave)}
-    />
-  );
+  const draw = (field: Field): ReactElement | false =>
+    (field !== 'account_id' || hasAccounts || kind === 'transfer') && (
+      <View key={field} ref={frameRef(field)}>
+        <EntryField
+          field={field}
+          form={form}
+          isNew={!edited}
+          inputRef={inputRef(field)}
+          onSubmit={() => void submit(leave)}
+        />
+      </View>
+    );
 
   return (
     <Screen
       title={edited ? t.editTitle : t.newTitles[kind]}
       surface="card"
+      scrollRef={scrollRef}
       testID="entry-form"
       actions={
         edited && (
@@ -100,7 +99,7 @@ export function EntryForm({ initial, edited, onAnother }: EntryFormProps): React
         <>
           {errors.ledger && <Notice tone="danger" message={errors.ledger} testID="ledger-error" />}
           <TradeTotal form={form} />
-          <Row>
+          <Row align="stretch">
             {onAnother && kind === 'opening' && (
               <Button
                 grow
@@ -122,7 +121,7 @@ export function EntryForm({ initial, edited, onAnother }: EntryFormProps): React
         </>
       }
     >
-      <Stack gap={space.lg}>
+      <View ref={contentRef} style={{ gap: space.lg }}>
         {(!edited || isTrade(kind)) && (
           <KindChooser
             value={kind}
@@ -131,7 +130,9 @@ export function EntryForm({ initial, edited, onAnother }: EntryFormProps): React
           />
         )}
         {intro && <Notice message={intro} />}
-        <SymbolField form={form} isNew={!edited} />
+        <View ref={frameRef('symbol')}>
+          <SymbolField form={form} isNew={!edited} />
+        </View>
         {main.map(draw)}
         {initial.isRestated && edited?.shares_as_of && (
           <SwitchRow
@@ -148,12 +149,12 @@ export function EntryForm({ initial, edited, onAnother }: EntryFormProps): React
                 compact
                 variant="plain"
                 icon={ChevronDown}
-                label={kind === 'opening' ? t.dateAndNote : t.details}
+                label={detailsLabelOf(kind, t)}
                 testID="entry-details"
                 onPress={() => setExpanded(true)}
               />
             )}
-      </Stack>
+      </View>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { usTradeDate } from '@seohak/contract';
-import { ALL_ACCOUNTS, DEFAULT_ACCOUNT_ID, toStoredAccountId } from '@seohak/ledger';
+import { ALL_ACCOUNTS, DEFAULT_ACCOUNT_ID } from '@seohak/ledger';
 import { useStore } from 'jotai';
 import { type ReactElement, useState } from 'react';
 
@@ -36,13 +36,16 @@ function likelyAccount(atoms: ReturnType<typeof useStore>, symbol: string): stri
 function NewEntry({ symbol = '', kind }: Params): ReactElement {
   const atoms = useStore();
   const [round, setRound] = useState(0);
-  const [initial, setInitial] = useState(() =>
-    valuesOf(isEntryKind(kind) ? kind : 'buy', {
+  const [initial, setInitial] = useState(() => {
+    const accountId = likelyAccount(atoms, symbol);
+    const other = atoms.get(accountsAtom).find(({ id, broker }) => broker && id !== accountId);
+    return valuesOf(isEntryKind(kind) ? kind : 'buy', {
       symbol,
       purchased_on: usTradeDate(Math.min(marketNow(), Date.now())),
-      account_id: toStoredAccountId(likelyAccount(atoms, symbol)),
-    }),
-  );
+      account_id: accountId,
+      to_account_id: other?.id,
+    });
+  });
   const startAnother = (saved: FormValues): void => {
     const { purchased_on, account_id } = saved;
     setInitial({ ...valuesOf(saved.kind, { purchased_on }), account_id });

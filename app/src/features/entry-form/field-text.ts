@@ -32,6 +32,12 @@ export function hintOf(field: Field, kind: EntryKind, t: Catalog): string | unde
   return hints[field];
 }
 
+/** The button that shows the rest of the form. */
+export function detailsLabelOf(kind: EntryKind, t: Catalog): string {
+  if (kind === 'opening') return t.dateAndNote;
+  return kind === 'transfer' ? t.feeAlone : t.details;
+}
+
 export function unitOf(field: Field): '$' | '₩' | undefined {
   if (field.endsWith('_usd')) return '$';
   return field.endsWith('rate') ? '₩' : undefined;

@@ -11,8 +11,8 @@ import { currencyAtom } from '../../state/preferences';
 import { Card, EmptyState, ErrorState, Notice, Screen, Segmented, Skeleton } from '../../ui';
 import { CurrencyToggle, MarketStatusBar } from '../../widgets';
 import { AccountFilter } from '../../widgets/AccountFilter';
+import { SymbolsNotice } from '../../widgets/SymbolsNotice';
 import { UserDataGate } from '../../widgets/UserDataGate';
-import { useSymbolList } from '../../widgets/useSymbolList';
 import { RANGE_NAMES, type RangeName, startOfRange } from './ranges';
 import { ReturnCards } from './ReturnCards';
 import { ValueCard } from './ValueCard';
@@ -22,10 +22,9 @@ function HistoryContent(): ReactElement {
   const portfolio = useMessages('portfolio');
   const common = useMessages('common');
   const navigation = useAppNavigation();
-  const list = useSymbolList();
   const isOnline = useAtomValue(onlineAtom);
   const isDemo = useAtomValue(isDemoAtom);
-  const { history, status, retry } = useHistory(useAtomValue(currencyAtom));
+  const { history, status, isStale, retry } = useHistory(useAtomValue(currencyAtom));
   const [rangeName, setRangeName] = useState<RangeName>('year');
   const from = startOfRange(rangeName, useAtomValue(usDateAtom));
   const range = useMemo(() => historyRange(history, from), [history, from]);
@@ -38,14 +37,14 @@ function HistoryContent(): ReactElement {
       </Card>
     );
   }
-  if (history.days.length < 2) {
+  if (status === 'failed' || history.days.length < 2) {
     const record = {
       label: portfolio.recordPurchase,
       onPress: () => navigation.navigate('EntryForm'),
     };
     return (
       <Card>
-        {status === 'failed' ? (
+        {status === 'failed' && history.days.length > 0 ? (
           <ErrorState message={isOnline ? undefined : common.offlineError} onRetry={retry} />
         ) : (
           <EmptyState
@@ -59,10 +58,11 @@ function HistoryContent(): ReactElement {
     );
   }
   const { estimated, rateDoubt } = history;
+  const lacksRate = range.gain === null || range.points.some(({ putIn }) => putIn === null);
   return (
     <>
       {isDemo && <Notice message={portfolio.demoNotice} />}
-      {status === 'failed' && (
+      {isStale && isOnline && (
         <Notice tone="warning" message={t.stale} action={{ label: common.retry, onPress: retry }} />
       )}
       <ValueCard range={range}>
@@ -77,9 +77,9 @@ function HistoryContent(): ReactElement {
           }))}
         />
       </ValueCard>
-      {range.gain === null && <Notice tone="warning" message={t.missingRate} />}
+      {lacksRate && <Notice tone="warning" message={t.missingRate} />}
       <ReturnCards range={range} />
-      {estimated.length > 0 && <Notice message={t.estimated(list(estimated))} />}
+      <SymbolsNotice symbols={estimated} message={t.estimated} />
       {rateDoubt === 'estimated' && <Notice message={t.estimatedRates} />}
     </>
   );

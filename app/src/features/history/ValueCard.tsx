@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate, useLanguage, useMessages } from '../../i18n';
 import { currencyAtom, hideAmountsAtom } from '../../state/preferences';
-import { Card, Row, Stack, Text, toneOf, useTheme } from '../../ui';
+import { Card, ChangeText, Row, Stack, Text, toneOf, useTheme } from '../../ui';
 import { HistoryChart } from '../../ui/charts';
 import { axisLabel } from './axis-label';
 import { useHistoryMoney } from './useHistoryMoney';
@@ -57,21 +57,26 @@ export function ValueCard({ range: { points, gain }, children }: ValueCardProps)
         <Text variant="hero" fit testID="history-value">
           {format(last?.value)}
         </Text>
-        <Text variant="row" tone={tone} testID="history-gain">
-          {t.gain(gainText)}
-        </Text>
+        <Row wrap gap={6} style={styles.wrapping}>
+          <ChangeText text={gainText} testID="history-gain" />
+          <Text variant="caption" tone="muted">
+            {t.gain}
+          </Text>
+        </Row>
       </Stack>
       <HistoryChart
         label={t.chart}
         lines={lines}
         formatValue={(value) => (isHidden ? '' : axisLabel(value, sign, language))}
-        formatDay={(index) => dateOf(index).slice(2).replace(/-/g, '.')}
+        formatDay={(index) =>
+          t.axisDay(dateOf(index).slice(2, 4), dateOf(index).slice(5, 7), dateOf(index).slice(8))
+        }
         read={(index) => ({
           title: formatDate(dateOf(index), language),
           lines: SERIES.map(({ name }) => `${t[name]} ${format(points[index]?.[name])}`),
         })}
       />
-      <Row wrap gap={14} style={styles.legend}>
+      <Row wrap gap={14} style={styles.wrapping}>
         {lines.map(({ name, color }) => (
           <Row key={name} gap={5}>
             <View style={[styles.swatch, { backgroundColor: color }]} />
@@ -87,6 +92,6 @@ export function ValueCard({ range: { points, gain }, children }: ValueCardProps)
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: 2 },
+  wrapping: { rowGap: 2 },
   swatch: { width: 12, height: 3, borderRadius: 2 },
 });

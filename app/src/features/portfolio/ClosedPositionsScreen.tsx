@@ -42,6 +42,7 @@ function ClosedRow({ holding }: { holding: Holding }): ReactElement {
 
 export function ClosedPositionsScreen(): ReactElement {
   const t = useMessages('portfolio');
+  const isWon = useMoney().currency === 'KRW';
   const { closed } = useAtomValue(holdingsAtom);
   return (
     <UserDataGate title={t.closed}>
@@ -51,7 +52,7 @@ export function ClosedPositionsScreen(): ReactElement {
           items={closed}
           keyOf={({ symbol }) => symbol}
           renderRow={(holding) => <ClosedRow holding={holding} />}
-          heading={<Text variant="row">{t.realized}</Text>}
+          heading={<Text variant="row">{isWon ? t.realizedInWon : t.realized}</Text>}
           before={<AccountFilter />}
           after={
             closed.length === 0 && (

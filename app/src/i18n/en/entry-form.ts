@@ -73,6 +73,7 @@ export const entryForm: typeof ko = {
   allShares: (quantity) => `All ${quantity}`,
   total: 'Total',
   details: 'Fees and exchange rate',
+  feeAlone: 'Add a fee',
   dateAndNote: 'Date and note',
   clearDate: 'Clear the date',
   restated: 'Already adjusted for splits',
@@ -104,7 +105,6 @@ export const entryForm: typeof ko = {
   oversold: (available) => `More than the ${available} held on that day.`,
   leavesShort: (date) =>
     `This would leave too few shares for the entry of ${date}. Change that one first.`,
-  problemIn: (field, problem) => `${field}: ${problem}`,
   ledgerFull: 'No more entries can be saved. Delete some that you do not need.',
   gone: 'This entry has been deleted',
   cannotEdit: 'This version cannot edit this entry',

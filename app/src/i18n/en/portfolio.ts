@@ -7,7 +7,7 @@ export const portfolio: typeof ko = {
   totalCostAtTodaysRate: "Total cost (at today's rate)",
   totalReturn: 'Total return',
   today: "Today's P/L",
-  todayWithTrades: "With today's trades at their prices",
+  todayWithTrades: 'Today, from trade prices',
   todayShort: (amount) => `Today ${amount}`,
   paid: 'Won paid',
   currencyGain: 'Currency gain',
@@ -77,7 +77,8 @@ export const portfolio: typeof ko = {
   showInDollars: 'Show in dollars',
   oversold: (symbols) => `More was sold or moved than was held: ${symbols}`,
   restated: (symbols) => `Some entries seem to be already adjusted for a split: ${symbols}`,
-  unreadable: (count) => `Entries that this version cannot read: ${count}. Please update the app.`,
+  unreadable: (count) =>
+    `This version cannot read ${count === 1 ? '1 entry' : `${count} entries`}. Update the app.`,
   review: 'Review',
 
   entries: (count) => `${count} ${count === '1' ? 'entry' : 'entries'}`,

@@ -9,7 +9,7 @@ export const brokerAccounts = {
   all: '전체',
   broker: '증권사',
   name: '이름',
-  nameHint: '같은 증권사를 여러 개 쓴다면 구분되게 적어 주세요.',
+  nameHint: '한 증권사에 계좌가 여럿이면 구분되게 적어 주세요.',
   ria: '국내시장 복귀계좌(RIA)',
   riaDetail: '2026년 양도소득세 공제에 반영해요.',
   problems: {

@@ -71,6 +71,7 @@ export const entryForm = {
   allShares: (quantity: string): string => `전량 ${quantity}주`,
   total: '거래금액',
   details: '수수료·환율 입력',
+  feeAlone: '수수료 입력',
   dateAndNote: '기준일·메모 입력',
   clearDate: '결제일 비우기',
   restated: '분할을 반영한 수량·단가예요',
@@ -102,7 +103,6 @@ export const entryForm = {
   oversold: (available: string): string => `그날 보유한 ${available}주보다 많아요.`,
   leavesShort: (date: string): string =>
     `이렇게 저장하면 ${date} 기록에 쓸 주식이 모자라요. 그 기록을 먼저 고쳐 주세요.`,
-  problemIn: (field: string, problem: string): string => `${field}: ${problem}`,
   ledgerFull: '기록을 더 저장할 수 없어요. 필요 없는 기록을 지워 주세요.',
   gone: '이 기록은 삭제됐어요',
   cannotEdit: '이 버전에서는 고칠 수 없는 기록이에요',

@@ -5,7 +5,7 @@ export const portfolio = {
   totalCostAtTodaysRate: '매입금액 (오늘 환율)',
   totalReturn: '평가손익',
   today: '오늘 손익',
-  todayWithTrades: '오늘 거래가 기준',
+  todayWithTrades: '오늘 손익 (체결가 기준)',
   todayShort: (amount: string): string => `오늘 ${amount}`,
   paid: '원화 매입금액',
   currencyGain: '환차익',

@@ -147,6 +147,7 @@ export const tax = {
 
   whatIf: '지금 판다면?',
   whatIfHolding: '세금이 얼마나 달라질지 계산해요',
+  countsIn: (year: number): string => `${year}년 손익에 들어가요`,
   lastTradeDate: (date: string, year: number): string =>
     `${date}(미국)까지 팔아야 ${year}년 손익에 들어가요`,
   checkNotice: '마지막 매도일은 증권사 공지를 확인해 주세요.',
@@ -158,7 +159,7 @@ export const tax = {
   holding: '종목',
   account: '계좌',
   quantity: '수량',
-  price: '매도 단가',
+  price: '매도 단가 (달러)',
   held: (quantity: string): string => `보유 ${quantity}주`,
   allShares: '전량',
   fitsAllowance: (quantity: string): string => `기본공제 안에서 ${quantity}주`,
@@ -175,7 +176,7 @@ export const tax = {
   taxAfter: '매도 후 예상 세금',
   settlesOn: '결제일',
   whatIfBasis: (rate: string): string =>
-    `결제일 환율을 지금과 같은 ${rate}으로 가정한 추정치예요. 매도 수수료는 빠져 있어요.`,
+    `지금 환율(${rate})로 결제된다고 가정한 추정치예요. 매도 수수료는 빠져 있어요.`,
   repurchaseWarning: '이동평균 계좌예요. 판 날 다시 사면 증권사에 따라 손실이 줄어들 수 있어요.',
   nothingHeld: '보유 중인 종목이 없어요',
   recordPurchase: '매수 기록',

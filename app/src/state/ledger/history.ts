@@ -29,11 +29,18 @@ const historyAtom = atomFamily((currency: HistoryCurrency) =>
   ),
 );
 
+interface HistoryState extends ReferenceState {
+  history: History;
+  /** The latest closes did not arrive, and it rests on the saved ones. */
+  isStale: boolean;
+}
+
 /** The history is ready as soon as the device holds closes, whether or not the server answers. */
-export function useHistory(currency: HistoryCurrency): ReferenceState & { history: History } {
+export function useHistory(currency: HistoryCurrency): HistoryState {
   const history = useAtomValue(historyAtom(currency));
   const hasCloses = useAtomValue(closesAtom).size > 0;
   const { status, retry } = useCloses();
-  const isUsable = hasCloses && (status === 'failed' || history.estimated.length === 0);
-  return { history, status: isUsable ? 'ready' : status, retry };
+  const isStale = hasCloses && status === 'failed';
+  const isUsable = isStale || (hasCloses && history.estimated.length === 0);
+  return { history, status: isUsable ? 'ready' : status, isStale, retry };
 }

@@ -93,7 +93,7 @@ export function draftOf(values: FormValues, base: EntryDraft): EntryDraft {
 const MAY_BE_ZERO: readonly string[] = ['fee_usd', 'tax_usd'];
 
 function explain({ field, problem }: EntryFault): Problem {
-  if (field === 'symbol') return 'no_symbol';
+  if (field === 'symbol' || (field === 'to_symbol' && problem === 'required')) return 'no_symbol';
   if (field === 'quantity' && problem === 'too_large') return 'too_many_shares';
   if (field === 'unit_price_usd' && problem === 'too_precise') return 'price_too_precise';
   if (problem === 'not_positive' && MAY_BE_ZERO.includes(field)) return 'negative';

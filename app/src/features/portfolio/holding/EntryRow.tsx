@@ -59,9 +59,13 @@ export const EntryRow = memo(function EntryRow(line: EntryLine): ReactElement {
           )}
         </Row>
         {details.length > 0 && (
-          <Text variant="caption" tone="muted">
-            {details.join(' · ')}
-          </Text>
+          <Row wrap gap={4} style={styles.line}>
+            {details.map((detail, index) => (
+              <Text key={detail} variant="caption" tone="muted" style={styles.detail}>
+                {index < details.length - 1 ? `${detail} ·` : detail}
+              </Text>
+            ))}
+          </Row>
         )}
         {entry.note && (
           <Text variant="caption" tone="muted" numberOfLines={2}>
@@ -76,5 +80,6 @@ export const EntryRow = memo(function EntryRow(line: EntryLine): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: CARD_INSET, paddingVertical: 13 },
   line: { rowGap: 0 },
+  detail: { flexShrink: 1 },
   end: { marginLeft: 'auto' },
 });

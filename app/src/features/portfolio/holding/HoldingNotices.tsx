@@ -1,35 +1,63 @@
-import type { Holding } from '@seohak/ledger';
+import { type Holding, ZERO } from '@seohak/ledger';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { formatDate, formatQuantity, useLanguage, useMessages } from '../../../i18n';
+import { formatDate, useLanguage, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
+import { priceAtom } from '../../../state/ledger';
+import { quoteLoadingAtom } from '../../../state/market';
+import { currencyAtom } from '../../../state/preferences';
 import { Notice } from '../../../ui';
-import { RestatementCard } from './RestatementCard';
+import { OnceRatesArrive } from '../../../widgets/OnceRatesArrive';
+import { MissingRateNotice } from '../figures/MissingRateNotice';
 
-/** What was done to the holding unasked, and what its entries leave in doubt. */
+function AverageRateNotice({ holding }: { holding: Holding }): ReactElement {
+  const t = useMessages('portfolio');
+  const navigation = useAppNavigation();
+  const openings = holding.security.entries.filter(
+    ({ kind, paidRate }) => kind === 'opening' && !paidRate,
+  );
+  const entryId = openings[openings.length - 1]?.entry.id;
+  return (
+    <Notice
+      message={t.missingAverageRate(holding.symbol)}
+      action={{
+        label: t.addAverageRate,
+        testID: 'add-average-rate',
+        onPress: () => navigation.navigate('EntryForm', { entryId }),
+      }}
+    />
+  );
+}
+
+function MissingFigures({ holding }: { holding: Holding }): ReactElement {
+  const t = useMessages('portfolio');
+  const { symbol } = holding;
+  const price = useAtomValue(priceAtom(symbol));
+  const isLoading = useAtomValue(quoteLoadingAtom(symbol));
+  const isWon = useAtomValue(currencyAtom) === 'KRW';
+  return (
+    <>
+      {!price && !isLoading && <Notice tone="warning" message={t.missingPrice(symbol)} />}
+      {price?.previousClose === null && <Notice message={t.missingPreviousClose(symbol)} />}
+      <MissingRateNotice />
+      {isWon && holding.paidKrw === null && (
+        <OnceRatesArrive>
+          <Notice message={t.missingRate(symbol)} />
+        </OnceRatesArrive>
+      )}
+      {isWon && holding.rateDoubt === 'opening' && <AverageRateNotice holding={holding} />}
+    </>
+  );
+}
+
+/** Why a figure is unknown or rough, and the splits that were applied unasked. */
 export function HoldingNotices({ holding }: { holding: Holding }): ReactElement {
   const t = useMessages('portfolio');
   const language = useLanguage();
-  const navigation = useAppNavigation();
-  // Later oversales often follow from the first, so they are raised one at a time.
-  const [oversale] = holding.oversales;
   return (
     <>
-      {oversale && (
-        <Notice
-          tone="danger"
-          testID="oversale"
-          message={t.oversale(
-            formatDate(oversale.entry.purchased_on, language),
-            formatQuantity(oversale.available),
-          )}
-          action={{
-            label: t.fixEntry,
-            onPress: () => navigation.navigate('EntryForm', { entryId: oversale.entry.id }),
-          }}
-        />
-      )}
-      <RestatementCard symbol={holding.symbol} />
+      {holding.quantity > ZERO && <MissingFigures holding={holding} />}
       {holding.splits
         .filter(({ entryIds }) => entryIds.length === 0)
         .map(({ date, ratio_old, ratio_new }) => (

@@ -1,4 +1,4 @@
-import { decimal, type Security } from '@seohak/ledger';
+import { decimal, type Security, ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import { type ReactElement, useMemo } from 'react';
@@ -17,6 +17,7 @@ import { SettledCard } from '../figures/SettledCard';
 import { entryLines, findSecurity } from './entry-lines';
 import { EntryRow } from './EntryRow';
 import { HoldingNotices } from './HoldingNotices';
+import { HoldingQuestions } from './HoldingQuestions';
 import { HoldingSummary } from './HoldingSummary';
 
 function Entries({ security }: { security: Security }): ReactElement {
@@ -41,6 +42,7 @@ function Entries({ security }: { security: Security }): ReactElement {
         <>
           <DemoNotice />
           <AccountFilter />
+          {holding && <HoldingQuestions holding={holding} />}
           <HoldingSummary symbol={symbol} />
           {holding && <HoldingNotices holding={holding} />}
           {holding && <SettledCard settled={holding} scope="holding" />}
@@ -57,7 +59,8 @@ export function HoldingScreen(props: { symbol: string }): ReactElement {
   const security = findSecurity(useAtomValue(shownLedgerAtom), props.symbol);
   const symbol = security?.symbol ?? props.symbol;
   const name = useSymbolName(symbol);
-  const canSell = !useAtomValue(isDemoAtom) && security !== undefined;
+  const held = useAtomValue(holdingAtom(symbol))?.quantity ?? ZERO;
+  const canSell = !useAtomValue(isDemoAtom) && held > ZERO;
   useLiveQuotes(security ? [symbol] : []);
   const record = (kind: string) => () => navigation.navigate('EntryForm', { symbol, kind });
   return (
@@ -79,7 +82,7 @@ export function HoldingScreen(props: { symbol: string }): ReactElement {
           </>
         }
         footer={
-          <Row>
+          <Row align="stretch">
             {canSell && (
               <Button
                 grow
@@ -97,7 +100,7 @@ export function HoldingScreen(props: { symbol: string }): ReactElement {
           <Entries security={security} />
         ) : (
           <Card>
-            <EmptyState title={t.emptyTitle} testID="holding-empty" />
+            <EmptyState title={t.emptyTitle} message={t.emptyMessage} testID="holding-empty" />
           </Card>
         )}
       </Screen>

@@ -1,35 +1,14 @@
-import { type Holding, ZERO } from '@seohak/ledger';
+import { ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { formatRate, useMessages } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation';
 import { useAccountName, valuedHoldingAtom } from '../../../state/ledger';
 import { quoteLoadingAtom } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { Card, Divider, FigureRow, Notice, Stack, Text } from '../../../ui';
+import { Card, Divider, FigureRow, Stack, Text } from '../../../ui';
 import { Headline } from '../figures/Headline';
-import { MissingRateNotice } from '../figures/MissingRateNotice';
 import { ValuationFigures } from '../figures/ValuationFigures';
-
-function AverageRateNotice({ holding }: { holding: Holding }): ReactElement {
-  const t = useMessages('portfolio');
-  const navigation = useAppNavigation();
-  const openings = holding.security.entries.filter(
-    ({ kind, paidRate }) => kind === 'opening' && !paidRate,
-  );
-  const entryId = openings[openings.length - 1]?.entry.id;
-  return (
-    <Notice
-      message={t.missingAverageRate(holding.symbol)}
-      action={{
-        label: t.addAverageRate,
-        testID: 'add-average-rate',
-        onPress: () => navigation.navigate('EntryForm', { entryId }),
-      }}
-    />
-  );
-}
 
 export function HoldingSummary({ symbol }: { symbol: string }): ReactElement {
   const t = useMessages('portfolio');
@@ -50,49 +29,40 @@ export function HoldingSummary({ symbol }: { symbol: string }): ReactElement {
   const { holding, price } = valued;
   const isWon = money.currency === 'KRW';
   return (
-    <>
-      <Card>
-        <Headline
-          label={`${symbol} ${t.value}`}
-          valuation={valued}
-          isLoading={isLoading}
-          scope="holding"
+    <Card>
+      <Headline
+        label={`${symbol} ${t.value}`}
+        valuation={valued}
+        isLoading={isLoading}
+        scope="holding"
+      />
+      <ValuationFigures valuation={valued} scope="holding" />
+      <Divider />
+      <Stack gap={6}>
+        <FigureRow
+          dense
+          label={t.quantity}
+          value={t.shares(money.quantity(holding.quantity))}
+          testID="holding-quantity"
         />
-        <ValuationFigures valuation={valued} scope="holding" />
-        <Divider />
-        <Stack gap={6}>
-          <FigureRow
-            dense
-            label={t.quantity}
-            value={t.shares(money.quantity(holding.quantity))}
-            testID="holding-quantity"
-          />
-          <FigureRow
-            dense
-            label={isWon ? t.averageCostAtTodaysRate : t.averageCost}
-            value={money.price(holding.averageCost)}
-            testID="holding-average"
-          />
-          <FigureRow dense label={t.price} value={money.price(price?.price)} />
-          {isWon && (
-            <FigureRow dense label={t.averageRate} value={formatRate(holding.averageRate)} />
-          )}
-          {holding.accounts.length > 1 &&
-            holding.accounts.map(({ accountId, quantity }) => (
-              <FigureRow
-                dense
-                key={accountId}
-                label={nameOf(accountId)}
-                value={t.shares(money.quantity(quantity))}
-              />
-            ))}
-        </Stack>
-      </Card>
-      {!price && !isLoading && <Notice tone="warning" message={t.missingPrice(symbol)} />}
-      {price?.previousClose === null && <Notice message={t.missingPreviousClose(symbol)} />}
-      <MissingRateNotice />
-      {isWon && holding.paidKrw === null && <Notice message={t.missingRate(symbol)} />}
-      {isWon && holding.rateDoubt === 'opening' && <AverageRateNotice holding={holding} />}
-    </>
+        <FigureRow
+          dense
+          label={isWon ? t.averageCostAtTodaysRate : t.averageCost}
+          value={money.price(holding.averageCost)}
+          testID="holding-average"
+        />
+        <FigureRow dense label={t.price} value={money.price(price?.price)} />
+        {isWon && <FigureRow dense label={t.averageRate} value={formatRate(holding.averageRate)} />}
+        {holding.accounts.length > 1 &&
+          holding.accounts.map(({ accountId, quantity }) => (
+            <FigureRow
+              dense
+              key={accountId}
+              label={nameOf(accountId)}
+              value={t.shares(money.quantity(quantity))}
+            />
+          ))}
+      </Stack>
+    </Card>
   );
 }

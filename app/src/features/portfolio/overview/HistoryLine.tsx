@@ -2,6 +2,7 @@ import { addDays } from '@seohak/contract';
 import { historyRange, toFloat, ZERO } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { memo, type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
@@ -20,9 +21,12 @@ const hasPastAtom = atom((get) =>
   }),
 );
 
-function Line({ width }: { width: number }): ReactElement {
+function Line(): ReactElement | null {
+  const t = useMessages('portfolio');
+  const navigation = useAppNavigation();
   const { history, status } = useHistory(useAtomValue(currencyAtom));
   const tradingDay = useAtomValue(tradingDayAtom);
+  const [width, setWidth] = useState(0);
   const { values, tone } = useMemo(() => {
     const { points, gain } = historyRange(history, addDays(tradingDay, -DAYS_SHOWN));
     return {
@@ -31,27 +35,8 @@ function Line({ width }: { width: number }): ReactElement {
       tone: !gain ? 'muted' : gain > ZERO ? 'up' : 'down',
     } as const;
   }, [history, tradingDay]);
-  return status === 'loading' ? (
-    <Skeleton width="100%" height={HEIGHT} />
-  ) : (
-    <AreaSparkline
-      values={values}
-      tone={tone}
-      width={width}
-      height={HEIGHT}
-      testID="history-line"
-    />
-  );
-}
-
-/** The last year's value, which opens History. */
-export const HistoryLine = memo(function HistoryLine(): ReactElement | null {
-  const t = useMessages('portfolio');
-  const navigation = useAppNavigation();
-  const hasPast = useAtomValue(hasPastAtom);
-  const [width, setWidth] = useState(0);
-  const isPainted = useAfterPaint();
-  if (!hasPast) return null;
+  if (status === 'loading') return <Skeleton width="100%" height={HEIGHT} />;
+  if (status === 'failed' || values.length < 2) return null;
   return (
     <Touchable
       label={t.history}
@@ -59,7 +44,23 @@ export const HistoryLine = memo(function HistoryLine(): ReactElement | null {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onPress={() => navigation.navigate('History')}
     >
-      {isPainted && width > 0 && <Line width={width} />}
+      {width > 0 && (
+        <AreaSparkline
+          values={values}
+          tone={tone}
+          width={width}
+          height={HEIGHT}
+          testID="history-line"
+        />
+      )}
     </Touchable>
   );
+}
+
+/** The last year's value, which opens History. It is worked out after the first paint. */
+export const HistoryLine = memo(function HistoryLine(): ReactElement | null {
+  const hasPast = useAtomValue(hasPastAtom);
+  const isPainted = useAfterPaint();
+  if (!hasPast) return null;
+  return isPainted ? <Line /> : <View style={{ height: HEIGHT }} />;
 });

@@ -15,6 +15,8 @@ import { holdingPendingAtom } from './atoms';
 
 /** Below this, at the usual text size, the return moves down a line to leave room for the name. */
 const ROOMY_WIDTH = 360;
+/** A name wraps down to this width. With less, the figures take a line of their own. */
+const NAME_WIDTH = 108;
 
 /** Reads its own holding, so that a tick redraws only the rows whose price moved. */
 export const HoldingRow = memo(function HoldingRow({
@@ -47,16 +49,14 @@ export const HoldingRow = memo(function HoldingRow({
       style={styles.row}
       onPress={() => navigation.navigate('HoldingDetail', { symbol })}
     >
-      <Row wrap style={styles.line}>
-        <Row gap={4} style={styles.title}>
-          <Text variant="row" numberOfLines={1} style={styles.name}>
+      <Row wrap align="flex-start" style={styles.line}>
+        <Row gap={4} style={[styles.title, { flexBasis: NAME_WIDTH * fontScale }]}>
+          <Text variant="row" style={styles.name}>
             {name}
+            {!name.split(' ').includes(symbol) && (
+              <Text variant="caption" tone="muted">{` ${symbol}`}</Text>
+            )}
           </Text>
-          {!name.split(' ').includes(symbol) && (
-            <Text variant="caption" tone="muted">
-              {symbol}
-            </Text>
-          )}
           {holding.oversales.length > 0 && <TriangleAlert size={15} color={colors.danger} />}
           {isPending && <PendingIcon />}
         </Row>
@@ -69,7 +69,7 @@ export const HoldingRow = memo(function HoldingRow({
           {isRoomy && percent}
         </Row>
       </Row>
-      <Row wrap={isRoomy} align="flex-start" style={styles.line}>
+      <Row wrap align="flex-start" style={styles.line}>
         <Text variant="caption" tone="muted" testID={`${id}-position`} style={styles.name}>
           {[
             t.shares(money.quantity(holding.quantity)),
@@ -90,8 +90,7 @@ export const HoldingRow = memo(function HoldingRow({
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: CARD_INSET, paddingVertical: 13 },
   line: { rowGap: 0 },
-  // The name gives way first; past this width the figures take a line of their own.
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  title: { flexGrow: 1, flexShrink: 1 },
   name: { flexShrink: 1 },
   end: { marginLeft: 'auto' },
 });

@@ -2,95 +2,58 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { useMessages } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation';
-import {
-  holdingsAtom,
-  portfolioAtom,
-  restatementQuestionsAtom,
-  shownLedgerAtom,
-} from '../../../state/ledger';
+import { holdingsAtom, portfolioAtom } from '../../../state/ledger';
 import { currencyAtom } from '../../../state/preferences';
-import { Notice } from '../../../ui';
-import { useSymbolList } from '../../../widgets/useSymbolList';
+import { EntryDoubts } from '../../../widgets/EntryDoubts';
+import { OnceRatesArrive } from '../../../widgets/OnceRatesArrive';
+import { SymbolsNotice } from '../../../widgets/SymbolsNotice';
 import { MissingRateNotice } from '../figures/MissingRateNotice';
 import { unpricedSymbolsAtom } from './atoms';
-
-type Subject =
-  | 'missingPrice'
-  | 'missingPreviousClose'
-  | 'missingRate'
-  | 'missingAverageRate'
-  | 'oversold'
-  | 'restated';
-
-interface SymbolsNoticeProps {
-  subject: Subject;
-  symbols: readonly string[];
-  tone: 'info' | 'warning' | 'danger';
-  /** The user can put it right in the holding. */
-  isFixable?: boolean;
-}
-
-function SymbolsNotice({
-  subject,
-  symbols,
-  tone,
-  isFixable,
-}: SymbolsNoticeProps): ReactElement | null {
-  const t = useMessages('portfolio');
-  const navigation = useAppNavigation();
-  const list = useSymbolList();
-  const [symbol] = symbols;
-  if (symbol === undefined) return null;
-  const review = {
-    label: t.review,
-    onPress: () => navigation.navigate('HoldingDetail', { symbol }),
-  };
-  return (
-    <Notice
-      tone={tone}
-      testID={`notice-${subject}`}
-      message={t[subject](list(symbols))}
-      action={isFixable ? review : undefined}
-    />
-  );
-}
 
 /** Why a total is incomplete or may be wrong. */
 export function PortfolioNotices(): ReactElement {
   const t = useMessages('portfolio');
   const { missingPreviousClose, missingRate, missingAverageRate } = useAtomValue(portfolioAtom);
   const { open, closed } = useAtomValue(holdingsAtom);
-  const { unreadable } = useAtomValue(shownLedgerAtom);
   const unpriced = useAtomValue(unpricedSymbolsAtom);
-  const questions = useAtomValue(restatementQuestionsAtom);
   const isWon = useAtomValue(currencyAtom) === 'KRW';
-  const oversold = [...open, ...closed].filter(({ oversales }) => oversales.length > 0);
+  const oversold = [...open, ...closed].flatMap(({ symbol, oversales }) =>
+    oversales.length > 0 ? symbol : [],
+  );
   return (
     <>
       <SymbolsNotice
         isFixable
-        subject="oversold"
         tone="danger"
-        symbols={oversold.map(({ symbol }) => symbol)}
+        symbols={oversold}
+        message={t.oversold}
+        testID="notice-oversold"
       />
-      {unreadable.length > 0 && <Notice tone="danger" message={t.unreadable(unreadable.length)} />}
+      <EntryDoubts />
       <SymbolsNotice
-        isFixable
-        subject="restated"
         tone="warning"
-        symbols={[...new Set(questions.map(({ symbol }) => symbol))]}
+        symbols={unpriced}
+        message={t.missingPrice}
+        testID="notice-missingPrice"
       />
-      <SymbolsNotice subject="missingPrice" tone="warning" symbols={unpriced} />
-      <SymbolsNotice subject="missingPreviousClose" tone="info" symbols={missingPreviousClose} />
+      <SymbolsNotice symbols={missingPreviousClose} message={t.missingPreviousClose} />
       <MissingRateNotice />
-      {isWon && <SymbolsNotice isFixable subject="missingRate" tone="info" symbols={missingRate} />}
+      {isWon && missingRate.length > 0 && (
+        <OnceRatesArrive>
+          <SymbolsNotice
+            isFixable
+            symbols={missingRate}
+            message={t.missingRate}
+            testID="notice-missingRate"
+          />
+        </OnceRatesArrive>
+      )}
       {isWon && (
         <SymbolsNotice
           isFixable
-          subject="missingAverageRate"
-          tone="info"
           symbols={missingAverageRate}
+          message={t.missingAverageRate}
+          testID="notice-missingAverageRate"
         />
       )}
     </>

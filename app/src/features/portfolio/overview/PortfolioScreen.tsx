@@ -6,7 +6,8 @@ import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { holdingsAtom, pricedSymbolsAtom, shownLedgerAtom } from '../../../state/ledger';
 import { useLiveQuotes } from '../../../state/market';
-import { Card, EmptyState, IconButton, Screen } from '../../../ui';
+import { syncProgressAtom } from '../../../state/user-data';
+import { Card, EmptyState, IconButton, Screen, SkeletonRows } from '../../../ui';
 import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
 import { AccountFilter } from '../../../widgets/AccountFilter';
 import { UserDataGate } from '../../../widgets/UserDataGate';
@@ -75,6 +76,18 @@ function Holdings(): ReactElement {
   );
 }
 
+/** While a first sync is still bringing entries, the portfolio is not known to be empty. */
+function NoEntries(): ReactElement {
+  const isArriving = useAtomValue(syncProgressAtom)?.direction === 'down';
+  return isArriving ? (
+    <Card>
+      <SkeletonRows />
+    </Card>
+  ) : (
+    <FirstSteps />
+  );
+}
+
 export function PortfolioScreen(): ReactElement {
   const t = useMessages('portfolio');
   const title = useMessages('common').tabs.Portfolio;
@@ -101,7 +114,7 @@ export function PortfolioScreen(): ReactElement {
         scroll={isEmpty}
         testID="portfolio"
       >
-        {isEmpty ? <FirstSteps /> : <Holdings />}
+        {isEmpty ? <NoEntries /> : <Holdings />}
       </Screen>
     </UserDataGate>
   );

@@ -9,10 +9,11 @@ import { Row, space } from '../../../ui';
 import { ShortcutTile } from '../../../ui/ShortcutTile';
 
 /** History, and what other features add. It stands above the holdings, however many they are. */
-export function Shortcuts(): ReactElement {
+export function Shortcuts(): ReactElement | null {
   const t = useMessages('portfolio');
   const navigation = useAppNavigation();
-  const isDemo = useAtomValue(isDemoAtom);
+  // The sample has no tax or dividends, and its line opens History.
+  if (useAtomValue(isDemoAtom)) return null;
   return (
     <Row wrap gap={space.gap} align="stretch">
       <ShortcutTile
@@ -21,7 +22,7 @@ export function Shortcuts(): ReactElement {
         testID="open-history"
         onPress={() => navigation.navigate('History')}
       />
-      {!isDemo && <Sections slot="portfolio" />}
+      <Sections slot="portfolio" />
     </Row>
   );
 }

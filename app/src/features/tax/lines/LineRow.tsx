@@ -42,11 +42,11 @@ export function LineRow({ line }: { line: TaxLine }): ReactElement {
 
   return (
     <Touchable style={styles.row} testID="tax-line" onPress={open}>
-      <Row wrap justify="space-between" style={styles.tight}>
+      <Row wrap style={styles.tight}>
         <Text variant="row" style={styles.name}>
           {name} {t.shares(money.quantity(line.quantity))}
         </Text>
-        <ChangeText variant="row" text={money.krw(line.gainKrw, { signed: true })} />
+        <ChangeText style={styles.end} text={money.krw(line.gainKrw, { signed: true })} />
       </Row>
       <Text variant="caption" tone="muted">
         {t.soldOn(line.settledOn, formatRate(line.saleRate))}
@@ -55,11 +55,13 @@ export function LineRow({ line }: { line: TaxLine }): ReactElement {
         {origin.filter(Boolean).join(' · ')}
       </Text>
       {amounts.map(([label, amount]) => (
-        <Row key={label} justify="space-between">
+        <Row key={label} wrap style={styles.tight}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>
-          <Text variant="caption">{money.krw(amount)}</Text>
+          <Text variant="caption" style={styles.end}>
+            {money.krw(amount)}
+          </Text>
         </Row>
       ))}
       {doubts.length > 0 && (
@@ -76,5 +78,6 @@ export function LineRow({ line }: { line: TaxLine }): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: 3, paddingHorizontal: CARD_INSET, paddingVertical: space.md },
   tight: { rowGap: 0 },
+  end: { marginLeft: 'auto' },
   name: { flexShrink: 1 },
 });

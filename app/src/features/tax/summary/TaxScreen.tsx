@@ -14,6 +14,7 @@ import {
 import { Button, Screen, Text } from '../../../ui';
 import { LinkCard } from '../../../ui/LinkCard';
 import { MarketStatusBar } from '../../../widgets';
+import { EntryDoubts } from '../../../widgets/EntryDoubts';
 import { UserDataGate } from '../../../widgets/UserDataGate';
 import { YearPicker } from '../../../widgets/YearPicker';
 import { TypedAmountsCard, RiaCard } from '../typed/cards';
@@ -61,8 +62,9 @@ function TaxOfYear(): ReactElement {
     >
       <SummaryCard tax={tax} />
       <UnknownTaxNotices tax={tax} onShowLines={showLines} />
+      <EntryDoubts />
       <BrokerQuestion tax={tax} />
-      <WhatIfCard />
+      <WhatIfCard shownYear={year} />
       <LinkCard
         title={t.lineCount(String(tax.saleCount))}
         testID="open-tax-lines"

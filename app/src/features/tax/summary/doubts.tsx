@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { useBaseRates } from '../../../state/ledger';
 import { Card, ListRow, Notice, Stack, Text } from '../../../ui';
+import { OnceRatesArrive } from '../../../widgets/OnceRatesArrive';
 
 const FATAL: readonly TaxDoubt[] = ['missingRate', 'oversold'];
 const OF_RATES: readonly TaxDoubt[] = ['sampleRate', 'estimatedRate', 'provisionalRate'];
@@ -23,22 +23,20 @@ export function UnknownTaxNotices({
   onShowLines: () => void;
 }): ReactElement {
   const t = useMessages('tax');
-  const common = useMessages('common');
-  const rates = useBaseRates();
+  const notice = (doubt: TaxDoubt): ReactElement => (
+    <Notice
+      tone="warning"
+      title={t.cannotCompute}
+      message={t.doubts[doubt].message}
+      action={{ label: t.showLines, onPress: onShowLines }}
+      testID={`tax-${doubt}`}
+    />
+  );
   return (
     <>
-      {FATAL.filter((doubt) => tax.doubts.includes(doubt)).map((doubt) => (
-        <Notice
-          key={doubt}
-          tone="warning"
-          title={t.cannotCompute}
-          message={t.doubts[doubt].message}
-          action={{ label: t.showLines, onPress: onShowLines }}
-          testID={`tax-${doubt}`}
-        />
-      ))}
-      {tax.doubts.includes('missingRate') && rates.status === 'failed' && (
-        <Notice message={t.ratesFailed} action={{ label: common.retry, onPress: rates.retry }} />
+      {tax.doubts.includes('oversold') && notice('oversold')}
+      {tax.doubts.includes('missingRate') && (
+        <OnceRatesArrive>{notice('missingRate')}</OnceRatesArrive>
       )}
     </>
   );

@@ -38,7 +38,7 @@ export function HoldingPicker({ holdings, value, onChange }: HoldingPickerProps)
     <>
       <PickerField
         label={t.holding}
-        text={name === value ? value : `${name} (${value})`}
+        text={name === value ? value : `${name} · ${value}`}
         testID="what-if-holding"
         onPress={() => setOpen(true)}
       />

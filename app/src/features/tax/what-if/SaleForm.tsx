@@ -109,7 +109,7 @@ export function SaleForm({
           {shortcut(plan?.fitting, t.fitsAllowance, 'what-if-allowance')}
           {shortcut(plan?.saving, t.savesMost, 'what-if-saving')}
         </Row>
-        {plan?.fitting === ZERO && (
+        {plan?.fitting === ZERO && plan.saving === null && (
           <Text variant="caption" tone="muted">
             {t.noneFit}
           </Text>

@@ -15,6 +15,7 @@ import { hasAccountsAtom, useAccountName } from '../../../state/ledger';
 import { useLiveQuotes, useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
 import { Card, Divider, ListRow, Row, space, Text, Touchable } from '../../../ui';
+import { LinkCard } from '../../../ui/LinkCard';
 import { lossesAtom, ownHoldingsAtom, saleContextAtom, saleYearAtom } from './atoms';
 
 const MOST_SUGGESTIONS = 5;
@@ -43,7 +44,9 @@ function LossRow({ loss }: { loss: SalePreview }): ReactElement {
           variant="row"
           style={{ flexShrink: 1 }}
         >{`${name} ${t.shares(money.quantity(loss.quantity))}`}</Text>
-        <Text variant="row">{t.taxChangeOf(money.krw(loss.taxChange))}</Text>
+        <Text variant="row" style={{ marginLeft: 'auto' }}>
+          {t.taxChangeOf(money.krw(loss.taxChange))}
+        </Text>
       </Row>
       <Text variant="caption" tone="muted">
         {hasAccounts ? `${realizes} · ${nameOf(loss.accountId)}` : realizes}
@@ -52,16 +55,14 @@ function LossRow({ loss }: { loss: SalePreview }): ReactElement {
   );
 }
 
-export function WhatIfCard(): ReactElement | null {
+function Suggestions({ onTry }: { onTry: () => void }): ReactElement {
   const t = useMessages('tax');
   const language = useLanguage();
-  const navigation = useAppNavigation();
   const holdings = useAtomValue(ownHoldingsAtom);
   const year = useAtomValue(saleYearAtom);
   const losses = useAtomValue(lossesAtom);
   const context = useAtomValue(saleContextAtom);
   useLiveQuotes(holdings.map(({ symbol }) => symbol));
-  if (holdings.length === 0) return null;
   const isKnown = context?.taxYearOf(year).assessment != null;
   return (
     <Card title={t.whatIf} testID="what-if-card">
@@ -77,11 +78,20 @@ export function WhatIfCard(): ReactElement | null {
         </Text>
       )}
       <Divider />
-      <ListRow
-        title={t.tryQuantity}
-        testID="open-what-if"
-        onPress={() => navigation.navigate('WhatIf')}
-      />
+      <ListRow title={t.tryQuantity} testID="open-what-if" onPress={onTry} />
     </Card>
+  );
+}
+
+/** Savings are suggested only under the year that a sale would change. */
+export function WhatIfCard({ shownYear }: { shownYear: number }): ReactElement | null {
+  const t = useMessages('tax');
+  const navigation = useAppNavigation();
+  const year = useAtomValue(saleYearAtom);
+  const open = (): void => navigation.navigate('WhatIf');
+  if (useAtomValue(ownHoldingsAtom).length === 0) return null;
+  if (year === shownYear) return <Suggestions onTry={open} />;
+  return (
+    <LinkCard title={t.whatIf} subtitle={t.countsIn(year)} testID="open-what-if" onPress={open} />
   );
 }

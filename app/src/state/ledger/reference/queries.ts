@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { atom, useAtomValue } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 
-import { marketMinuteAtom, providerAtom, sessionAtom } from '../../market';
+import { feedStateAtom, marketMinuteAtom, providerAtom, sessionAtom } from '../../market';
 import { entriesAtom } from '../../user-data';
 import { demoEntriesAtom } from '../demo';
 import { refreshActions } from './actions';
@@ -45,6 +45,11 @@ const roundAtom = atom((get) => {
   return `${hours.date} ${session} ${hour} ${get(signOutsAtom)}`;
 });
 
+/** The server has yet to name its provider, so nothing could be asked of it. */
+const isFirstPollAtom = atom(
+  (get) => get(providerAtom) === null && get(feedStateAtom) === 'loading',
+);
+
 /** Asks about each symbol once a round, and again while the server is still fetching it. */
 function oncePerRound(): (
   round: string,
@@ -83,9 +88,10 @@ function useReferenceQuery(
       return state.data ? PENDING_RETRY_MS * state.dataUpdateCount : HOUR_MS;
     },
   });
+  const isFirstPoll = useAtomValue(isFirstPollAtom);
   const isWaiting = data === undefined || data > 0;
   return {
-    status: isError ? 'failed' : isWaiting ? 'loading' : 'ready',
+    status: isError && !isFirstPoll ? 'failed' : isWaiting ? 'loading' : 'ready',
     retry: () => void refetch(),
   };
 }

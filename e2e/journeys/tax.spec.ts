@@ -1,11 +1,9 @@
 import { recordEntry } from '../acceptance/steps/portfolio';
-import { test } from '../support/browser-test';
 import { openApp } from '../support/open-app';
 import { pinPrices } from '../support/prices';
 import { signIn } from '../support/sign-in';
 import { openSignedIn } from '../support/sign-in-page';
-
-test.use({ locale: 'en-US' });
+import { test } from './portfolio-test';
 
 const trade = (purchased_on, quantity, unit_price_usd, fee_usd, base_rate) => ({
   symbol: 'NVDA',
@@ -26,12 +24,12 @@ test('NVDA across its split, typed in, gives the same tax on two devices', async
   browser,
   baseURL,
   context,
-  page,
   server,
+  openPortfolio,
 }) => {
   const user = await signIn(server, { nickname: 'seohak' });
   await openSignedIn(context, user);
-  const first = await openApp(page);
+  const first = await openPortfolio();
   await recordEntry(first, 'buy', trade('2024-03-04', '20', '850', '42.50', '1,335.70'));
   await recordEntry(first, 'buy', trade('2024-05-29', '10', '1,100', '27.50', '1,376.50'));
   // The provider knows this split too: it must count once.
@@ -65,9 +63,10 @@ test('the provider’s split and rates apply by themselves, and still do without
   context,
   page,
   server,
+  openPortfolio,
 }) => {
   await pinPrices(server, { NVDA: { price: '140' }, 'KRW=X': { price: '1400' } });
-  const device = await openApp(page);
+  const device = await openPortfolio();
   const nvda = (purchased_on, quantity, unit_price_usd) => ({
     symbol: 'NVDA',
     purchased_on,

@@ -7,7 +7,7 @@ import { useRef } from 'react';
 
 import { useMessages } from '../../i18n';
 import { entriesAtom, useUserDataActions } from '../../state/user-data';
-import { toast } from '../../ui';
+import { offerUndo } from '../../ui';
 import { useSaveEdits } from '../../widgets/useSaveEdits';
 
 export interface ProposalActions {
@@ -39,7 +39,7 @@ export function useProposalActions(): ProposalActions {
     isSaving.current = true;
     const isSaved = await save(edits);
     isSaving.current = false;
-    if (isSaved) toast(message, { action: { label: t.undo, onClick: () => void save(undo) } });
+    if (isSaved) offerUndo(message, t.undo, () => void save(undo));
   };
 
   return {

@@ -96,6 +96,8 @@ test('the form saves nothing until it is right, and once however often Save is p
   expect(atoms.get(entriesAtom)).toEqual([]);
 
   fireEvent.changeText(screen.getByTestId('entry-quantity'), '1,250.5');
+  // The keypad's own key closes it, and saves nothing.
+  expect(screen.getByTestId('entry-quantity')).not.toHaveProp('onSubmitEditing');
   fireEvent.press(screen.getByTestId('save-entry'));
   fireEvent.press(screen.getByTestId('save-entry'));
   await waitFor(() => expect(atoms.get(entriesAtom)).toMatchObject([{ quantity: '1250.5' }]));

@@ -38,6 +38,13 @@ export function formatKoreaDateTime(instant: number, language: Language): string
   return `${formatMonthDay(koreaDate(instant), language)} ${formatKoreaTime(instant)}`;
 }
 
+/** The time alone on today's date in Korea, else with its date. */
+export function formatRecentTime(instant: number, now: number, language: Language): string {
+  return koreaDate(instant) === koreaDate(now)
+    ? formatKoreaTime(instant)
+    : formatKoreaDateTime(instant, language);
+}
+
 /** "3분 전" up to a week back, then the date. */
 export function formatRelativeTime(instant: number, now: number, language: Language): string {
   const age = now - instant;

@@ -13,7 +13,7 @@ import { languageChoiceAtom } from '../state/preferences';
 import { Toasts } from '../ui';
 
 export { serve } from './fake-server';
-export { quoteOf, seedMarket } from './market';
+export { appleInPreMarket, quoteOf, seedMarket, setClock } from './market';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,6 +1,13 @@
+import { act } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 
-import { type MarketOverview, overviewAtom, type Quote, quotesAtom } from '../state/market';
+import {
+  marketMinuteAtom,
+  type MarketOverview,
+  overviewAtom,
+  type Quote,
+  quotesAtom,
+} from '../state/market';
 import { serve } from './fake-server';
 
 const AS_OF = '2027-01-05T16:00:00Z';
@@ -61,4 +68,30 @@ export function seedMarket(quotes: Quote[], fields: Partial<MarketOverview> = {}
   serve('GET /symbols/lookup', { items: [] });
   getDefaultStore().set(overviewAtom, overview);
   getDefaultStore().set(quotesAtom, new Map(quotes.map((quote) => [quote.symbol, quote])));
+}
+
+/** Up 2% on its last regular session, and 1% more in the pre-market of 5 January 2027. */
+export const appleInPreMarket = quoteOf('AAPL', {
+  price: '100',
+  prev_close: '98',
+  change: '2',
+  change_pct: '2.0408',
+  open: '99',
+  volume: 214_800_000,
+  ext_price: '101',
+  ext_session: 'PRE',
+  ext_change_pct: '1',
+  ext_as_of: '2027-01-05T12:20:00Z',
+});
+
+const realNow = Date.now;
+
+afterEach(() => {
+  Date.now = realNow;
+});
+
+/** Stops the device's clock at an instant, until the test ends. */
+export function setClock(instant: string): void {
+  Date.now = () => Date.parse(instant);
+  act(() => getDefaultStore().set(marketMinuteAtom, Date.now()));
 }

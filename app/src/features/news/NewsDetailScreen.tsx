@@ -1,11 +1,13 @@
 import { ApiError } from '@seohak/contract';
 import { openBrowserAsync } from 'expo-web-browser';
+import { useAtomValue } from 'jotai';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
 
 import { useMessages } from '../../i18n';
 import { useGoBack } from '../../navigation';
+import { onlineAtom } from '../../state/network';
 import {
   Button,
   Card,
@@ -62,6 +64,7 @@ function Article({ story }: { story: Story }): ReactElement {
 export function NewsDetailScreen({ id }: { id: string }): ReactElement {
   const t = useMessages('news');
   const common = useMessages('common');
+  const isOnline = useAtomValue(onlineAtom);
   const goBack = useGoBack();
   const { story, query } = useStory(id);
   const openOriginal = (url: string): void => {
@@ -82,7 +85,10 @@ export function NewsDetailScreen({ id }: { id: string }): ReactElement {
       );
     }
     return query.isError ? (
-      <ErrorState onRetry={() => void query.refetch()} />
+      <ErrorState
+        message={isOnline ? undefined : common.offlineError}
+        onRetry={() => void query.refetch()}
+      />
     ) : (
       <SkeletonRows count={4} />
     );

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { MAX_NEWS_SYMBOLS } from '@seohak/contract';
+import { holdingsOf } from '@seohak/ledger';
 import { atom, useAtom, useAtomValue } from 'jotai';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { holdingsOf } from '@seohak/ledger';
 import { ledgerAtom } from '../../state/ledger';
 import { storedAtom } from '../../state/preferences';
 import { watchlistAtom } from '../../state/user-data';
@@ -44,7 +44,7 @@ export function NewsScreen(): ReactElement {
       tab
       title={tabs.News}
       testID="news"
-      scroll={false}
+      scroll={symbols?.length === 0}
       actions={
         <>
           <Segmented

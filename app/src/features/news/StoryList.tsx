@@ -2,13 +2,14 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useAtomValue } from 'jotai';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
-import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+import { type RefreshControlProps, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useMessages } from '../../i18n';
 import { onlineAtom } from '../../state/network';
-import { Button, Card, EmptyState, ErrorState, SkeletonRows, space, Text } from '../../ui';
+import { Button, Card, EmptyState, ErrorState, space, Text } from '../../ui';
 import { Headline } from './Headline';
 import type { Feed, Story } from './stories';
+import { StorySkeletons } from './StorySkeletons';
 import { Tickers } from './Tickers';
 
 const CHIPS_ON_A_CARD = 3;
@@ -32,12 +33,17 @@ function renderStory({ item }: { item: Story }): ReactElement {
 function ListEnd({ feed }: { feed: Feed }): ReactElement {
   const t = useMessages('news');
   const retry = (): void => (feed.hasMore ? feed.loadMore() : void feed.refresh());
-  if (feed.hasFailed) return <Button variant="secondary" label={t.loadMore} onPress={retry} />;
-  if (feed.hasMore) return <SkeletonRows count={2} />;
+  if (feed.hasMore && !feed.hasFailed) return <StorySkeletons count={2} />;
   return (
-    <Text variant="caption" tone="muted" align="center" testID="news-end">
-      {t.end}
-    </Text>
+    <View style={styles.end}>
+      {feed.hasFailed ? (
+        <Button variant="secondary" label={t.loadMore} onPress={retry} />
+      ) : (
+        <Text variant="caption" tone="muted" align="center" testID="news-end">
+          {t.end}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -45,22 +51,20 @@ export function StoryList({ feed, refreshControl }: StoryListProps): ReactElemen
   const t = useMessages('news');
   const { offlineError } = useMessages('common');
   const isOnline = useAtomValue(onlineAtom);
-  if (feed.stories === undefined) {
-    return feed.hasFailed ? (
-      <ErrorState
-        message={isOnline ? undefined : offlineError}
-        onRetry={() => void feed.refresh()}
-      />
-    ) : (
-      <View style={styles.row}>
-        <Card>
-          <SkeletonRows count={6} />
-        </Card>
-      </View>
+  if (feed.stories === undefined && !feed.hasFailed) return <StorySkeletons count={5} />;
+  if (!feed.stories?.length) {
+    return (
+      <ScrollView tabIndex={0} refreshControl={refreshControl}>
+        {feed.stories ? (
+          <EmptyState icon={Newspaper} title={t.emptyTitle} message={t.emptyMessage} />
+        ) : (
+          <ErrorState
+            message={isOnline ? undefined : offlineError}
+            onRetry={() => void feed.refresh()}
+          />
+        )}
+      </ScrollView>
     );
-  }
-  if (feed.stories.length === 0) {
-    return <EmptyState icon={Newspaper} title={t.emptyTitle} message={t.emptyMessage} />;
   }
   return (
     <LegendList
@@ -74,7 +78,6 @@ export function StoryList({ feed, refreshControl }: StoryListProps): ReactElemen
       onEndReached={feed.loadMore}
       refreshControl={refreshControl}
       ListFooterComponent={<ListEnd feed={feed} />}
-      ListFooterComponentStyle={styles.end}
     />
   );
 }

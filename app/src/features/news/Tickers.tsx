@@ -6,7 +6,7 @@ import { TickerChip } from '../../widgets';
 export function Tickers({ symbols }: { symbols: string[] }): ReactElement | null {
   if (symbols.length === 0) return null;
   return (
-    <Row wrap gap={space.sm}>
+    <Row wrap gap={space.xs}>
       {symbols.map((symbol) => (
         <TickerChip key={symbol} symbol={symbol} />
       ))}

@@ -1,10 +1,10 @@
 import { answerOf, type Schemas } from '@seohak/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { api, queryClient } from '../../state/api';
-import { providerAtom, providerCache } from '../../state/market';
+import { providerAtom, recentItems } from '../../state/market';
 
 export type Story = Schemas['NewsItem'];
 
@@ -13,34 +13,9 @@ const REFRESH_MS = 60_000;
 const EMPTY_REFRESH_MS = 10_000;
 const SAVED_STORIES = 100;
 
-/** The stories that were last read in the feed, for when there is no network. */
-const savedStories = providerCache<Story[]>('news');
+const useSavedStories = recentItems<Story>('news', SAVED_STORIES, ({ id }) => id);
 
 const storyKey = (provider: string | null, id: string): unknown[] => [provider, 'story', id];
-const savedKey = (provider: string | null): unknown[] => [provider, 'saved stories'];
-
-function useSavedStories(): Story[] | undefined {
-  const provider = useAtomValue(providerAtom);
-  return useQuery({
-    queryKey: savedKey(provider),
-    queryFn: async () => (provider === null ? [] : ((await savedStories.read(provider)) ?? [])),
-    staleTime: Infinity,
-  }).data;
-}
-
-async function save(provider: string, stories: Story[]): Promise<void> {
-  const byId = new Map(
-    [...((await savedStories.read(provider)) ?? []), ...stories].map((story) => [story.id, story]),
-  );
-  const kept = new Set(stories.map((story) => story.id));
-  // The stories just read come first, so that a filter's older ones are not crowded out.
-  const latest = [...byId.values()]
-    .sort((a, b) => Number(kept.has(b.id)) - Number(kept.has(a.id)) || newestFirst(a, b))
-    .slice(0, SAVED_STORIES)
-    .sort(newestFirst);
-  queryClient.setQueryData(savedKey(provider), latest);
-  await savedStories.write(provider, latest);
-}
 
 function newestFirst(a: Story, b: Story): number {
   return Date.parse(b.published_at) - Date.parse(a.published_at);
@@ -58,7 +33,6 @@ export interface Feed {
 /** The news about `symbols`, or all news. It is refreshed while `isShown`. */
 export function useFeed(symbols: readonly string[] | null, isShown: boolean): Feed {
   const provider = useAtomValue(providerAtom);
-  const saved = useSavedStories();
   const filter = symbols?.join(',');
   const query = useInfiniteQuery({
     queryKey: [provider, 'news', filter],
@@ -80,14 +54,12 @@ export function useFeed(symbols: readonly string[] | null, isShown: boolean): Fe
   });
 
   const fetched = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
-  useEffect(() => {
-    if (provider !== null && fetched?.length) void save(provider, fetched);
-  }, [provider, fetched]);
+  const saved = useSavedStories(fetched);
 
   const stories = useMemo(() => {
     const isWanted = (story: Story): boolean =>
       symbols === null || story.tickers.some((ticker) => symbols.includes(ticker));
-    const offline = saved?.filter(isWanted);
+    const offline = saved?.filter(isWanted).sort(newestFirst);
     return fetched ?? (offline?.length ? offline : undefined);
   }, [fetched, saved, symbols]);
 

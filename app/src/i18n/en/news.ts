@@ -18,6 +18,6 @@ export const news: typeof ko = {
   openOriginal: 'Open original article',
   cannotOpen: 'The article could not be opened.',
   machineNote: 'This is a machine translation, and may differ from the original.',
-  sampleNote: 'This story is made up, to show the screen.',
-  gone: 'This story is old and has been removed',
+  sampleNote: 'This is a made-up sample, not real news.',
+  gone: 'This story is no longer available',
 };

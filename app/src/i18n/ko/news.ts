@@ -16,6 +16,6 @@ export const news = {
   openOriginal: '원문 기사 열기',
   cannotOpen: '기사를 열지 못했어요.',
   machineNote: '기계 번역이라 원문과 다를 수 있어요.',
-  sampleNote: '화면을 보여 드리려고 지어낸 기사예요.',
-  gone: '오래되어 지워진 뉴스예요',
+  sampleNote: '실제 뉴스가 아닌 샘플 기사예요.',
+  gone: '오래됐거나 없는 뉴스예요',
 };

@@ -27,6 +27,8 @@ export const sessionAtom = atom((get) =>
   sessionAt(get(marketMinuteAtom), get(overviewAtom)?.extra_closures),
 );
 
+export const sessionNameAtom = atom((get) => get(sessionAtom).session);
+
 /** When the current or most recent pre-market or after-hours session began. */
 export const extendedSinceAtom = atom((get) => {
   const { session, hours, lastOpened } = get(sessionAtom);

@@ -1,9 +1,10 @@
 export * from './atoms';
-export { marketMinuteAtom, marketNow, sessionAtom } from './clock';
+export { marketMinuteAtom, marketNow, sessionAtom, sessionNameAtom } from './clock';
 export { refreshMarket, startFeed } from './feed';
 export { FX_SYMBOL, type Instrument, instrumentOf } from './instruments';
-export { providerAtom, providerCache, useCachedQuery } from './provider-cache';
+export { providerAtom, providerCache } from './provider-cache';
 export * from './quotes';
+export { recentItems } from './recent-items';
 export { useSymbolSearch } from './search';
 export { useSparkline } from './sparklines';
 export {

@@ -4,7 +4,7 @@ import { atomFamily } from 'jotai-family';
 import { useEffect } from 'react';
 
 import { answeredSymbolsAtom, feedStateAtom, quoteAtom } from './atoms';
-import { extendedSinceAtom } from './clock';
+import { extendedSinceAtom, sessionNameAtom } from './clock';
 import { quoteDemand } from './feed';
 import type { Quote } from './types';
 
@@ -58,5 +58,13 @@ export const extendedPriceAtom = atomFamily((symbol: string) =>
       change: percentAsFraction(quote.ext_change_pct),
       asOf,
     };
+  }),
+);
+
+/** The extended price while its session lasts, when it is newer than the regular one. */
+export const currentExtendedPriceAtom = atomFamily((symbol: string) =>
+  atom((get) => {
+    const extended = get(extendedPriceAtom(symbol));
+    return extended?.session === get(sessionNameAtom) ? extended : null;
   }),
 );

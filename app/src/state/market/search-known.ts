@@ -2,9 +2,12 @@ import { MAX_SEARCH_RESULTS } from '@seohak/contract';
 
 import type { SymbolInfo } from './types';
 
+const NOT_INITIAL_CONSONANTS = /[^\u1100-\u1112]/g;
+
+/** Takes Hangul apart into its letters, so that a half-typed syllable matches. */
 function fold(text: string): string {
   return text
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/[\s.\-/$]/g, '');
 }
@@ -19,7 +22,10 @@ export function searchKnown(known: Iterable<SymbolInfo>, text: string): SymbolIn
       ({ symbol, name, name_ko }) =>
         fold(symbol).startsWith(wanted) ||
         fold(name).includes(wanted) ||
-        fold(name_ko ?? '').includes(wanted),
+        fold(name_ko ?? '').includes(wanted) ||
+        fold(name_ko ?? '')
+          .replace(NOT_INITIAL_CONSONANTS, '')
+          .startsWith(wanted),
     )
     .sort((a, b) => isExact(b) - isExact(a))
     .slice(0, MAX_SEARCH_RESULTS);

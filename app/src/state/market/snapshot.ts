@@ -2,7 +2,8 @@ import { getDefaultStore } from 'jotai';
 
 import { answeredSymbolsAtom, overviewAtom, quotesAtom, updatedAtAtom } from './atoms';
 import { clockShiftAtom, tickClock } from './clock';
-import { confirmCachedQueries, providerAtom, providerCache } from './provider-cache';
+import { providerAtom, providerCache } from './provider-cache';
+import { forgetRecentItems } from './recent-items';
 import { type Sparkline, sparklinesAtom } from './sparklines';
 import type { MarketOverview, Quote } from './types';
 
@@ -34,9 +35,10 @@ export function restoreLastSnapshot(): void {
 /** Call it before storing an answer. Resolves to whether all that was in memory has been replaced. */
 export function adoptProvider(provider: string): Promise<boolean> {
   const adopting = restoring.then(async () => {
-    confirmCachedQueries(heldProvider, provider);
-    if (provider === heldProvider) return false;
+    const previous = heldProvider;
+    if (provider === previous) return false;
     await restoreSnapshot(provider);
+    if (previous !== null) forgetRecentItems(previous);
     return true;
   });
   restoring = adopting.then(() => undefined);

@@ -8,19 +8,19 @@ import { watchlistAtom } from '../../state/user-data';
 import { Button, Row } from '../../ui';
 import { useWatchlistEdits } from '../../widgets';
 
-export function Actions({ symbol }: { symbol: string }): ReactElement {
+export function Actions({ symbol }: { symbol: string }): ReactElement | null {
   const t = useMessages('quote');
   const navigation = useAppNavigation();
   const { add, remove } = useWatchlistEdits();
   const isWatched = useAtomValue(watchlistAtom).includes(symbol);
   const isListed = useSymbolInfo(symbol) !== undefined;
+  if (!isListed && !isWatched) return null;
   return (
     <Row align="stretch">
       <Button
         grow
         variant="secondary"
         label={isWatched ? t.removeFromWatchlist : t.addToWatchlist}
-        disabled={!isListed && !isWatched}
         testID="quote-watch"
         onPress={() => {
           (isWatched ? remove : add)(symbol);

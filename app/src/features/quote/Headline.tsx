@@ -19,6 +19,9 @@ import { ChangeText, Row, Skeleton, space, Stack, Text, TickTint } from '../../u
 import { IndexName } from '../../widgets';
 import { usePriceFormat } from './usePriceFormat';
 
+/** Characters past which the price already fills a small phone's width. */
+const LONG_PRICE = 10;
+
 function StockName({ symbol }: { symbol: string }): ReactElement {
   const info = useSymbolInfo(symbol);
   return (
@@ -41,6 +44,7 @@ export function Headline({ symbol }: { symbol: string }): ReactElement {
   const rate = useAtomValue(usdKrwAtom);
 
   const price = optionalDecimal(quote?.price);
+  const priceText = format(price);
   const change = formatChange(
     format(optionalDecimal(quote?.change), { signed: true, of: price }),
     percentAsFraction(quote?.change_pct),
@@ -61,8 +65,12 @@ export function Headline({ symbol }: { symbol: string }): ReactElement {
       ) : (
         <>
           <TickTint value={price}>
-            <Text variant="hero" maxFontSizeMultiplier={1.4} testID="quote-price">
-              {format(price)}
+            <Text
+              variant="hero"
+              maxFontSizeMultiplier={priceText.length > LONG_PRICE ? 1 : 1.4}
+              testID="quote-price"
+            >
+              {priceText}
             </Text>
           </TickTint>
           <Row wrap style={styles.line}>

@@ -1,113 +1,53 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ApiError } from '@seohak/contract';
-import { toFloat } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useLanguage, useMessages } from '../../i18n';
+import { useMessages } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
 import { quoteAtom } from '../../state/market';
 import { onlineAtom } from '../../state/network';
 import { EmptyState, ErrorState, Segmented, Skeleton, Text } from '../../ui';
-import { CandleChart } from '../../ui/charts';
-import { type CandleSeries, type Range, RANGES, timeFormats, useCandles } from './candles';
-import { useOwnPosition } from './useOwnPosition';
-import { useChartUnit } from './usePriceFormat';
+import { type Range, RANGES, useCandles } from './candles';
+import { Plot } from './Plot';
 
-/** Lower on a small phone, so that the ranges stay in view under the chart. */
-function useChartHeight(): number {
-  return useWindowDimensions().height < 640 ? 216 : 280;
-}
-
-interface PlotProps {
-  series: CandleSeries;
-  range: Range;
-  previousClose: string | null | undefined;
-}
-
-const Plot = memo(function Plot({ series, range, previousClose }: PlotProps): ReactElement {
+function UnknownSymbol(): ReactElement {
   const t = useMessages('quote');
-  const language = useLanguage();
-  const height = useChartHeight();
-  const { factor, format } = useChartUnit(series.symbol);
-  const { averageCost, trades } = useOwnPosition(series.symbol);
-  const candles = useMemo(
-    () =>
-      series.candles.map((candle) => ({
-        time: Date.parse(candle.t),
-        open: Number(candle.o) * factor,
-        high: Number(candle.h) * factor,
-        low: Number(candle.l) * factor,
-        close: Number(candle.c) * factor,
-        volume: candle.v,
-      })),
-    [series, factor],
-  );
+  const navigation = useAppNavigation();
   return (
-    <CandleChart
-      candles={candles}
-      previousClose={range === '1d' && previousClose ? Number(previousClose) * factor : null}
-      averageCost={
-        averageCost === null
-          ? null
-          : { price: toFloat(averageCost) * factor, label: t.myAverageCost }
-      }
-      // A trade has a date but no time of day, so it has no place within one day.
-      trades={
-        range === '1d'
-          ? undefined
-          : trades.map((trade) => ({ ...trade, price: trade.price * factor }))
-      }
-      formatPrice={format}
-      {...timeFormats(series.interval, range, language)}
-      label={t.chart(series.symbol, t.ranges[range])}
-      height={height}
-    />
-  );
-});
-
-function Candles({ symbol, range }: { symbol: string; range: Range }): ReactElement {
-  const t = useMessages('quote');
-  const common = useMessages('common');
-  const height = useChartHeight();
-  const isOnline = useAtomValue(onlineAtom);
-  const previousClose = useAtomValue(quoteAtom(symbol))?.prev_close;
-  const { data: series, error, refetch } = useCandles(symbol, range, useIsFocused());
-  if (series?.candles.length === 0) return <EmptyState title={t.noCandles} />;
-  if (series) {
-    return (
-      <>
-        <Plot series={series} range={range} previousClose={previousClose} />
-        {series.stale && (
-          <Text variant="small" tone="muted" align="center">
-            {t.chartDelayed}
-          </Text>
-        )}
-      </>
-    );
-  }
-  if (!error) return <Skeleton height={height} />;
-  if (error instanceof ApiError && [400, 404, 422].includes(error.status)) {
-    return <EmptyState icon={SearchX} title={t.unknownTitle} message={t.unknownMessage} />;
-  }
-  return (
-    <ErrorState
-      title={t.chartFailed}
-      message={isOnline ? common.serverError : common.offlineError}
-      onRetry={() => void refetch()}
+    <EmptyState
+      icon={SearchX}
+      title={t.unknownTitle}
+      message={t.unknownMessage}
+      action={{ label: t.findStock, onPress: () => navigation.navigate('SymbolSearch') }}
     />
   );
 }
 
 export function PriceChart({ symbol }: { symbol: string }): ReactElement {
   const t = useMessages('quote');
-  const minHeight = useChartHeight();
+  const common = useMessages('common');
+  // Lower on a small phone, so that the ranges stay in view under the chart.
+  const height = useWindowDimensions().height < 640 ? 216 : 280;
+  const isOnline = useAtomValue(onlineAtom);
+  const previousClose = useAtomValue(quoteAtom(symbol))?.prev_close;
   const [range, setRange] = useState<Range>('1d');
+  const { chart, error, retry } = useCandles(symbol, range);
+  if (error instanceof ApiError && [400, 404, 422].includes(error.status)) return <UnknownSymbol />;
+
+  function body(): ReactElement {
+    if (chart?.candles.length === 0) return <EmptyState title={t.noCandles} />;
+    if (chart) return <Plot chart={chart} previousClose={previousClose} height={height} />;
+    if (!error) return <Skeleton height={height} />;
+    const message = isOnline ? common.serverError : common.offlineError;
+    return <ErrorState title={t.chartFailed} message={message} onRetry={retry} />;
+  }
+
   return (
     <>
-      <View testID="quote-chart" style={{ minHeight, justifyContent: 'center' }}>
-        <Candles symbol={symbol} range={range} />
+      <View testID="quote-chart" style={{ minHeight: height, justifyContent: 'center' }}>
+        {body()}
       </View>
       <Segmented
         label={t.range}
@@ -119,6 +59,11 @@ export function PriceChart({ symbol }: { symbol: string }): ReactElement {
         value={range}
         onChange={setRange}
       />
+      {chart && (chart.stale || error) && (
+        <Text variant="small" tone="muted" align="center">
+          {t.chartDelayed}
+        </Text>
+      )}
     </>
   );
 }

@@ -5,32 +5,39 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   formatCount,
   formatKoreaDateTime,
-  formatKoreaTime,
   formatPercent,
+  formatRecentTime,
   useLanguage,
   useMessages,
 } from '../../i18n';
-import { extendedPriceAtom, optionalDecimal, quoteAtom } from '../../state/market';
+import {
+  extendedPriceAtom,
+  marketMinuteAtom,
+  optionalDecimal,
+  quoteAtom,
+} from '../../state/market';
 import { useMoney } from '../../state/money';
-import { Card, ChangeText, Figure, Row, space, Text } from '../../ui';
+import { Card, ChangeText, COLUMN_WIDTH, Figure, Row, space, Text } from '../../ui';
 import { useOwnPosition } from './useOwnPosition';
 import { usePriceFormat } from './usePriceFormat';
 
 export function ExtendedHours({ symbol }: { symbol: string }): ReactElement | null {
   const t = useMessages('market');
+  const language = useLanguage();
   const money = useMoney();
+  const now = useAtomValue(marketMinuteAtom);
   const extended = useAtomValue(extendedPriceAtom(symbol));
   if (!extended) return null;
   return (
     <Card testID="quote-extended">
       <Row wrap justify="space-between" style={styles.line}>
-        <Row gap={6}>
+        <Row wrap gap={6} style={styles.line}>
           <Text variant="row">{t.sessions[extended.session]}</Text>
           <Text variant="caption" tone="muted">
-            {formatKoreaTime(extended.asOf)}
+            {formatRecentTime(extended.asOf, now, language)}
           </Text>
         </Row>
-        <Row gap={6}>
+        <Row wrap gap={6} style={styles.line}>
           <Text variant="row">{money.price(extended.price)}</Text>
           <ChangeText variant="body" text={formatPercent(extended.change)} />
         </Row>
@@ -38,6 +45,10 @@ export function ExtendedHours({ symbol }: { symbol: string }): ReactElement | nu
     </Card>
   );
 }
+
+/** The page's and the card's padding, on both sides. */
+const MARGINS = 68;
+const CHARACTER_WIDTH = 10;
 
 export function DayFigures({ symbol }: { symbol: string }): ReactElement | null {
   const t = useMessages('quote');
@@ -59,13 +70,16 @@ export function DayFigures({ symbol }: { symbol: string }): ReactElement | null 
       : [{ label: t.volume, value: formatCount(quote.volume, language) }]),
     ...(averageCost === null ? [] : [{ label: t.myAverageCost, value: format(averageCost) }]),
   ];
-  const hasRoom = width / fontScale >= 360 && figures.every(({ value }) => value.length <= 10);
+  const longest = Math.max(...figures.map(({ value }) => value.length));
+  const fitting =
+    (Math.min(width, COLUMN_WIDTH) - MARGINS) / (fontScale * CHARACTER_WIDTH * (longest + 1));
+  const columns = Math.max(1, Math.min(3, Math.floor(fitting)));
   const asOf = t.asOf(formatKoreaDateTime(Date.parse(quote.as_of), language));
   return (
     <Card testID="quote-figures">
       <Row wrap gap={0} align="flex-start" style={styles.grid}>
         {figures.map((figure) => (
-          <View key={figure.label} style={{ width: hasRoom ? '33.3%' : '50%' }}>
+          <View key={figure.label} style={{ width: `${99.9 / columns}%` }}>
             <Figure {...figure} />
           </View>
         ))}
@@ -78,6 +92,6 @@ export function DayFigures({ symbol }: { symbol: string }): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0 },
+  line: { rowGap: 0, maxWidth: '100%' },
   grid: { rowGap: space.md, paddingBottom: space.xs },
 });

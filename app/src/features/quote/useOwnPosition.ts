@@ -1,5 +1,5 @@
 import { tradingHours } from '@seohak/contract';
-import { type Decimal, restatedTrades, toFloat } from '@seohak/ledger';
+import { type Decimal, restatedTrades } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 
@@ -12,7 +12,7 @@ interface OwnPosition {
   trades: ChartTrade[];
 }
 
-/** The user's own cost and trades in a stock, in today's shares. Empty while amounts are hidden. */
+/** The user's own cost in a stock, in today's shares, and trades. Empty while amounts are hidden. */
 export function useOwnPosition(symbol: string): OwnPosition {
   const holding = useAtomValue(holdingAtom(symbol));
   const isHidden = useAtomValue(hideAmountsAtom);
@@ -20,10 +20,9 @@ export function useOwnPosition(symbol: string): OwnPosition {
     if (!holding || isHidden) return { averageCost: null, trades: [] };
     return {
       averageCost: holding.averageCost,
-      trades: restatedTrades(holding).map(({ kind, date, price }) => ({
+      trades: restatedTrades(holding).map(({ kind, date }) => ({
         side: kind,
         time: tradingHours(date).close,
-        price: toFloat(price),
       })),
     };
   }, [holding, isHidden]);

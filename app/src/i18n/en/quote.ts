@@ -10,6 +10,7 @@ export const quote: typeof ko = {
   open: 'Open',
   high: 'High',
   low: 'Low',
+  close: 'Close',
   previousClose: 'Previous close',
   volume: 'Volume',
   myAverageCost: 'My average cost',
@@ -19,4 +20,5 @@ export const quote: typeof ko = {
   recordPurchase: 'Record purchase',
   unknownTitle: 'No prices found',
   unknownMessage: 'The stock may have been delisted, or its symbol may have changed.',
+  findStock: 'Find another stock',
 };

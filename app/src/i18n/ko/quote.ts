@@ -8,6 +8,7 @@ export const quote = {
   open: '시가',
   high: '고가',
   low: '저가',
+  close: '종가',
   previousClose: '전일 종가',
   volume: '거래량',
   myAverageCost: '내 평균단가',
@@ -17,4 +18,5 @@ export const quote = {
   recordPurchase: '매수 기록',
   unknownTitle: '시세를 찾지 못했어요',
   unknownMessage: '상장 폐지됐거나 티커가 바뀐 종목일 수 있어요.',
+  findStock: '다른 종목 찾기',
 };

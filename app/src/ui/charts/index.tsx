@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ChartFrame } from './ChartFrame';
 import type { CandleSeries, DonutSeries, HistorySeries } from './types';
 
-export type { ChartCandle, ChartTrade, HistoryLine } from './types';
+export type { ChartCandle, ChartTrade, HistoryLine, Reading, TimeMark } from './types';
 
 export function CandleChart({
   height = 280,

@@ -11,8 +11,13 @@ export interface ChartCandle {
 
 export interface ChartTrade {
   time: number;
-  price: number;
   side: 'buy' | 'sell';
+}
+
+/** A label under the point at `index`. */
+export interface TimeMark {
+  index: number;
+  label: string;
 }
 
 export interface CandleSeries {
@@ -21,8 +26,9 @@ export interface CandleSeries {
   averageCost?: { price: number; label: string } | null;
   trades?: readonly ChartTrade[];
   formatPrice: (price: number) => string;
-  formatTime: (time: number) => string;
-  formatCrosshairTime: (time: number) => string;
+  /** Those that would crowd their neighbours are left out. */
+  timeMarks: readonly TimeMark[];
+  read: (candle: ChartCandle) => Reading;
   /** What a screen reader calls the chart. */
   label: string;
 }
@@ -41,7 +47,8 @@ export interface HistoryLine {
 /** What the crosshair says of the point under it. */
 export interface Reading {
   title: string;
-  lines: readonly string[];
+  lines?: readonly string[];
+  figures?: readonly { label: string; value: string }[];
 }
 
 export interface HistorySeries {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../Text';
-import { spreadIndexes, TIME_AXIS_HEIGHT, type Scale } from './geometry';
+import type { TimeMark } from '../types';
+import { placeLabels, type Scale } from './geometry';
 
 const LABEL_HEIGHT = 16;
-const TIME_LABEL_WIDTH = 72;
 
 /** Axes are ordinary text over the canvas: it needs no font file, and it is crisp in any language. */
 function AxisLabel({ children }: { children: string }): ReactElement {
@@ -38,30 +38,19 @@ export function ValueAxis({ ticks, y, format }: ValueAxisProps): ReactElement {
 }
 
 interface TimeAxisProps {
-  count: number;
+  marks: readonly TimeMark[];
+  x: Scale;
   width: number;
-  format: (index: number) => string;
 }
 
-export function TimeAxis({ count, width, format }: TimeAxisProps): ReactElement {
-  const fitting = Math.max(2, Math.min(4, Math.floor(width / TIME_LABEL_WIDTH)));
+export function TimeAxis({ marks, x, width }: TimeAxisProps): ReactElement {
   return (
-    <View
-      aria-hidden
-      style={{
-        position: 'absolute',
-        left: 0,
-        bottom: 0,
-        width,
-        height: TIME_AXIS_HEIGHT,
-        flexDirection: 'row',
-        alignItems: 'flex-end',
-        justifyContent: 'space-between',
-      }}
-    >
-      {spreadIndexes(count, fitting).map((index) => (
-        <AxisLabel key={index}>{format(index)}</AxisLabel>
+    <>
+      {placeLabels(marks, x, width).map(({ label, left }) => (
+        <View key={left} aria-hidden style={{ position: 'absolute', bottom: 0, left }}>
+          <AxisLabel>{label}</AxisLabel>
+        </View>
       ))}
-    </View>
+    </>
   );
 }

@@ -54,7 +54,8 @@ export function CandlePlot(props: CandleSeries & Size): ReactElement | null {
     [candles, previousClose, formatPrice, width, height],
   );
   const marks = useMemo(() => tradeMarks(candles, trades ?? []), [candles, trades]);
-  if (candles.length === 0) return null;
+  const [first] = candles;
+  if (!first) return null;
 
   const { x, y, ticks, plot, candleWidth, volumeHeight } = layout;
   const points = (field: 'open' | 'high' | 'low' | 'close'): PointsArray =>
@@ -70,8 +71,7 @@ export function CandlePlot(props: CandleSeries & Size): ReactElement | null {
       marks.filter((mark) => mark.side === side),
       layout,
     );
-  const timeOf = (index: number): number => candles[index]?.time ?? 0;
-  const closeOf = (index: number): number => candles[index]?.close ?? 0;
+  const candleAt = (index: number): ChartCandle => candles[index] ?? first;
 
   // An average cost far from the price would flatten the candles, so it is named at the edge that it lies beyond.
   const floor = plot.height - volumeHeight;
@@ -104,26 +104,19 @@ export function CandlePlot(props: CandleSeries & Size): ReactElement | null {
       </Canvas>
       {averageCost && (
         <View testID="average-cost-mark" style={[styles.cost, { top: costLabelTop }]}>
-          <Text variant="micro" tone="warning">
+          <Text variant="micro" tone="warning" allowFontScaling={false}>
             {`${beyond}${averageCost.label} ${formatPrice(averageCost.price)}`}
           </Text>
         </View>
       )}
       <ValueAxis ticks={ticks} y={y} format={formatPrice} />
-      <TimeAxis
-        count={candles.length}
-        width={plot.width}
-        format={(index) => props.formatTime(timeOf(index))}
-      />
+      <TimeAxis marks={props.timeMarks} x={x} width={plot.width} />
       <Crosshair
         {...plot}
         count={candles.length}
         x={x}
-        rowOf={(index) => y(closeOf(index))}
-        read={(index) => ({
-          title: props.formatCrosshairTime(timeOf(index)),
-          lines: [formatPrice(closeOf(index))],
-        })}
+        rowOf={(index) => y(candleAt(index).close)}
+        read={(index) => props.read(candleAt(index))}
         label={props.label}
       />
     </View>

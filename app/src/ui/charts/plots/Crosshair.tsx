@@ -1,10 +1,10 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type KeyboardEvent, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Text } from '../../Text';
 import { makeStyles } from '../../theme';
 import type { Reading } from '../types';
 import type { Scale } from './geometry';
+import { ReadingBox, spoken } from './ReadingBox';
 
 const HOLD_MS = 150;
 const DRAG_PIXELS = 8;
@@ -52,12 +52,16 @@ export function Crosshair({ count, width, height, x, rowOf, read, label }: Props
     );
   }, [x]);
 
-  const step = (name: string): void => {
-    const by = STEPS[name];
-    if (by !== undefined) setPointed(within(index + by));
-  };
+  const step = (name: string): void => setPointed(within(index + (STEPS[name] ?? 0)));
   // React Native's types leave out the key events that its web build delivers.
-  const keyboard = { onKeyDown: (event: { key: string }) => step(event.key) };
+  const keyboard = {
+    onKeyDown(event: KeyboardEvent): void {
+      if (!(event.key in STEPS)) return;
+      // Home and End would also scroll the page.
+      event.preventDefault();
+      step(event.key);
+    },
+  };
 
   const reading = read(index);
   const row = rowOf(index);
@@ -73,7 +77,7 @@ export function Crosshair({ count, width, height, x, rowOf, read, label }: Props
         aria-valuemin={0}
         aria-valuemax={last}
         aria-valuenow={index}
-        aria-valuetext={[reading.title, ...reading.lines].join(', ')}
+        aria-valuetext={spoken(reading)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={(event) => step(event.nativeEvent.actionName)}
         onBlur={() => setPointed(null)}
@@ -86,19 +90,7 @@ export function Crosshair({ count, width, height, x, rowOf, read, label }: Props
             {row !== null && (
               <View style={[styles.dot, { left: column - DOT / 2, top: row - DOT / 2 }]} />
             )}
-            <View
-              testID="crosshair"
-              style={[styles.reading, column > width / 2 ? { left: 0 } : { right: 0 }]}
-            >
-              <Text variant="micro" tone="muted">
-                {reading.title}
-              </Text>
-              {reading.lines.map((line) => (
-                <Text key={line} variant="label">
-                  {line}
-                </Text>
-              ))}
-            </View>
+            <ReadingBox reading={reading} side={column > width / 2 ? 'left' : 'right'} />
           </View>
         )}
       </View>
@@ -118,15 +110,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.card,
     backgroundColor: colors.ink,
-  },
-  reading: {
-    position: 'absolute',
-    top: 0,
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: 10,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
   },
 }));

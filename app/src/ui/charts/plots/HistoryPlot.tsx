@@ -6,11 +6,13 @@ import { useTheme } from '../../theme';
 import type { HistorySeries, Size } from '../types';
 import { TimeAxis, ValueAxis } from './Axes';
 import { Crosshair } from './Crosshair';
-import { axisWidth, slotScale, TIME_AXIS_HEIGHT, valueScale } from './geometry';
+import { axisWidth, slotScale, spreadIndexes, TIME_AXIS_HEIGHT, valueScale } from './geometry';
 import { Rule } from './Rule';
 
 const MARGIN = 10;
 const TICKS = 4;
+/** The least width that each label of the time axis gets. */
+const DAY_LABEL_ROOM = 80;
 
 export function HistoryPlot(props: HistorySeries & Size): ReactElement | null {
   const { lines, formatValue, width, height } = props;
@@ -29,6 +31,9 @@ export function HistoryPlot(props: HistorySeries & Size): ReactElement | null {
 
   const rowOf = (value: number | null | undefined): number | null =>
     value == null ? null : y(value);
+  const marks = spreadIndexes(count, Math.min(4, Math.floor(plot.width / DAY_LABEL_ROOM))).map(
+    (index) => ({ index, label: props.formatDay(index) }),
+  );
   return (
     <View style={{ width, height }}>
       <Canvas style={plot}>
@@ -61,7 +66,7 @@ export function HistoryPlot(props: HistorySeries & Size): ReactElement | null {
         })}
       </Canvas>
       <ValueAxis ticks={ticks} y={y} format={formatValue} />
-      <TimeAxis count={count} width={plot.width} format={props.formatDay} />
+      <TimeAxis marks={marks} x={x} width={plot.width} />
       <Crosshair
         {...plot}
         count={count}

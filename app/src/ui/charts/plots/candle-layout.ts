@@ -5,6 +5,8 @@ const VOLUME_SHARE = 0.14;
 /** Room above and below the candles for the marks of trades. */
 const MARK_ROOM = 16;
 const TICKS = 4;
+/** A session's first few candles stand together at the left, rather than far apart. */
+const FEWEST_SLOTS = 20;
 
 export interface CandleLayout {
   x: Scale;
@@ -30,12 +32,13 @@ export function layOutCandles(
   const y = valueScale(prices, MARK_ROOM, height - volumeHeight - MARK_ROOM);
   const ticks = y.ticks(TICKS);
   const width = size.width - axisWidth(ticks.map(formatPrice));
+  const slots = Math.max(FEWEST_SLOTS, candles.length);
   return {
-    x: slotScale(candles.length, width),
+    x: slotScale(slots, width),
     y,
     ticks,
     plot: { width, height },
     volumeHeight,
-    candleWidth: Math.max(0.8, Math.min(12, (width / candles.length) * 0.68)),
+    candleWidth: Math.max(0.8, Math.min(12, (width / slots) * 0.68)),
   };
 }

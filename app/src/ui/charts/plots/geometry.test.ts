@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { slotScale, spreadIndexes, tradeMarks, valueScale } from './geometry';
+import { placeLabels, slotScale, spreadIndexes, tradeMarks, valueScale } from './geometry';
 
 const candles = [100, 200, 300].map((time) => ({
   time,
@@ -34,13 +34,22 @@ test('axis labels span the series and never repeat', () => {
 
 test('fills in one candle share a mark, and earlier trades have none', () => {
   const trades = [
-    { time: 350, price: 1, side: 'sell' },
-    { time: 50, price: 1, side: 'buy' },
-    { time: 200, price: 1, side: 'buy' },
-    { time: 299, price: 1, side: 'buy' },
+    { time: 350, side: 'sell' },
+    { time: 50, side: 'buy' },
+    { time: 200, side: 'buy' },
+    { time: 299, side: 'buy' },
   ] as const;
   expect(tradeMarks(candles, trades)).toEqual([
     { index: 1, side: 'buy' },
     { index: 2, side: 'sell' },
+  ]);
+});
+
+test('a label is centred under its point, stays inside the chart, and yields to an earlier one', () => {
+  const marks = [0, 1, 5, 9].map((index) => ({ index, label: `0${index}` }));
+  expect(placeLabels(marks, slotScale(10, 100), 100)).toEqual([
+    { label: '00', left: 0 },
+    { label: '05', left: expect.closeTo(48) },
+    { label: '09', left: 86 },
   ]);
 });

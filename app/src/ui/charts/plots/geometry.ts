@@ -1,10 +1,11 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import type { ChartCandle, ChartTrade } from '../types';
+import type { ChartCandle, ChartTrade, TimeMark } from '../types';
 
 export type Scale = ScaleLinear<number, number>;
 
 export const TIME_AXIS_HEIGHT = 22;
 const AXIS_GAP = 8;
+const LABEL_GAP = 18;
 
 /** Maps the values' range to pixels, highest at `top`. A flat series is drawn in the middle. */
 export function valueScale(values: readonly number[], top: number, bottom: number): Scale {
@@ -26,15 +27,35 @@ export function slotScale(count: number, width: number): Scale {
 
 /** In pixels at the axis's type size, where digits are tabular. */
 function characterWidth(character: string): number {
-  if (/[\d$]/.test(character)) return 7;
-  return /[,. ]/.test(character) ? 3.5 : 11;
+  if (/[\da-z$]/.test(character)) return 7;
+  return /[,.: ]/.test(character) ? 3.5 : 11;
+}
+
+function labelWidth(label: string): number {
+  return Array.from(label).reduce((width, character) => width + characterWidth(character), 0);
 }
 
 export function axisWidth(labels: readonly string[]): number {
-  const widths = labels.map((label) =>
-    Array.from(label).reduce((width, character) => width + characterWidth(character), 0),
-  );
-  return Math.max(0, ...widths) + AXIS_GAP;
+  return Math.max(0, ...labels.map(labelWidth)) + AXIS_GAP;
+}
+
+export interface PlacedLabel {
+  label: string;
+  left: number;
+}
+
+/** Centres each label under its point, short of the edges, and drops any that would crowd the last. */
+export function placeLabels(marks: readonly TimeMark[], x: Scale, width: number): PlacedLabel[] {
+  const placed: PlacedLabel[] = [];
+  let free = 0;
+  for (const { index, label } of marks) {
+    const size = labelWidth(label);
+    const left = Math.max(0, Math.min(width - size, x(index) - size / 2));
+    if (left < free) continue;
+    placed.push({ label, left });
+    free = left + size + LABEL_GAP;
+  }
+  return placed;
 }
 
 /** Up to `most` evenly spaced indexes, from the first to the last. */

@@ -67,7 +67,7 @@ export function LevelCard({
         <Stack grow gap={2} align="flex-start">
           {name}
           <TickTint key={symbol} value={level}>
-            <Text variant="figure" testID={`${testID}-level`}>
+            <Text variant="figure" maxFontSizeMultiplier={1.4} testID={`${testID}-level`}>
               {format(level)}
             </Text>
           </TickTint>

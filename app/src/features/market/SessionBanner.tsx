@@ -13,6 +13,7 @@ import {
 } from '../../i18n';
 import { marketMinuteAtom, sessionAtom } from '../../state/market';
 import { Card, makeStyles, radius, Row, Stack, Text, useTheme } from '../../ui';
+import { unusualDay } from './unusual-day';
 
 const SESSION_COLORS = {
   PRE: 'preMarket',
@@ -43,7 +44,9 @@ export function SessionBanner(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const now = useAtomValue(marketMinuteAtom);
-  const { session, hours } = useAtomValue(sessionAtom);
+  const state = useAtomValue(sessionAtom);
+  const { session, hours } = state;
+  const unusual = unusualDay(state, now);
   const spans = [
     { name: 'PRE', start: hours.preStart, end: hours.open },
     { name: 'REGULAR', start: hours.open, end: hours.close },
@@ -92,6 +95,11 @@ export function SessionBanner(): ReactElement {
           );
         })}
       </Row>
+      {unusual && (
+        <Text variant="caption" tone="warning" testID="unusual-day">
+          {unusual === 'holiday' ? t.holiday : t.earlyClose(formatKoreaTime(hours.close))}
+        </Text>
+      )}
     </Card>
   );
 }

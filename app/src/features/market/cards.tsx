@@ -1,18 +1,20 @@
 import type { Schemas } from '@seohak/contract';
 import { useAtomValue } from 'jotai';
-import { selectAtom } from 'jotai/utils';
 import type { ReactElement } from 'react';
 
 import { formatNumber, formatRate, useMessages } from '../../i18n';
-import { FX_SYMBOL, type MarketOverview, optionalDecimal, sessionAtom } from '../../state/market';
+import {
+  FX_SYMBOL,
+  type MarketOverview,
+  optionalDecimal,
+  sessionNameAtom,
+} from '../../state/market';
 import { Text } from '../../ui';
 import { IndexName } from '../../widgets';
 import { LevelCard } from './LevelCard';
 
-const isRegularAtom = selectAtom(sessionAtom, ({ session }) => session === 'REGULAR');
-
 export function IndexCard({ index }: { index: MarketOverview['indices'][number] }): ReactElement {
-  const isRegular = useAtomValue(isRegularAtom);
+  const isRegular = useAtomValue(sessionNameAtom) === 'REGULAR';
   // Where the session's own quote is missing the other stands in, and the badge says which it is.
   const quote = isRegular ? (index.cash ?? index.futures) : (index.futures ?? index.cash);
   const source = quote?.source ?? (isRegular ? 'INDEX' : 'FUTURES');

@@ -8,6 +8,8 @@ export const market = {
   startsIn: (wait: string): string => `${wait} 뒤`,
   timeline: (open: string, close: string): string =>
     `정규장은 한국 시간 ${open}부터 ${close}까지예요`,
+  holiday: '오늘은 미국 증시가 쉬는 날이에요',
+  earlyClose: (time: string): string => `조기 폐장일이라 정규장이 ${time}까지예요`,
   indices: { NASDAQ: '나스닥', SP500: 'S&P 500', DOW: '다우존스' },
   sources: { INDEX: '지수', FUTURES: '선물' },
   nasdaqMeasures: { INDEX: '종합', FUTURES: '나스닥 100' },

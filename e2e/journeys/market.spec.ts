@@ -27,7 +27,7 @@ test('a first launch adds popular stocks in one tap each', async ({ page, server
   await app.tapText('관심종목 보기');
 
   await seeWatchlist(app, ['AAPL', 'TSLA']);
-  await app.see('watch-extended-AAPL', '프리$101.00 +1.00%');
+  await app.see('watch-extended-AAPL', '프리$101.00+1.00%');
 });
 
 test('a swiped-away row can be brought back to its place', async ({ page }) => {

@@ -1,10 +1,12 @@
 import { getDefaultStore } from 'jotai';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 
-import { useMessages } from '../i18n';
+import { useLanguage, useMessages } from '../i18n';
 import { haptics } from '../platform/haptics';
+import { displayName, knownSymbolsAtom } from '../state/market';
 import { UserDataError, useUserDataActions, watchlistAtom } from '../state/user-data';
-import { toast } from '../ui';
+import { offerUndo, toast } from '../ui';
 
 interface WatchlistEdits {
   add: (symbol: string) => void;
@@ -18,10 +20,13 @@ interface WatchlistEdits {
 export function useWatchlistEdits(): WatchlistEdits {
   const t = useMessages('watchlist');
   const { saveFailed } = useMessages('common');
+  const language = useLanguage();
   const actions = useUserDataActions();
   return useMemo(() => {
     const report = (error: unknown): false => {
       const code = error instanceof UserDataError ? error.code : undefined;
+      // Symbol Search keeps the keyboard open, and it would cover the toast.
+      Keyboard.dismiss();
       // A store that fails is announced for the whole app, in one place.
       if (code !== 'store_failed') toast.error(code === 'watchlist_full' ? t.full : saveFailed);
       return false;
@@ -41,18 +46,12 @@ export function useWatchlistEdits(): WatchlistEdits {
       remove(symbol) {
         const position = getDefaultStore().get(watchlistAtom).indexOf(symbol);
         actions.removeSymbol(symbol).then(() => {
-          const id = toast(t.removed(symbol), {
-            action: {
-              label: t.undo,
-              onClick() {
-                toast.dismiss(id);
-                restore(symbol, position).catch(report);
-              },
-            },
-          });
+          const info = getDefaultStore().get(knownSymbolsAtom).get(symbol);
+          const name = info ? displayName(info, language) : symbol;
+          offerUndo(t.removed(name), t.undo, () => void restore(symbol, position).catch(report));
         }, report);
       },
       reorder: (symbols) => actions.reorderSymbols(symbols).then(() => true, report),
     };
-  }, [actions, saveFailed, t]);
+  }, [actions, language, saveFailed, t]);
 }

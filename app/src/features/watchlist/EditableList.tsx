@@ -9,6 +9,7 @@ import Sortable from 'react-native-sortables';
 
 import { useMessages } from '../../i18n';
 import { haptics } from '../../platform/haptics';
+import { useSymbolName } from '../../state/market';
 import { ActionMenu, IconButton, SwipeToDelete, TOUCH_TARGET, useTheme } from '../../ui';
 import { useWatchlistEdits } from '../../widgets';
 import { movesOf } from './moves';
@@ -24,16 +25,17 @@ const EditableRow = memo(function EditableRow({ symbol, onMenu }: EditableRowPro
   const { colors } = useTheme();
   const rowStyles = useRowStyles();
   const edits = useWatchlistEdits();
+  const name = useSymbolName(symbol);
   const remove = (): void => {
     edits.remove(symbol);
   };
   return (
-    <SwipeToDelete label={t.remove(symbol)} testID={`watch-row-${symbol}`} onDelete={remove}>
+    <SwipeToDelete label={t.remove(name)} testID={`watch-row-${symbol}`} onDelete={remove}>
       <View style={[rowStyles.row, styles.row]}>
         <IconButton
           icon={CircleMinus}
           tone="danger"
-          label={t.remove(symbol)}
+          label={t.remove(name)}
           testID={`watch-remove-${symbol}`}
           onPress={remove}
         />
@@ -42,7 +44,7 @@ const EditableRow = memo(function EditableRow({ symbol, onMenu }: EditableRowPro
           icon={ArrowUpDown}
           tone="muted"
           size={18}
-          label={t.move(symbol)}
+          label={t.move(name)}
           testID={`watch-move-${symbol}`}
           onPress={() => {
             onMenu(symbol);
@@ -67,6 +69,7 @@ export function EditableList({ symbols, scroller }: EditableListProps): ReactEle
   const t = useMessages('watchlist');
   const { reorder } = useWatchlistEdits();
   const [moving, setMoving] = useState<string>();
+  const movingName = useSymbolName(moving ?? '');
   // The grid keeps the order in which rows were dropped; a new key returns it to the saved one.
   const [failures, setFailures] = useState(0);
   const data = useMemo(() => [...symbols], [symbols]);
@@ -103,7 +106,7 @@ export function EditableList({ symbols, scroller }: EditableListProps): ReactEle
       {moving !== undefined && (
         <ActionMenu
           visible
-          title={t.move(moving)}
+          title={t.move(movingName)}
           actions={movesOf(symbols, moving).map(([move, order]) => ({
             label: t.moves[move],
             onPress: () => {

@@ -19,6 +19,7 @@ import {
   Badge,
   CandleSparkline,
   ChangeText,
+  COLUMN_WIDTH,
   Row,
   Skeleton,
   space,
@@ -32,8 +33,10 @@ interface Props {
   symbol: string;
 }
 
-/** Widths by screen width. The prices have room for an after-hours line in won. */
+/** Widths by screen width, at the usual text size. The prices have room for an after-hours line in won. */
 const NARROWEST = { candles: 36, prices: 148 };
+/** Below this, as with large text, the prices go under the name. */
+const NARROWEST_FROM = 300;
 const COLUMNS = [
   { from: 440, candles: 88, prices: 176 },
   { from: 385, candles: 64, prices: 162 },
@@ -91,7 +94,10 @@ function Prices({ symbol, isNarrow }: Props & { isNarrow: boolean }): ReactEleme
             <Badge label={t.extended[extended.session]} />
           )}
           <Text variant="small" tone="muted">
-            {`${money.price(extended.price)} ${formatPercent(extended.change)}`}
+            {money.price(extended.price)}
+          </Text>
+          <Text variant="small" tone="muted">
+            {formatPercent(extended.change)}
           </Text>
         </Row>
       )}
@@ -103,19 +109,21 @@ function Prices({ symbol, isNarrow }: Props & { isNarrow: boolean }): ReactEleme
 export const QuoteRow = memo(function QuoteRow({ symbol }: Props): ReactElement {
   const rowStyles = useRowStyles();
   const navigation = useAppNavigation();
-  const { width } = useWindowDimensions();
-  const columns = COLUMNS.find(({ from }) => width >= from) ?? NARROWEST;
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, COLUMN_WIDTH) / fontScale;
+  const columns = COLUMNS.find(({ from }) => room >= from) ?? NARROWEST;
+  const isStacked = room < NARROWEST_FROM;
   return (
     <Touchable
       testID={`watch-row-${symbol}`}
-      style={[rowStyles.row, columns === NARROWEST && styles.narrow]}
+      style={[rowStyles.row, columns === NARROWEST && styles.narrow, isStacked && styles.stacked]}
       onPress={() => {
         navigation.navigate('QuoteDetail', { symbol });
       }}
     >
       <RowName symbol={symbol} />
-      <DayCandles symbol={symbol} width={columns.candles} />
-      <View style={[styles.prices, { width: columns.prices }]}>
+      <DayCandles symbol={symbol} width={columns.candles * fontScale} />
+      <View style={[styles.prices, { width: isStacked ? '100%' : columns.prices * fontScale }]}>
         <Prices symbol={symbol} isNarrow={columns === NARROWEST} />
       </View>
     </Touchable>
@@ -124,6 +132,7 @@ export const QuoteRow = memo(function QuoteRow({ symbol }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   narrow: { gap: space.xs, marginHorizontal: space.lg },
+  stacked: { flexWrap: 'wrap' },
   prices: { alignItems: 'flex-end', gap: 1 },
   line: { rowGap: 0, maxWidth: '100%' },
 });

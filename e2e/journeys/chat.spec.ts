@@ -73,11 +73,11 @@ test('after "Reconnecting…" nothing is missing, doubled or wrongly shown', asy
 
   isCut = true;
   cut();
-  await expect(page.getByTestId('chat-connection')).toHaveText('다시 연결하는 중…');
+  await expect(page.getByTestId('offline-bar')).toHaveText('다시 연결하는 중…');
   await say(server, moderator, '놓친 글');
   await decide(moderator, 'hide', doomed);
   isCut = false;
-  await expect(page.getByTestId('chat-connection')).toHaveCount(0);
+  await expect(page.getByTestId('offline-bar')).toHaveCount(0);
   await expect(page.getByTestId('chat-body')).toHaveText(['남는 글', '놓친 글']);
 });
 
@@ -105,7 +105,7 @@ test('the composer counts code points, explains a refusal, keeps its text, and r
   await expect(input).toHaveValue('');
 
   const chip = messageWith(page, '공시').getByRole('link');
-  await expect(chip).toHaveText([/^\$BRK\.B[+−-]?\d+\.\d\d%$/]);
+  await expect(chip).toHaveText([/^\$BRK\.B(프리|애프터)?[+−-]?\d+\.\d\d%$/]);
   await chip.tap();
   await expect(page).toHaveURL(/BRK\.B/);
 });

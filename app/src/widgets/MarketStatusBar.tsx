@@ -4,7 +4,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 
-import { formatKoreaDateTime, formatKoreaTime, koreaDate, useLanguage, useMessages } from '../i18n';
+import { formatRecentTime, useLanguage, useMessages } from '../i18n';
 import { feedStateAtom, marketMinuteAtom, providerAtom, updatedAtAtom } from '../state/market';
 import { onlineAtom } from '../state/network';
 import { makeStyles, radius, Row, space, Stack, Text, useTheme } from '../ui';
@@ -15,18 +15,24 @@ function LastUpdated(): ReactElement | null {
   const updatedAt = useAtomValue(updatedAtAtom);
   const now = useAtomValue(marketMinuteAtom);
   if (updatedAt === null) return null;
-  const isToday = koreaDate(updatedAt) === koreaDate(now);
   return (
     <Text variant="caption" tone="muted" testID="last-updated">
-      {t.lastUpdated(
-        isToday ? formatKoreaTime(updatedAt) : formatKoreaDateTime(updatedAt, language),
-      )}
+      {t.lastUpdated(formatRecentTime(updatedAt, now, language))}
     </Text>
   );
 }
 
+interface MarketStatusBarProps {
+  actions?: ReactNode;
+  /** Set while a live connection of the screen's own is lost. It stands in place of the cause. */
+  disconnection?: string;
+}
+
 /** Says when the prices on a screen are not live and real: offline, delayed or sample data. */
-export function MarketStatusBar({ actions }: { actions?: ReactNode }): ReactElement | null {
+export function MarketStatusBar({
+  actions,
+  disconnection,
+}: MarketStatusBarProps): ReactElement | null {
   const t = useMessages('market');
   const { colors } = useTheme();
   const styles = useStyles();
@@ -34,23 +40,27 @@ export function MarketStatusBar({ actions }: { actions?: ReactNode }): ReactElem
   const isDelayed = useAtomValue(feedStateAtom) === 'delayed';
   const isSample = useAtomValue(providerAtom) === 'sample';
   const isOld = !isOnline || isDelayed;
-  if (!isOld && !isSample && !actions) return null;
-  const Icon = isOnline ? Clock : WifiOff;
+  const cause = disconnection ?? (isOnline ? isDelayed && t.delayed : t.offline);
+  if (!cause && !isSample && !actions) return null;
+  const isConnected = isOnline && disconnection === undefined;
+  const Icon = isConnected ? Clock : WifiOff;
   return (
     <Stack gap={6} style={[styles.frame, !!actions && styles.aboveList]}>
-      {isOld && (
+      {cause && (
         <Row
           wrap
           gap={6}
           role="status"
-          testID={isOnline ? 'delayed-bar' : 'offline-bar'}
+          testID={isConnected ? 'delayed-bar' : 'offline-bar'}
           style={styles.bar}
         >
-          <Icon size={14} color={colors.ink} />
-          <Text variant="label" style={styles.cause}>
-            {isOnline ? t.delayed : t.offline}
-          </Text>
-          <LastUpdated />
+          <Row gap={6} style={styles.cause}>
+            <Icon size={14} color={colors.ink} />
+            <Text variant="label" style={styles.words}>
+              {cause}
+            </Text>
+          </Row>
+          {isOld && <LastUpdated />}
         </Row>
       )}
       {(isSample || !!actions) && (
@@ -75,6 +85,7 @@ export function MarketStatusBar({ actions }: { actions?: ReactNode }): ReactElem
 const useStyles = makeStyles(({ colors }) => ({
   frame: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   bar: {
+    rowGap: 0,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,
@@ -82,6 +93,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   aboveList: { rowGap: 0, paddingBottom: 0 },
   actions: { marginLeft: 'auto', marginRight: -10 },
-  cause: { flexGrow: 1 },
+  cause: { flexGrow: 1, flexShrink: 1 },
+  words: { flexShrink: 1 },
   sample: { paddingHorizontal: space.xs },
 }));

@@ -2,15 +2,15 @@ import { useAtomValue } from 'jotai';
 import Info from 'lucide-react-native/icons/info';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { useMessages } from '../../i18n';
 import { onlineAtom } from '../../state/network';
-import { EmptyState, ErrorState, IconButton, Screen, Stack } from '../../ui';
+import { EmptyState, ErrorState, IconButton, Screen } from '../../ui';
 import { MarketStatusBar } from '../../widgets';
 import { AboutSheet } from './AboutSheet';
 import { Composer } from './composer/Composer';
-import { ConnectionBar } from './ConnectionBar';
 import { MessageList, type MessageListHandle } from './list/MessageList';
 import { MessageSkeleton } from './list/MessageSkeleton';
 import { toRows } from './list/rows';
@@ -20,6 +20,15 @@ import { ReviewBanner } from './moderation/ReviewBanner';
 import { useRoom } from './room/useRoom';
 import { useViewer } from './standing';
 import type { ChatMessage } from './wire';
+
+/** It scrolls, because on an iPhone only a touch on a scroll view puts the keyboard away. */
+function Centred({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+      {children}
+    </ScrollView>
+  );
+}
 
 export function ChatScreen(): ReactElement {
   const t = useMessages('chat');
@@ -32,6 +41,7 @@ export function ChatScreen(): ReactElement {
   const [selected, setSelected] = useState<ChatMessage | null>(null);
   const rows = useMemo(() => (history ? toRows(history, standing) : []), [history, standing]);
   const isModerator = standing?.is_moderator ?? false;
+  const reconnecting = connection === 'reconnecting' ? t.reconnecting : undefined;
 
   const show = (next: typeof sheet) => (): void => {
     setSheet(next);
@@ -41,17 +51,17 @@ export function ChatScreen(): ReactElement {
     if (!history && connection === 'reconnecting') {
       const message = isOnline ? common.serverError : common.offlineError;
       return (
-        <Stack grow justify="center">
+        <Centred>
           <ErrorState message={message} onRetry={room.enter} />
-        </Stack>
+        </Centred>
       );
     }
     if (!history || isLoading) return <MessageSkeleton />;
     if (rows.length === 0 && !history.hasOlder) {
       return (
-        <Stack grow justify="center">
+        <Centred>
           <EmptyState icon={MessagesSquare} title={t.emptyTitle} message={t.emptyMessage} />
-        </Stack>
+        </Centred>
       );
     }
     return (
@@ -81,8 +91,7 @@ export function ChatScreen(): ReactElement {
       }
       banner={
         <>
-          <ConnectionBar isOnline={isOnline} isReconnecting={connection === 'reconnecting'} />
-          {isOnline && <MarketStatusBar />}
+          <MarketStatusBar disconnection={isOnline ? reconnecting : t.offline} />
           {isModerator && <ReviewBanner onPress={show('moderation')} />}
         </>
       }

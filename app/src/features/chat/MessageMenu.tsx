@@ -8,7 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { api } from '../../state/api';
-import { ActionMenu, type MenuAction, toast } from '../../ui';
+import { ActionMenu, type MenuAction, offerUndo, Text, toast } from '../../ui';
 import { nicknameOf } from './list/rows';
 import { MUTE_LENGTHS, useModerate } from './moderation/requests';
 import { useSetBlocked } from './standing';
@@ -35,9 +35,12 @@ export function MessageMenu(props: MessageMenuProps): ReactElement | null {
 
   /** A menu item's work: the request, then a toast that says how it went. */
   function attempt(request: () => Promise<unknown>, done: string, undo?: typeof request) {
-    const action = undo && { label: t.undo, onClick: () => void undo().catch(showFailure) };
+    const tell = (): void => {
+      if (undo) offerUndo(done, t.undo, () => void undo().catch(showFailure));
+      else toast(done);
+    };
     return (): void => {
-      if (isSignedIn) request().then(() => toast(done, { action }), showFailure);
+      if (isSignedIn) request().then(tell, showFailure);
       else navigation.navigate('SignIn');
     };
   }
@@ -86,7 +89,11 @@ export function MessageMenu(props: MessageMenuProps): ReactElement | null {
         actions={actionsFor(message)}
         testID="chat-menu"
         onClose={onClose}
-      />
+      >
+        <Text tone="muted" numberOfLines={2}>
+          {message.body}
+        </Text>
+      </ActionMenu>
     )
   );
 }

@@ -16,7 +16,7 @@ export const chat: typeof ko = {
 
   signInToChat: 'Sign in to chat',
   placeholder: 'Message',
-  offlinePlaceholder: 'Cannot send while offline',
+  closedPlaceholder: 'Cannot send now',
   send: 'Send',
   mutedUntil: (time) => `You are muted until ${time}`,
   agreement: 'By posting you accept the chat rules',
@@ -30,6 +30,7 @@ export const chat: typeof ko = {
   hidden: 'Message hidden',
   mute: 'Mute user',
   muteFor: (nickname) => `Mute ${nickname}`,
+  muteLength: 'Mute for',
   muteLengths: { hour: '1 hour', day: '1 day', week: '7 days', month: '30 days' },
   muted: (nickname) => `Muted ${nickname}`,
   undo: 'Undo',
@@ -37,7 +38,7 @@ export const chat: typeof ko = {
   about: 'Chat rules and blocked users',
   rulesTitle: 'Chat rules',
   rules: [
-    'No invitations to paid tip rooms, open-chat links or phone numbers.',
+    'No invitations to paid tip rooms, open-chat or shortened links, or phone numbers.',
     'Abuse, hate, spam and false claims are hidden, and their authors muted.',
     'Tap a message to report it or block its author. Three reports hide it until a moderator decides.',
     'Messages are personal opinions. What you invest in is your own decision.',
@@ -47,7 +48,7 @@ export const chat: typeof ko = {
   nobodyBlocked: 'You have not blocked anyone.',
 
   moderation: 'Moderation',
-  awaitingReview: (count) => `Hidden by reports: ${count} to review`,
+  awaitingReview: (count) => (count === 1 ? '1 message to review' : `${count} messages to review`),
   panels: { review: 'Review', mutes: 'Muted', log: 'Log' },
   nothingToReview: 'Nothing to review',
   restore: 'Restore',
@@ -75,7 +76,7 @@ export const chat: typeof ko = {
     message_too_long: 'A message holds up to 300 characters.',
     message_unprintable: 'The message holds a character that cannot be sent.',
     tip_room_invitation:
-      'To keep paid tip rooms out, open-chat links, messenger ids and phone numbers cannot be sent.',
+      'To keep paid tip rooms out, open-chat and shortened links, messenger ids and phone numbers cannot be sent.',
     message_id_taken: 'Could not send. Edit the message and send it again.',
     posting_too_fast: 'You can send one message every 3 seconds.',
     muted: 'You are muted.',

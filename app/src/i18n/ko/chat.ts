@@ -5,7 +5,7 @@ export const chat = {
   emptyMessage: '오늘 시장 이야기를 먼저 꺼내 보세요. $TSLA처럼 쓰면 등락률이 함께 보여요.',
   messages: '채팅 메시지',
   loadOlder: '이전 메시지 보기',
-  olderFailed: '불러오지 못했어요. 다시 시도',
+  olderFailed: '다시 불러오기',
   newMessages: (count: number): string => `새 메시지 ${count}개`,
   toNewest: '최신 메시지로',
   deletedUser: '탈퇴한 사용자',
@@ -14,7 +14,7 @@ export const chat = {
 
   signInToChat: '로그인하고 채팅하기',
   placeholder: '메시지 보내기',
-  offlinePlaceholder: '오프라인에서는 보낼 수 없어요',
+  closedPlaceholder: '지금은 보낼 수 없어요',
   send: '보내기',
   mutedUntil: (time: string): string => `${time}까지 채팅이 제한됐어요`,
   agreement: '메시지를 보내면 채팅 규칙에 동의하게 돼요',
@@ -28,6 +28,7 @@ export const chat = {
   hidden: '메시지를 숨겼어요',
   mute: '채팅 제한',
   muteFor: (nickname: string): string => `${nickname} 님 채팅 제한`,
+  muteLength: '제한 기간',
   muteLengths: { hour: '1시간', day: '1일', week: '7일', month: '30일' },
   muted: (nickname: string): string => `${nickname} 님의 채팅을 제한했어요`,
   undo: '되돌리기',
@@ -35,7 +36,7 @@ export const chat = {
   about: '채팅 규칙과 차단 목록',
   rulesTitle: '채팅 규칙',
   rules: [
-    '리딩방 초대, 오픈채팅 링크, 전화번호는 올릴 수 없어요.',
+    '리딩방 초대, 오픈채팅·단축 링크, 전화번호는 올릴 수 없어요.',
     '욕설, 혐오, 도배, 거짓 정보는 숨겨지고 채팅이 제한돼요.',
     '메시지를 누르면 신고하거나 차단할 수 있어요. 3명이 신고하면 운영자가 확인할 때까지 숨겨져요.',
     '여기 올라오는 글은 개인 의견이에요. 투자 판단과 책임은 본인에게 있어요.',
@@ -73,7 +74,7 @@ export const chat = {
     message_too_long: '300자까지 보낼 수 있어요.',
     message_unprintable: '보낼 수 없는 특수 문자가 들어 있어요.',
     tip_room_invitation:
-      '리딩방 피해를 막기 위해 오픈채팅 링크, 메신저 아이디, 전화번호는 보낼 수 없어요.',
+      '리딩방 피해를 막기 위해 오픈채팅·단축 링크, 메신저 아이디, 전화번호는 보낼 수 없어요.',
     message_id_taken: '보내지 못했어요. 내용을 조금 고쳐서 다시 보내 주세요.',
     posting_too_fast: '메시지는 3초에 한 번 보낼 수 있어요.',
     muted: '채팅이 제한된 상태예요.',

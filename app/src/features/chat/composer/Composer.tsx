@@ -68,7 +68,13 @@ export function Composer(props: ComposerProps): ReactElement {
       {problem && <Notice tone="danger" message={problem} testID="chat-error" />}
       {!hasPosted && isOpen && !problem && (
         <Touchable style={styles.agreement} onPress={onShowRules}>
-          <Text variant="caption" tone="muted" align="center" style={styles.underlined}>
+          <Text
+            variant="caption"
+            tone="muted"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.underlined}
+          >
             {t.agreement}
           </Text>
         </Touchable>
@@ -83,7 +89,7 @@ export function Composer(props: ComposerProps): ReactElement {
           testID="chat-input"
           readOnly={!isOpen}
           value={draft.text}
-          placeholder={isOnline ? t.placeholder : t.offlinePlaceholder}
+          placeholder={isOpen ? t.placeholder : t.closedPlaceholder}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           style={[styles.input, platform.style]}
@@ -98,6 +104,7 @@ export function Composer(props: ComposerProps): ReactElement {
         <Text
           variant="caption"
           tone={draft.isTooLong ? 'danger' : 'muted'}
+          maxFontSizeMultiplier={1.2}
           testID="chat-count"
           style={styles.count}
         >
@@ -114,7 +121,7 @@ export function Composer(props: ComposerProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  agreement: { marginVertical: -space.sm },
+  agreement: { marginVertical: -space.sm, paddingVertical: space.sm },
   underlined: { textDecorationLine: 'underline' },
   box: {
     flexDirection: 'row',

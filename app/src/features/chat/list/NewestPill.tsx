@@ -39,13 +39,15 @@ export function NewestPill({ messages, onPress }: NewestPillProps): ReactElement
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  place: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
+  place: { position: 'absolute', bottom: space.sm, right: space.lg },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
-    backgroundColor: colors.accent,
+    borderWidth: 2,
+    borderColor: colors.page,
+    backgroundColor: colors.ink,
   },
 }));

@@ -25,6 +25,7 @@ function ReviewCard({
   isBusy,
 }: PanelProps & { message: ChatMessage }): ReactElement {
   const t = useMessages('chat');
+  const { cancel } = useMessages('common');
   const time = formatKoreaDateTime(Date.parse(message.created_at), useLanguage());
   const [mute, setMute] = useState<'offered' | 'choosing' | 'done'>('offered');
   const { id, author_id } = message;
@@ -44,17 +45,18 @@ function ReviewCard({
         <Text variant="caption" tone="muted">
           <Text variant="label">{nicknameOf(message, t)}</Text> {time}
         </Text>
-        {mute === 'offered' && author_id && !message.from_moderator && (
+        {mute !== 'done' && author_id && !message.from_moderator && (
           <Chip
-            label={t.mute}
+            label={mute === 'offered' ? t.mute : cancel}
             onPress={() => {
-              setMute('choosing');
+              setMute(mute === 'offered' ? 'choosing' : 'offered');
             }}
           />
         )}
       </Row>
       {mute === 'choosing' && author_id && (
-        <Row wrap>
+        <Row wrap style={{ rowGap: 0 }}>
+          <Text variant="label">{t.muteLength}</Text>
           {MUTE_LENGTHS.map(({ name, minutes }) => (
             <Chip
               key={name}

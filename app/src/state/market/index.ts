@@ -1,6 +1,7 @@
 export * from './atoms';
 export { marketMinuteAtom, marketNow, sessionAtom, sessionNameAtom } from './clock';
 export { refreshMarket, startFeed } from './feed';
+export { forgetViewedSymbols } from './forget';
 export { FX_SYMBOL, type Instrument, instrumentOf } from './instruments';
 export { providerAtom, providerCache } from './provider-cache';
 export * from './quotes';

@@ -16,7 +16,7 @@ const MAX_REMEMBERED = 1000;
 const store = getDefaultStore();
 
 /** Names are the same whichever provider prices the symbol. */
-const rememberedAtom = storedAtom<SymbolInfo[]>('symbols', []);
+export const rememberedAtom = storedAtom<SymbolInfo[]>('symbols', []);
 
 /** The symbols that can be named and searched without the server, best known first. */
 export const knownSymbolsAtom = atom<ReadonlyMap<string, SymbolInfo>>(

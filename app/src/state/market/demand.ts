@@ -2,6 +2,7 @@
 export class Demand {
   private readonly users = new Map<string, number>();
   private fresh = new Set<string>();
+  private readonly retries = new Set<ReturnType<typeof setTimeout>>();
 
   constructor(private readonly onNeeded: (symbols: string[]) => void) {}
 
@@ -22,13 +23,30 @@ export class Demand {
         if (users > 0) this.users.set(symbol, users);
         else this.users.delete(symbol);
       }
+      if (this.users.size > 0) return;
+      this.retries.forEach(clearTimeout);
+      this.retries.clear();
     };
+  }
+
+  /** Asks again after a wait, for those of the symbols that are still needed by then. */
+  retry(symbols: readonly string[], waitMs: number, ask: (symbols: string[]) => void): void {
+    if (this.needed(symbols).length === 0) return;
+    const timer = setTimeout(() => {
+      this.retries.delete(timer);
+      ask(this.needed(symbols));
+    }, waitMs);
+    this.retries.add(timer);
+  }
+
+  private needed(symbols: Iterable<string>): string[] {
+    return [...symbols].filter((symbol) => this.users.has(symbol));
   }
 
   private announce(symbol: string): void {
     if (this.fresh.size === 0) {
       setTimeout(() => {
-        const symbols = [...this.fresh].filter((fresh) => this.users.has(fresh));
+        const symbols = this.needed(this.fresh);
         this.fresh = new Set();
         if (symbols.length > 0) this.onNeeded(symbols);
       });

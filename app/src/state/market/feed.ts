@@ -92,8 +92,12 @@ async function loadNewlyNeeded(symbols: string[]): Promise<void> {
   await Promise.allSettled(requestQuotes(symbols));
   await saveSnapshot();
   const unpriced = symbols.filter((symbol) => !revisions.has(symbol));
-  if (unpriced.length === 0 || !store.get(onlineAtom)) return;
-  setTimeout(() => void Promise.allSettled(requestQuotes(unpriced)), FIRST_PRICE_MS);
+  if (!store.get(onlineAtom)) return;
+  quoteDemand.retry(
+    unpriced,
+    FIRST_PRICE_MS,
+    (rest) => void Promise.allSettled(requestQuotes(rest)),
+  );
 }
 
 export const quoteDemand = new Demand((symbols) => void loadNewlyNeeded(symbols));

@@ -41,8 +41,8 @@ async function loadBatch(symbols: string[], retries: number): Promise<void> {
   store.set(sparklinesAtom, (held) =>
     replaceEqualDeep(held, { ...held, ...Object.fromEntries(received) }),
   );
-  if (pending.length > 0 && retries > 0) {
-    setTimeout(() => void loadSparklines(pending, retries - 1), RETRY_MS);
+  if (retries > 0) {
+    sparklineDemand.retry(pending, RETRY_MS, (rest) => void loadSparklines(rest, retries - 1));
   }
 }
 

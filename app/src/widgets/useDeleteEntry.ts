@@ -5,7 +5,7 @@ import { useStore } from 'jotai';
 import { formatDate, useLanguage, useMessages } from '../i18n';
 import { replayOptionsAtom } from '../state/ledger';
 import { entriesAtom } from '../state/user-data';
-import { toast, useConfirm } from '../ui';
+import { offerUndo, useConfirm } from '../ui';
 import { useSaveEdits } from './useSaveEdits';
 
 /** Asks, deletes and offers to undo. Resolves to whether the entry is gone. */
@@ -31,15 +31,7 @@ export function useDeleteEntry(): (entry: Entry) => Promise<boolean> {
       destructive: true,
     });
     if (!agreed || !(await save({ deleteEntries: [entry.id] }))) return false;
-    toast(t.deleted, {
-      action: {
-        label: t.undo,
-        onClick: () => {
-          toast.dismiss();
-          void save({ entries: [entry] });
-        },
-      },
-    });
+    offerUndo(t.deleted, t.undo, () => void save({ entries: [entry] }));
     return true;
   };
 }

@@ -28,6 +28,11 @@ export function browserDevice(context: BrowserContext, firstPage: Page, appUrl: 
       await touch(page, from, { to: { x: from.x - 150, y: from.y }, restMs: 300 });
     },
     async drag(id, toId) {
+      // The list ignores a touch until it has measured and pinned its rows, sooner than a thumb comes.
+      await page
+        .getByTestId('watchlist')
+        .locator('[style*="position: absolute"]', { has: page.getByTestId(id) })
+        .waitFor();
       const from = await reach(id);
       const to = { x: from.x, y: (await centreOf(find(toId))).y };
       await touch(page, from, { to, holdMs: 400, restMs: 500 });

@@ -8,6 +8,7 @@ import type { Language } from '../i18n';
 import { Providers } from '../shell/Providers';
 import { queryClient } from '../state/api';
 import { providerAtom } from '../state/market';
+import { adoptProvider } from '../state/market/snapshot';
 import { serverReachableAtom } from '../state/network';
 import { languageChoiceAtom } from '../state/preferences';
 import { Toasts } from '../ui';
@@ -22,6 +23,9 @@ queryClient.setDefaultOptions({
   queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity, retry: false },
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
+
+// Otherwise the first answer would replace a test's prices with the device's empty copy.
+beforeAll(() => adoptProvider('sample'));
 
 beforeEach(() => {
   queryClient.clear();

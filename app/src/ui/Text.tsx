@@ -4,6 +4,7 @@ import {
   type TextProps as NativeTextProps,
   StyleSheet,
   type TextStyle,
+  useWindowDimensions,
   View,
 } from 'react-native';
 
@@ -36,6 +37,9 @@ export interface TextProps extends NativeTextProps {
   fit?: boolean;
 }
 
+/** Text follows the system's size up to this many times its own. */
+const LARGEST_SCALE = 2;
+
 const InsideText = createContext(false);
 
 /** A nested `Text` keeps its parent's variant and tone unless it names its own. */
@@ -48,7 +52,7 @@ function PlainText({ variant, tone, align, style, children, ...props }: TextProp
   const nested = use(InsideText);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_SCALE}
       {...props}
       style={[
         styles.tabular,
@@ -70,8 +74,10 @@ const WIDEST_DIGIT = 0.62;
 function FittedText({ style, ...props }: TextProps): ReactElement {
   const [width, setWidth] = useState(0);
   const { fontSize } = variants[props.variant ?? 'body'];
+  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_SCALE);
   const length = typeof props.children === 'string' ? props.children.length : 0;
-  const fitting = width > 0 ? Math.min(fontSize, width / (length * WIDEST_DIGIT)) : fontSize;
+  const fitting =
+    width > 0 ? Math.min(fontSize, width / (length * WIDEST_DIGIT * scale)) : fontSize;
   return (
     <View
       style={styles.fitted}

@@ -1,14 +1,14 @@
 import { useAtomValue } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatPercent, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { valuedHoldingAtom } from '../../../state/ledger';
 import { useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { ChangeText, Row, Stack, Text, TickTint, Touchable, useTheme } from '../../../ui';
+import { ChangeText, Row, Text, TickTint, Touchable, useTheme } from '../../../ui';
 import { CARD_INSET } from '../../../ui/CardList';
 import { PendingIcon } from '../figures/PendingIcon';
 import { holdingPendingAtom } from './atoms';
@@ -36,6 +36,8 @@ export const HoldingRow = memo(function HoldingRow({
   const { holding, value, gainPercent, dayGain } = valued;
   const id = `holding-${symbol}`;
   const isRoomy = width >= ROOMY_WIDTH * fontScale;
+  const shares = t.shares(money.quantity(holding.quantity));
+  const average = t.averageShort(money.price(holding.averageCost));
   const percent = value !== null && (
     <ChangeText
       variant={isRoomy ? 'row' : 'label'}
@@ -69,19 +71,21 @@ export const HoldingRow = memo(function HoldingRow({
           {isRoomy && percent}
         </Row>
       </Row>
-      <Row wrap align="flex-start" style={styles.line}>
-        <Text variant="caption" tone="muted" testID={`${id}-position`} style={styles.name}>
-          {[
-            t.shares(money.quantity(holding.quantity)),
-            t.averageShort(money.price(holding.averageCost)),
-          ].join(isRoomy ? ' · ' : '\n')}
-        </Text>
-        <Stack gap={0} align="flex-end" style={styles.end}>
-          {!isRoomy && percent}
-          <Text variant="caption" tone="muted" testID={`${id}-today`}>
-            {t.todayShort(money.amount(dayGain, { signed: true }))}
+      {!isRoomy && (
+        <Row wrap style={styles.line}>
+          <Text variant="caption" tone="muted">
+            {shares}
           </Text>
-        </Stack>
+          <View style={styles.end}>{percent}</View>
+        </Row>
+      )}
+      <Row wrap style={styles.line}>
+        <Text variant="caption" tone="muted" testID={`${id}-position`} style={styles.name}>
+          {isRoomy ? `${shares} · ${average}` : average}
+        </Text>
+        <Text variant="caption" tone="muted" testID={`${id}-today`} style={styles.end}>
+          {t.todayShort(money.amount(dayGain, { signed: true }))}
+        </Text>
       </Row>
     </Touchable>
   );

@@ -82,6 +82,7 @@ export function SaleForm({
             <TextField
               label={t.quantity}
               inputMode="decimal"
+              returnKeyType="done"
               maxLength={20}
               hint={t.held(formatQuantity(held))}
               error={isTooMany ? t.moreThanHeld : quantityError}
@@ -94,6 +95,7 @@ export function SaleForm({
             <TextField
               label={t.price}
               inputMode="decimal"
+              returnKeyType="done"
               maxLength={20}
               placeholder={quoted === null ? undefined : formatPrice(quoted)}
               hint={t.currentPrice}

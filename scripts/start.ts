@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { buildServer } from './build/server';
 import { buildWeb } from './build/web';
 import { main } from './command';
-import { marketSettings, SERVER_URL, serveLocally } from './local-stack';
+import { marketSettings, serveLocally, SERVER_URL } from './local-stack';
 
 await main(async () => {
   const market = marketSettings();

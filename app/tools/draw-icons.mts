@@ -1,7 +1,6 @@
 // The icon is three rising candles under the moon: New York trades through Korea's night.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-
 import type { Canvas, CanvasKit, Paint } from 'canvaskit-wasm';
 
 const loadCanvasKit = createRequire(import.meta.url)('canvaskit-wasm') as () => Promise<CanvasKit>;

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-
 import canvasKit from 'canvaskit-wasm/package.json' with { type: 'json' };
 import { generateSW, type RuntimeCaching } from 'workbox-build';
 

@@ -1,9 +1,9 @@
 import { answerOf, MAX_HISTORY_SYMBOLS, MAX_QUOTE_SYMBOLS } from '@seohak/contract';
 import { bundledSymbols } from '@seohak/contract/symbols';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { marketClient } from '../support/market-client';
 import { pinPrices, setOutage } from '../support/prices';
 import { startServer, type TestServer } from '../support/server';
-import { marketClient } from '../support/market-client';
 
 let server: TestServer;
 let market: ReturnType<typeof marketClient>;

@@ -1,6 +1,6 @@
 // The main job on real input: live mode on the recordings of 2025-10-10.
 import { recordEntry } from '../acceptance/steps/portfolio';
-import { test as browserTest, expect } from '../support/browser-test';
+import { expect, test as browserTest } from '../support/browser-test';
 import { openApp } from '../support/open-app';
 import { HAS_RECORDINGS } from '../support/recordings';
 import { startReplay } from '../upstream/replay';

@@ -1,6 +1,6 @@
 import { browserDevice } from '../acceptance/browser-device';
 import type { Device } from '../acceptance/driver';
-import { test as base, expect } from '../support/browser-test';
+import { expect, test as base } from '../support/browser-test';
 
 /** Opens Portfolio in English, and fails the test on any uncaught error. */
 export const test = base.extend<{ openPortfolio: () => Promise<Device> }>({

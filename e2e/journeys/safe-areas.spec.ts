@@ -33,7 +33,11 @@ test('controls stay clear of the notch and the home bar', async ({ page, context
   await expectClear(page.getByTestId('confirm-accept'));
 });
 
-test('a field and its button stay in view above the keyboard', async ({ page, context, server }) => {
+test('a field and its button stay in view above the keyboard', async ({
+  page,
+  context,
+  server,
+}) => {
   await openSignedIn(context, await signIn(server, { nickname: '서학개미' }));
   // What a keyboard leaves of the smallest phone.
   await page.setViewportSize({ width: 320, height: 315 });

@@ -1,5 +1,5 @@
 import { test as base } from '@playwright/test';
-import { startServer, type ServerOptions, type TestServer } from './server';
+import { type ServerOptions, startServer, type TestServer } from './server';
 
 /** Playwright's `test` with a real server and database of its own. `page.goto('./')` opens the app. */
 export const test = base.extend<{ serverEnv: ServerOptions['env']; server: TestServer }>({

@@ -1,7 +1,7 @@
 import {
-  expect,
   type BrowserContext,
   type BrowserContextOptions,
+  expect,
   type Page,
 } from '@playwright/test';
 import { test as base } from './browser-test';

@@ -1,7 +1,7 @@
 import { answerOf, type Schemas } from '@seohak/contract';
 import { onTestFinished } from 'vitest';
 import { startOutsideService } from './outside-service';
-import { startServer, type ServerOptions, type TestServer } from './server';
+import { type ServerOptions, startServer, type TestServer } from './server';
 
 /** A live-mode server whose outside world is `answer`. Both stop when the test ends. */
 export async function startLiveNews(

@@ -1,10 +1,10 @@
 // The states of signing in, syncing and leaving, which no address leads to.
-import { answerOf } from '@seohak/contract';
 import type { Page } from '@playwright/test';
+import { answerOf } from '@seohak/contract';
 import { addToWatchlist } from '../acceptance/steps/watchlist';
 import { confirm, csv, pick } from '../support/import-page';
-import { shown } from '../support/shown';
 import { openApp } from '../support/open-app';
+import { shown } from '../support/shown';
 import { codeLoggedBy, newEmail, signIn } from '../support/sign-in';
 import { openSignedIn } from '../support/sign-in-page';
 import { inspect } from './inspect';

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
+import { shown } from '../support/shown';
 import { visit } from './scene';
 import { expect, test } from './tour-test';
 
 const MOST_STOPS = 60;
-
-const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 
 /** Presses Tab until `testId` has the focus, and returns the test ids passed on the way. */
 async function tabTo(page: Page, testId: string) {

@@ -1,8 +1,8 @@
 // Made-up ledgers for looking at the states of Portfolio and Tax.
+import type { BrowserContext, Page } from '@playwright/test';
+import { answerOf } from '@seohak/contract';
 import { accountKey } from '@seohak/ledger';
 import { purchase } from '@seohak/sync/testing';
-import { answerOf } from '@seohak/contract';
-import type { BrowserContext, Page } from '@playwright/test';
 import { browserDevice } from '../acceptance/browser-device';
 import type { TestServer } from '../support/server';
 import { signIn } from '../support/sign-in';

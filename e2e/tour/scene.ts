@@ -1,9 +1,9 @@
 // A made-up investor's evening on sample data, for looking at screens.
 import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
 import { answerOf } from '@seohak/contract';
 import { accountKey } from '@seohak/ledger';
 import { purchase } from '@seohak/sync/testing';
-import { expect, type Page } from '@playwright/test';
 import { say } from '../support/chat';
 import { marketClient } from '../support/market-client';
 import type { TestServer } from '../support/server';

@@ -1,4 +1,4 @@
-import { test as base, expect } from '../support/browser-test';
+import { expect, test as base } from '../support/browser-test';
 import { START_TIME } from './scene';
 
 /** Chromium logs this by itself for a request that fails or is refused. */

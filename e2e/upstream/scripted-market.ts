@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest';
 import { marketClient } from '../support/market-client';
-import { startOutsideService, type OutsideCall } from '../support/outside-service';
-import { startServer, type ServerOptions } from '../support/server';
+import { type OutsideCall, startOutsideService } from '../support/outside-service';
+import { type ServerOptions, startServer } from '../support/server';
 import { answerAsYahoo, type YahooData } from './yahoo';
 
 /** A Wednesday, 10:00 in New York. */

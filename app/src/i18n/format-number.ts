@@ -10,7 +10,6 @@ import {
   toPlain,
   ZERO,
 } from '@seohak/ledger';
-
 import type { Language } from './language';
 
 export const MISSING = '—';

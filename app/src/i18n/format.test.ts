@@ -1,6 +1,5 @@
 import { decimal } from '@seohak/ledger';
 import { expect, test } from 'vitest';
-
 import * as numbers from './format-number';
 import * as times from './format-time';
 

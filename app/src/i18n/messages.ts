@@ -1,5 +1,4 @@
 import { createContext, use } from 'react';
-
 import * as en from './en';
 import * as ko from './ko';
 import type { Language } from './language';

@@ -1,5 +1,4 @@
 import { type ComponentType, createContext, type ReactElement, Suspense, use } from 'react';
-
 import type { Feature } from './feature';
 import type { Slots } from './routes';
 

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
-
 import type { Routes, Slots, TabName } from './routes';
 
 type ScreenProps<Params> = [Params] extends [undefined] ? object : NonNullable<Params>;

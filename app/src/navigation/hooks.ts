@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
-
 import type { RouteParams } from './routes';
 
 export type AppNavigation = NativeStackNavigationProp<RouteParams>;

@@ -1,8 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-
-import { FILE_TYPES, type ChosenFile, type FileDrop, type OutgoingFile } from './file-types';
+import { type ChosenFile, FILE_TYPES, type FileDrop, type OutgoingFile } from './file-types';
 
 /** Null when the user cancels. Any type is offered, since brokers' files are often misnamed. */
 export async function pickFile(): Promise<ChosenFile | null> {

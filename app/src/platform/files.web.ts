@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect, useState } from 'react';
-
-import { FILE_TYPES, type ChosenFile, type FileDrop, type OutgoingFile } from './file-types';
+import { type ChosenFile, FILE_TYPES, type FileDrop, type OutgoingFile } from './file-types';
 
 /** Safari starts a download a moment after the click. */
 const DOWNLOAD_GRACE_MS = 60_000;

@@ -5,7 +5,6 @@ import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-
 import { serverUrl } from './server-address';
 
 // In a browser the provider's pop-up ends on this app, which then reports to the tab that opened it.

@@ -1,5 +1,4 @@
 import { type IDBPDatabase, openDB } from 'idb';
-
 import type * as phone from './key-value';
 
 export const settingsStorage: typeof phone.settingsStorage = localStorage;

@@ -1,12 +1,10 @@
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
 import 'fake-indexeddb/auto';
 import { openEditor, purchase, purchases } from '@seohak/sync/testing';
 import Database from 'libsql';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-
 import saved from '../../../data/saved/device-store-1.json';
 import { openJournal } from './store';
 import { openJournal as openWebJournal } from './store.web';

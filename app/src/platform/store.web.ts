@@ -1,5 +1,5 @@
 import type { Journal, JournalPage } from '@seohak/sync';
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
 interface Schema extends DBSchema {
   pages: { key: number; value: JournalPage };

@@ -1,6 +1,5 @@
 import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import { languageChoiceAtom } from '../state/preferences';
 import { renderScreen, seedMarket } from '../testing';
 import { Text } from '../ui';

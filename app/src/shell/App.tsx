@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
-
 import { useLanguage, useMessages } from '../i18n';
 import { FeaturesContext } from '../navigation';
 import { applyAppearance } from '../platform/appearance';

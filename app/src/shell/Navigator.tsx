@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, type ReactNode, use } from 'react';
 import { Platform, View } from 'react-native';
-
 import { type Feature, FeaturesContext } from '../navigation';
 import { ScreenBoundary } from './ScreenBoundary';
 import { ScreenFocus } from './ScreenFocus';

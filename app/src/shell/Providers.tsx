@@ -5,7 +5,6 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-
 import { type Language, LanguageContext } from '../i18n';
 import { queryClient } from '../state/api';
 import { changeColorsAtom, languageChoiceAtom, themeChoiceAtom } from '../state/preferences';

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, Suspense } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-
 import { useMessages } from '../i18n';
 import { ErrorState, Screen, SkeletonRows } from '../ui';
 

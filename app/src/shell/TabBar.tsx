@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, use } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../i18n';
 import { FeaturesContext } from '../navigation';
 import { makeStyles, Text, Touchable, useTheme } from '../ui';

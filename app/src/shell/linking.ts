@@ -1,7 +1,6 @@
 import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
-
 import type { Feature, RouteParams } from '../navigation';
 import { stackScreens } from './Navigator';
 

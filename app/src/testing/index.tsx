@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 import type { ReactElement } from 'react';
-
 import type { Language } from '../i18n';
 import { Providers } from '../shell/Providers';
 import { queryClient } from '../state/api';

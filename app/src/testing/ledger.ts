@@ -1,7 +1,6 @@
 import { BLANK_ENTRY, type EntryDraft } from '@seohak/contract';
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import { documentsAtom, entriesAtom, useUserDataActions } from '../state/user-data';
 
 /** Replaces the user's entries and drops their documents. An entry is a purchase of NVDA unless told. */

@@ -1,6 +1,5 @@
 import { act } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import {
   marketMinuteAtom,
   type MarketOverview,

@@ -1,5 +1,4 @@
 import type { Schemas } from '@seohak/contract';
-
 import type { Session } from '../state/session';
 
 export function sessionOf(profile: Partial<Schemas['Profile']> = {}): Session {

@@ -1,7 +1,6 @@
 import type * as SyncTesting from '@seohak/sync/testing';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
-
 import { answerRequest } from './fake-server';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { Text, type Tone } from './Text';
 import { makeStyles, radius } from './theme';
 

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-
 import { Text, type Tone } from './Text';
 import { radius, space, TOUCH_TARGET, useTheme } from './theme';
 import { Touchable } from './Touchable';

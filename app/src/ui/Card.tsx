@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-
 import { Text } from './Text';
 import { makeStyles, radius, space } from './theme';
 import { Touchable } from './Touchable';

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { Text } from './Text';
 import { makeStyles, radius, space, useTheme } from './theme';
 import { Touchable } from './Touchable';

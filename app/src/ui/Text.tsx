@@ -1,13 +1,12 @@
 import { createContext, type ReactElement, use, useState } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
-  StyleSheet,
   type TextStyle,
   useWindowDimensions,
   View,
 } from 'react-native';
-
 import { fonts } from './fonts';
 import { useTheme } from './theme';
 

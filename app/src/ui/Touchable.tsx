@@ -7,7 +7,6 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-
 import { TOUCH_TARGET } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
-
 import bold from '../../assets/fonts/Pretendard-Bold.otf';
 import regular from '../../assets/fonts/Pretendard-Regular.otf';
 import semibold from '../../assets/fonts/Pretendard-SemiBold.otf';

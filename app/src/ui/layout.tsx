@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-
 import { space, useTheme } from './theme';
 
 interface BoxProps extends ViewProps {

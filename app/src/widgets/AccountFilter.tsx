@@ -2,7 +2,6 @@ import { ALL_ACCOUNTS, DEFAULT_ACCOUNT_ID } from '@seohak/ledger';
 import { atom, useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-
 import { useMessages } from '../i18n';
 import { accountFilterAtom, accountsAtom, isDemoAtom, useAccountName } from '../state/ledger';
 import { entriesAtom } from '../state/user-data';

@@ -1,6 +1,5 @@
 import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../i18n';
 import { currencyAtom } from '../state/preferences';
 import { Segmented } from '../ui';

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../i18n';
 import { ledgerAtom, restatementQuestionsAtom } from '../state/ledger';
 import { Notice } from '../ui';

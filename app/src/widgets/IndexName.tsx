@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../i18n';
 import type { Instrument } from '../state/market';
 import { Badge, Row, Text } from '../ui';

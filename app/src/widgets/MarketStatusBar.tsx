@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
-
 import { formatRecentTime, useLanguage, useMessages } from '../i18n';
 import { feedStateAtom, marketMinuteAtom, providerAtom, updatedAtAtom } from '../state/market';
 import { onlineAtom } from '../state/network';

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { useMessages } from '../i18n';
 import { useBaseRates } from '../state/ledger';
 import { Notice } from '../ui';

@@ -1,6 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../i18n';
 import { useSymbolName } from '../state/market';
 import { PickerField, Sheet } from '../ui';

@@ -3,7 +3,6 @@ import { bundledSymbols } from '@seohak/contract/symbols';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-
 import { useLanguage, useMessages } from '../i18n';
 import { displayName, rememberSymbols, type SymbolInfo, useSymbolSearch } from '../state/market';
 import { EmptyState, Notice, Row, SearchField, SkeletonRows, space, Text, Touchable } from '../ui';

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-
 import { refreshMarket } from '../state/market';
 import { appleInPreMarket, renderScreen, seedMarket, setClock } from '../testing';
 import { TickerChip } from './TickerChip';

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatPercent, useMessages } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { currentExtendedPriceAtom, percentAsFraction, useQuote } from '../state/market';

@@ -1,7 +1,6 @@
 import { type TypedAmount, ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { typedAmountsAtom } from '../state/ledger';

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
-
 import { userDataStatusAtom, useUserDataActions } from '../state/user-data';
 import { Card, ErrorState, Screen, SkeletonRows } from '../ui';
 

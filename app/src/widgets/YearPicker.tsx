@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../i18n';
 import { ActionMenu, Chip, Segmented } from '../ui';
 

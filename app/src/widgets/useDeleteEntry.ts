@@ -1,7 +1,6 @@
 import type { Entry } from '@seohak/contract';
 import { oversaleCausedBy } from '@seohak/ledger';
 import { useStore } from 'jotai';
-
 import { formatDate, useLanguage, useMessages } from '../i18n';
 import { replayOptionsAtom } from '../state/ledger';
 import { entriesAtom } from '../state/user-data';

@@ -1,6 +1,5 @@
 import type { Schemas } from '@seohak/contract';
 import { openBrowserAsync } from 'expo-web-browser';
-
 import { useLanguage } from '../i18n';
 import { serverUrl } from '../state/api';
 

@@ -1,5 +1,4 @@
 import type { Edits } from '@seohak/sync';
-
 import { useMessages } from '../i18n';
 import { UserDataError, useUserDataActions } from '../state/user-data';
 import { toast } from '../ui';

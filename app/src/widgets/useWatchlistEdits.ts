@@ -1,7 +1,6 @@
 import { getDefaultStore } from 'jotai';
 import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
-
 import { useLanguage, useMessages } from '../i18n';
 import { haptics } from '../platform/haptics';
 import { displayName, knownSymbolsAtom } from '../state/market';

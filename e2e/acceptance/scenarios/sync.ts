@@ -1,10 +1,10 @@
+import { deepEqual } from 'node:assert/strict';
 import { answerOf } from '@seohak/contract';
 import { signIn, type TestUser } from '../../support/sign-in';
 import type { Scenario, World } from '../driver';
 import { recordPurchase } from '../steps/portfolio';
 import { signInOn } from '../steps/sign-in';
 import { addToWatchlist, reorderWatchlist, seeWatchlist } from '../steps/watchlist';
-import { deepEqual } from 'node:assert/strict';
 
 async function signedInDevice({ server, openDevice }: World, user: TestUser) {
   const device = await openDevice();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Editor, isStoreFailure, Replica, SyncClient, viewOf, type Journal } from '@seohak/sync';
+import { Editor, isStoreFailure, type Journal, Replica, SyncClient, viewOf } from '@seohak/sync';
 import type { MemoryJournal } from '@seohak/sync/testing';
 import { Lost, type Network } from './network';
 

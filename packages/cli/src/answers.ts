@@ -1,4 +1,4 @@
-import { keyOf, type Answer, type Question, type SecurityName } from '@seohak/importers';
+import { type Answer, keyOf, type Question, type SecurityName } from '@seohak/importers';
 import type { ReportOptions } from './options';
 
 function aboutSecurity(

@@ -1,19 +1,19 @@
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import {
+  type Backup,
   FILE_LIMITS,
   FileError,
   guessMapping,
   keyOf,
+  type Layout,
   MAPPED_FIELDS,
   mappedLayout,
   missingFields,
+  type OpenedFile,
   openFile,
   readRates,
   readStatement,
-  type Backup,
-  type Layout,
-  type OpenedFile,
   type Statement,
   type Table,
 } from '@seohak/importers';

@@ -1,14 +1,14 @@
 import {
+  type Answer,
+  type ColumnMapping,
   DATE_ORDERS,
   keyOf,
   MAPPED_FIELDS,
   readRatio,
-  tickerOf,
-  type Answer,
-  type ColumnMapping,
   type SpellingAnswers,
+  tickerOf,
 } from '@seohak/importers';
-import { COST_METHODS, isWonRate, parseTypedNumber, ZERO, type CostMethod } from '@seohak/ledger';
+import { COST_METHODS, type CostMethod, isWonRate, parseTypedNumber, ZERO } from '@seohak/ledger';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
 /** Answers by the `keyOf` of what they are about. */

@@ -1,20 +1,20 @@
 import { unappliedSplits } from '@seohak/importers';
 import {
-  holdingsOf,
-  ONE,
-  readTypedAmounts,
-  taxBook,
-  taxYear,
-  taxYears,
-  toFixed,
-  toPlain,
   type CostMethod,
   type Decimal,
   type Documents,
   type Holding,
+  holdingsOf,
   type Ledger,
+  ONE,
+  readTypedAmounts,
+  taxBook,
   type TaxDoubt,
+  taxYear,
   type TaxYear,
+  taxYears,
+  toFixed,
+  toPlain,
 } from '@seohak/ledger';
 
 /** What `--json` prints. Null stands for won that cannot be known. */

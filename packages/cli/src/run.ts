@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { usTradeDate } from '@seohak/contract';
 import { exDatesOfRecordedSplits, writeLedgerFile } from '@seohak/importers';
 import { baseRates, readAccounts, readLoadedRates, replay } from '@seohak/ledger';
-import { readInput, readRateInput, withFile, type Input } from './input';
+import { type Input, readInput, readRateInput, withFile } from './input';
 import type { ReportOptions } from './options';
 import { buildReport } from './report';
 import { Session } from './session';

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Entry, EntryDraft } from '@seohak/contract';
 import {
+  type AccountChoice,
   BUNDLED_SPLITS,
+  type Layout,
   planImport,
   planRestore,
-  suggestAccount,
-  type AccountChoice,
-  type Layout,
   type StoredDocument,
+  suggestAccount,
 } from '@seohak/importers';
 import { DEFAULT_ACCOUNT_ID, type KnownSplit } from '@seohak/ledger';
 import { answerFrom } from './answers';
-import { withFile, type Input } from './input';
+import { type Input, withFile } from './input';
 import type { ReportOptions } from './options';
 import { Refusal } from './refusal';
 import { describePlan, describeProblem, describeQuestion, UNREAD_ROWS } from './wording';

@@ -1,6 +1,6 @@
 import {
-  FILE_LIMITS,
   type ColumnMapping,
+  FILE_LIMITS,
   type FileFault,
   type Plan,
   type Problem,

@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { CFB, read, write } from '@e965/xlsx';
-import { unzipSync, zipSync } from 'fflate';
 import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { FILE_LIMITS, FileError, openFile } from './index';
 import { Device, fixture, imported } from './testing/device';
+import { FILE_LIMITS, FileError, openFile } from './index';
 
 const bytes = (text: string) => new TextEncoder().encode(text);
 const half = (name: string) =>

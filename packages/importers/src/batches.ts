@@ -1,5 +1,5 @@
 import type { Entry } from '@seohak/contract';
-import { accountKey, readDocuments, type Documents } from '@seohak/ledger';
+import { accountKey, type Documents, readDocuments } from '@seohak/ledger';
 import * as v from 'valibot';
 import type { StoredDocument } from './planning/documents';
 

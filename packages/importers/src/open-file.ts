@@ -1,4 +1,4 @@
-import { readBackup, type Backup } from './backup';
+import { type Backup, readBackup } from './backup';
 import type { PdfReader } from './files/pdf';
 import type { Source } from './files/source';
 import { unpackFile, unpackText } from './files/unpack';

@@ -1,4 +1,4 @@
-import { isWonRate, toPlain, type DatedValue } from '@seohak/ledger';
+import { type DatedValue, isWonRate, toPlain } from '@seohak/ledger';
 import { readDate } from './cells/dates';
 import { readNumber } from './cells/numbers';
 import { keyOf } from './cells/text';
@@ -6,11 +6,11 @@ import { FileError } from './file-error';
 import type { Grid, Source } from './files/source';
 import type { Problem } from './reading/activity';
 import {
-  SpellingEvidence,
   type SpellingAnswers,
+  SpellingEvidence,
   type SpellingQuestion,
 } from './reading/conventions';
-import { HEADER_SEARCH_ROWS, tableAt, type Table } from './reading/table';
+import { HEADER_SEARCH_ROWS, type Table, tableAt } from './reading/table';
 
 const DATE_HEADER = /^(date|날짜|일자|기준일|기준일자)$/;
 const RATE_HEADER = /^(rate|baserate|usdkrw|환율|기준환율|매매기준율)$/;

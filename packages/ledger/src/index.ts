@@ -6,14 +6,14 @@ export type { AppliedSplit, KnownSplit } from './entries/splits';
 export type { HistoryCurrency } from './history/flows';
 export * from './history/history';
 export type { MoneyWeightedReturn } from './history/returns';
-export { dailyValues, type Closes } from './history/values';
+export { type Closes, dailyValues } from './history/values';
 export * from './holdings/allocation';
 export * from './holdings/edits';
 export { holdingOf, holdingsOf, isInFilter } from './holdings/holdings';
 export type { Holding, Holdings, Settled } from './holdings/holdings';
 export { cashRate, inWon, receivingAccountOf } from './holdings/position';
-export { replay, replayParsed, type ReplayOptions } from './holdings/replay';
-export { restatementQuestions, type RestatementQuestion } from './holdings/restatement';
+export { replay, type ReplayOptions, replayParsed } from './holdings/replay';
+export { type RestatementQuestion, restatementQuestions } from './holdings/restatement';
 export * from './holdings/trades';
 export type * from './holdings/types';
 export * from './holdings/valuation';
@@ -22,26 +22,26 @@ export * from './market/won-rate';
 export { dayOf, yearOf } from './market/days';
 export {
   calendarSeries,
-  dailySeries,
-  extendCalendar,
   type CalendarValues,
+  dailySeries,
   type DailySeries,
   type DatedValue,
+  extendCalendar,
 } from './market/series';
 export { defaultSettlementDate } from './market/settlement';
 export * from './numbers/decimal';
 export * from './numbers/typed-number';
 export type { Assessment } from './tax/assessment';
-export { taxRate, type TaxDoubt } from './tax/doubts';
-export { taxBook, taxYears, type LineAmounts, type TaxBook, type TaxLine } from './tax/lines';
+export { type TaxDoubt, taxRate } from './tax/doubts';
+export { type LineAmounts, taxBook, type TaxBook, type TaxLine, taxYears } from './tax/lines';
 export { RIA_OUTSIDE_AMOUNTS } from './tax/ria';
 export { dueDates, lastTradeDate } from './tax/rules';
 export * from './tax/settings';
-export { taxYear, totalOfLines, type AccountTax, type TaxYear } from './tax/year';
+export { type AccountTax, taxYear, type TaxYear, totalOfLines } from './tax/year';
 export * from './tax/what-if';
 export * from './dividends/income';
 export * from './dividends/proposals';
-export { readDocuments, type Documents } from './documents';
+export { type Documents, readDocuments } from './documents';
 export { BOOKING_DELAY_DAYS, isSameSplit } from './entries/splits';
 export { QUANTITY_PLACES, toShares, toUnits } from './entries/share-scale';
 export { groupBy } from './group-by';

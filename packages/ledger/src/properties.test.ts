@@ -2,9 +2,9 @@ import { addDays } from '@seohak/contract';
 import fc from 'fast-check';
 import Fraction from 'fraction.js';
 import { expect, test } from 'vitest';
-import { holdingOf, replay, sum, taxBook, toPlain } from '.';
 import { buy, sell, split, transfer } from './testing/entries';
 import { naiveReplay, total } from './testing/naive-ledger';
+import { holdingOf, replay, sum, taxBook, toPlain } from '.';
 
 const RUNS = { seed: 20270106, numRuns: 200 };
 const HUNDREDTH_OF_A_CENT = new Fraction('0.0001');

@@ -1,8 +1,16 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { ALL_ACCOUNTS, baseRates, dailySeries, historyRange, holdingsOf } from '.';
-import { portfolioHistory, replay, toFloat } from '.';
 import { buy, opening, sell } from './testing/entries';
+import {
+  ALL_ACCOUNTS,
+  baseRates,
+  dailySeries,
+  historyRange,
+  holdingsOf,
+  portfolioHistory,
+  replay,
+  toFloat,
+} from '.';
 
 const DATA = new URL('../../../../shared/data/', import.meta.url);
 

@@ -1,6 +1,6 @@
 import type { Change, Pulled, Pushed, UserRecord, VersionedRecord } from '@seohak/contract';
 import { keyOf, sameContent, sameJson } from './record';
-import { shownRecord, type Patch, type Slot, type State } from './state';
+import { type Patch, shownRecord, type Slot, type State } from './state';
 import { isWatchlistKey } from './watchlist';
 
 /** An unchanged record keeps its identity, so that nothing derived from it is worked out again. */

@@ -1,4 +1,4 @@
-import { CHANGES_PER_PUSH, type Change } from '@seohak/contract';
+import { type Change, CHANGES_PER_PUSH } from '@seohak/contract';
 import { isEntry, jsonBytes } from './record';
 
 /** Small enough to go up a throttled mobile link well before a request times out. */

@@ -8,7 +8,7 @@ import {
 import { UserDataError } from './errors';
 import { emptyEntry, isEntry, jsonBytes } from './record';
 import type { Replica } from './replica';
-import { correctedNow, stage, type Device, type Edit } from './stage';
+import { correctedNow, type Device, type Edit, stage } from './stage';
 import { shownRecord, type State } from './state';
 import { addSymbols, isWatchlistKey, reorderSymbols, symbolOfKey, watchlistKey } from './watchlist';
 

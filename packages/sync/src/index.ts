@@ -6,13 +6,13 @@ export {
   clearMergedGuest,
   hasUnmergedData,
   mergeGuest,
-  previewMerge,
   type MergePreview,
+  previewMerge,
 } from './merge';
 export { isEntry } from './record';
 export { Replica } from './replica';
 export type { Device } from './stage';
 export type { SetAside } from './state';
 export { httpTransport, type Transport } from './transport';
-export { NO_USER_DATA, pendingOf, viewOf, type Pending, type UserData } from './view';
+export { NO_USER_DATA, type Pending, pendingOf, type UserData, viewOf } from './view';
 export { symbolOfKey } from './watchlist';

@@ -1,7 +1,7 @@
-import { WATCHLIST_SYMBOLS, type Entry } from '@seohak/contract';
+import { type Entry, WATCHLIST_SYMBOLS } from '@seohak/contract';
 import { sameJson } from './record';
 import type { Replica } from './replica';
-import { stage, type Device, type Edit } from './stage';
+import { type Device, type Edit, stage } from './stage';
 import type { Patch, State } from './state';
 import { viewOf } from './view';
 import { addSymbols, ORDER_KEY, watchlistKey } from './watchlist';

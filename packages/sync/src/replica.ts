@@ -1,7 +1,7 @@
 import { UserDataError } from './errors';
 import type { Journal } from './journal';
 import { decodePage, encodePages } from './page';
-import { State, type Patch } from './state';
+import { type Patch, State } from './state';
 
 /** Reading a page costs about as much as reading this many records. */
 const PAGE_WEIGHT = 10;

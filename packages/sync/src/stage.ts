@@ -1,6 +1,6 @@
 import { BASES_PER_CHANGE, type UserRecord } from '@seohak/contract';
 import { keyOf } from './record';
-import { shownRecord, type Patch, type State } from './state';
+import { type Patch, shownRecord, type State } from './state';
 
 /** The device's own clock, right or wrong, and its source of UUIDs. */
 export interface Device {

@@ -1,7 +1,7 @@
 import {
   answerOf,
-  ApiError,
   type ApiClient,
+  ApiError,
   type Change,
   type Pulled,
   type Pushed,

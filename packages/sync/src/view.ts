@@ -1,6 +1,6 @@
 import type { Entry } from '@seohak/contract';
 import { isEntry, sameJson } from './record';
-import { shownRecord, type SetAside, type State } from './state';
+import { type SetAside, shownRecord, type State } from './state';
 import { isWatchlistKey, symbolOfKey, watchlistItems } from './watchlist';
 
 /** What screens read. A part keeps its identity until its content changes. */

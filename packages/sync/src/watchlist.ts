@@ -1,4 +1,4 @@
-import { WATCHLIST_SYMBOLS, type UserDocument } from '@seohak/contract';
+import { type UserDocument, WATCHLIST_SYMBOLS } from '@seohak/contract';
 import { UserDataError } from './errors';
 import { correctedNow, type Device, type Edit } from './stage';
 import type { State } from './state';

@@ -10,12 +10,12 @@ import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useAtomValue } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-
 import { useLanguage, useMessages } from '../../i18n';
 import { haptics } from '../../platform/haptics';
 import { accountsAtom, useAccountName } from '../../state/ledger';
 import {
   Button,
+  ChipGroup,
   Field,
   IconButton,
   Screen,
@@ -25,8 +25,7 @@ import {
   TextField,
   useDiscardGuard,
 } from '../../ui';
-import { ChipGroup } from '../../ui/ChipGroup';
-import { useSaveEdits } from '../../widgets/useSaveEdits';
+import { useSaveEdits } from '../../widgets';
 import { useDeleteAccount } from './useDeleteAccount';
 
 const LONGEST_NAME = 30;

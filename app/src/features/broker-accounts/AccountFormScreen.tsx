@@ -1,13 +1,12 @@
 import { blankAccount } from '@seohak/ledger';
 import { useStore } from 'jotai';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useGoBack } from '../../navigation';
 import { accountsAtom } from '../../state/ledger';
 import { useUserDataActions } from '../../state/user-data';
 import { EmptyState, Screen } from '../../ui';
-import { UserDataGate } from '../../widgets/UserDataGate';
+import { UserDataGate } from '../../widgets';
 import { AccountForm } from './AccountForm';
 
 function Opened({ accountId }: { accountId?: string }): ReactElement {

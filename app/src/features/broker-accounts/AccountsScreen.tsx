@@ -2,14 +2,12 @@ import { brokerName } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
-
 import { useLanguage, useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { accountsAtom, useAccountName } from '../../state/ledger';
 import { entriesAtom } from '../../state/user-data';
 import { Button, Card, EmptyState, ListRow, Screen } from '../../ui';
-import { UserDataGate } from '../../widgets/UserDataGate';
-import { entriesOfAccount } from '../../widgets/account-entries';
+import { entriesOfAccount, UserDataGate } from '../../widgets';
 
 export function AccountsScreen(): ReactElement {
   const t = useMessages('brokerAccounts');

@@ -1,12 +1,10 @@
 import { accountKey } from '@seohak/ledger';
 import { useStore } from 'jotai';
-
 import { useMessages } from '../../i18n';
 import { useAccountName } from '../../state/ledger';
 import { entriesAtom } from '../../state/user-data';
 import { toast, useConfirm } from '../../ui';
-import { useSaveEdits } from '../../widgets/useSaveEdits';
-import { entriesOfAccount } from '../../widgets/account-entries';
+import { entriesOfAccount, useSaveEdits } from '../../widgets';
 
 /** Asks, then deletes an account with its entries. Resolves to whether it is gone. */
 export function useDeleteAccount(): (accountId: string) => Promise<boolean> {

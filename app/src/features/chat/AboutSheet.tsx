@@ -1,7 +1,6 @@
 import { answerOf } from '@seohak/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { api } from '../../state/api';
 import { Chip, Divider, ListRow, Notice, Row, Sheet, Stack, Text } from '../../ui';

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import { startSessionAtom } from '../../state/session';
 import { renderScreen, serve } from '../../testing';
 import { sessionOf } from '../../testing/session';

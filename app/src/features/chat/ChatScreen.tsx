@@ -4,7 +4,6 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import { onlineAtom } from '../../state/network';
 import { EmptyState, ErrorState, IconButton, Screen } from '../../ui';

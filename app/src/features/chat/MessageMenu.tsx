@@ -4,7 +4,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { api } from '../../state/api';

@@ -1,5 +1,4 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-
 import type { Feature } from '../../navigation';
 import { ChatScreen } from './ChatScreen';
 

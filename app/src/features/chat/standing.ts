@@ -7,7 +7,6 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-
 import { api } from '../../state/api';
 import { credentialsAtom } from '../../state/session';
 import type { Standing } from './wire';

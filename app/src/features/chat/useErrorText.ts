@@ -1,5 +1,4 @@
 import { ApiError, type Schemas } from '@seohak/contract';
-
 import { useMessages } from '../../i18n';
 
 /** Says why a chat request failed, in the user's language. */

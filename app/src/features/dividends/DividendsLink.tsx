@@ -1,11 +1,9 @@
 import { atom, useAtomValue } from 'jotai';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { ShortcutTile } from '../../ui/ShortcutTile';
-import { useAfterPaint } from '../../ui/useAfterPaint';
+import { ShortcutTile, useAfterPaint } from '../../ui';
 import { proposalsAtom } from './atoms';
 
 const notYetAtom = atom([]);

@@ -2,15 +2,11 @@ import { useAtomValue } from 'jotai';
 import Coins from 'lucide-react-native/icons/coins';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { currentYearAtom } from '../../state/ledger';
-import { Card, EmptyState, IconButton, Screen, Text } from '../../ui';
-import { CardList } from '../../ui/CardList';
-import { MarketStatusBar } from '../../widgets';
-import { UserDataGate } from '../../widgets/UserDataGate';
-import { YearPicker } from '../../widgets/YearPicker';
+import { Card, CardList, EmptyState, IconButton, Screen, Text } from '../../ui';
+import { MarketStatusBar, UserDataGate, YearPicker } from '../../widgets';
 import { dividendYearAtom, proposalsAtom, yearsWithDividendsAtom } from './atoms';
 import { ProposalsCard, ProposalsNotice } from './ProposalsCard';
 import { historyItems, HistoryRow } from './rows';

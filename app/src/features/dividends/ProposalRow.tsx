@@ -2,7 +2,6 @@ import { type DividendProposal, yearOf } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-
 import { formatDate, formatPrice, useLanguage, useMessages } from '../../i18n';
 import { hasAccountsAtom, koreaDateAtom, useAccountName } from '../../state/ledger';
 import { useSymbolName } from '../../state/market';

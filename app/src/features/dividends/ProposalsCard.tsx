@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { isSampleReferenceAtom, useCorporateActions } from '../../state/ledger';
 import { Button, Card, Notice, Row, Text, useConfirm } from '../../ui';

@@ -1,10 +1,9 @@
 import { abs, type DividendYear, toFloat, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { formatKrw, useMessages } from '../../i18n';
 import { useMoney } from '../../state/money';
 import { Card, Divider, Notice, ProgressBar, Row, Text } from '../../ui';
-import { TypedAmountRow } from '../../widgets/TypedAmountRow';
+import { TypedAmountRow } from '../../widgets';
 
 export function ThresholdCard({ year }: { year: DividendYear }): ReactElement {
   const t = useMessages('dividends');

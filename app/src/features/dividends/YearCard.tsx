@@ -1,7 +1,6 @@
 import { type DividendYear, toFloat, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import { useMoney } from '../../state/money';
 import { Card, FigureRow, makeStyles, Row, Stack, Text } from '../../ui';

@@ -1,5 +1,4 @@
 import type { Decimal, DividendAmounts } from '@seohak/ledger';
-
 import { useMoney } from '../../state/money';
 
 type Part = 'gross' | 'withheld' | 'net';

@@ -1,7 +1,6 @@
 import { dividendProposals, dividendYear, receivedDividends, yearOf } from '@seohak/ledger';
 import { atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
-
 import {
   corporateActionsAtom,
   isSampleReferenceAtom,

@@ -1,7 +1,6 @@
 import { derivedId } from '@seohak/importers/derived-id';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import { providerAtom } from '../../state/market';
 import { entriesAtom } from '../../state/user-data';
 import { userDataActions } from '../../state/user-data/actions';

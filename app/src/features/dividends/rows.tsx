@@ -2,13 +2,11 @@ import type { DividendAmounts, DividendYear, ReceivedDividend } from '@seohak/le
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { formatMonthDay, useLanguage, useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { hasAccountsAtom, useAccountName } from '../../state/ledger';
 import { useSymbolName } from '../../state/market';
-import { FigureRow, ListRow, space, Stack, Text } from '../../ui';
-import { CARD_INSET } from '../../ui/CardList';
+import { CARD_INSET, FigureRow, ListRow, space, Stack, Text } from '../../ui';
 import { useShownAmounts } from './amounts';
 
 export type HistoryItem = { key: string } & (

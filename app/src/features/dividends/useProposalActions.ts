@@ -4,11 +4,10 @@ import { type DividendProposal, toPlain, toStoredAccountId } from '@seohak/ledge
 import type { Edits } from '@seohak/sync';
 import { useStore } from 'jotai';
 import { useRef } from 'react';
-
 import { useMessages } from '../../i18n';
 import { entriesAtom, useUserDataActions } from '../../state/user-data';
 import { offerUndo } from '../../ui';
-import { useSaveEdits } from '../../widgets/useSaveEdits';
+import { useSaveEdits } from '../../widgets';
 
 export interface ProposalActions {
   /** Each is dated on its ex-date, and arrives on `arrivedOn` where that is given. */

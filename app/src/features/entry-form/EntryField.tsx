@@ -3,12 +3,10 @@ import { defaultSettlementDate, isForeignAccount } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, Ref } from 'react';
 import { Platform, type TextInput } from 'react-native';
-
 import { formatDate, koreaDate, useLanguage, useMessages } from '../../i18n';
 import { accountsAtom, useAccountName } from '../../state/ledger';
 import { marketMinuteAtom } from '../../state/market';
-import { Chip, DateField, Field as FieldFrame, Row, Stack, TextField } from '../../ui';
-import { ChipGroup } from '../../ui/ChipGroup';
+import { Chip, ChipGroup, DateField, Field as FieldFrame, Row, Stack, TextField } from '../../ui';
 import { SymbolPicker } from '../../widgets';
 import { hintOf, labelOf, unitOf } from './field-text';
 import { withField } from './model/changes';

@@ -4,7 +4,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { formatDate, useLanguage, useMessages } from '../../i18n';
 import { hasAccountsAtom } from '../../state/ledger';
 import {
@@ -18,7 +17,7 @@ import {
   toast,
   useDiscardGuard,
 } from '../../ui';
-import { useDeleteEntry } from '../../widgets/useDeleteEntry';
+import { useDeleteEntry } from '../../widgets';
 import { EntryField } from './EntryField';
 import { detailsLabelOf } from './field-text';
 import { KindChooser } from './KindChooser';

@@ -2,14 +2,13 @@ import { usTradeDate } from '@seohak/contract';
 import { ALL_ACCOUNTS, DEFAULT_ACCOUNT_ID } from '@seohak/ledger';
 import { useStore } from 'jotai';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useGoBack } from '../../navigation';
 import { accountFilterAtom, accountsAtom, ledgerAtom } from '../../state/ledger';
 import { marketNow } from '../../state/market';
 import { entriesAtom } from '../../state/user-data';
 import { EmptyState, Screen } from '../../ui';
-import { UserDataGate } from '../../widgets/UserDataGate';
+import { UserDataGate } from '../../widgets';
 import { EntryForm } from './EntryForm';
 import { soleHolder } from './model/changes';
 import { type FormValues, isEntryKind, valuesOf } from './model/values';

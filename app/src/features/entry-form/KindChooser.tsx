@@ -1,7 +1,6 @@
 import type { EntryKind } from '@seohak/contract';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { hasAccountsAtom } from '../../state/ledger';
 import { ActionMenu, Segmented } from '../../ui';

@@ -2,7 +2,6 @@ import { holdingOf, QUANTITY_PLACES, round, toPlain, ZERO } from '@seohak/ledger
 import { useAtomValue } from 'jotai';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
-
 import { formatQuantity, useMessages } from '../../i18n';
 import { ledgerAtom } from '../../state/ledger';
 import { Chip, Row } from '../../ui';

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { holdingsAtom, isDemoAtom, ledgerAtom } from '../../state/ledger';
 import { Chip, Row, Stack } from '../../ui';

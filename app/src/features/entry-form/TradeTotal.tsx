@@ -1,6 +1,5 @@
 import { entryAmount, parseDecimal, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { formatQuantity, formatUsd, useMessages } from '../../i18n';
 import { Divider, FigureRow } from '../../ui';
 import { isByAmount, isTrade } from './model/values';

@@ -1,5 +1,4 @@
 import type { EntryKind } from '@seohak/contract';
-
 import type { Messages } from '../../i18n';
 import type { Field } from './model/values';
 

@@ -3,13 +3,12 @@ import { oversaleCausedBy } from '@seohak/ledger';
 import { revalidateLogic, useForm, useStore as useFormStore } from '@tanstack/react-form';
 import { useStore } from 'jotai';
 import { useState } from 'react';
-
 import { formatDate, formatQuantity, useLanguage, useMessages } from '../../i18n';
 import { haptics } from '../../platform/haptics';
 import { ledgerAtom, replayOptionsAtom } from '../../state/ledger';
 import { knownSymbolsAtom } from '../../state/market';
 import { entriesAtom, useUserDataActions } from '../../state/user-data';
-import { useSaveEdits } from '../../widgets/useSaveEdits';
+import { useSaveEdits } from '../../widgets';
 import { draftOf, problemsOf } from './model/draft';
 import { type Field, type FormValues, isByAmount } from './model/values';
 

@@ -1,6 +1,5 @@
 import { type Ref, useRef } from 'react';
 import type { ScrollView, TextInput, View } from 'react-native';
-
 import type { Field } from './model/values';
 
 interface FieldRefs {

@@ -1,5 +1,4 @@
 import { decimal } from '@seohak/ledger';
-
 import { formatNumber } from '../../i18n';
 
 /** An exact count, with thousands commas. */

@@ -1,6 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import { deliverFile, pickFile } from '../../platform/files';
 import { entriesAtom } from '../../state/user-data';
 import { renderScreen } from '../../testing';

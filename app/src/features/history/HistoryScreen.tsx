@@ -2,17 +2,19 @@ import { historyRange } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { type ReactElement, useMemo, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { isDemoAtom, usDateAtom, useHistory } from '../../state/ledger';
 import { onlineAtom } from '../../state/network';
 import { currencyAtom } from '../../state/preferences';
 import { Card, EmptyState, ErrorState, Notice, Screen, Segmented, Skeleton } from '../../ui';
-import { CurrencyToggle, MarketStatusBar } from '../../widgets';
-import { AccountFilter } from '../../widgets/AccountFilter';
-import { SymbolsNotice } from '../../widgets/SymbolsNotice';
-import { UserDataGate } from '../../widgets/UserDataGate';
+import {
+  AccountFilter,
+  CurrencyToggle,
+  MarketStatusBar,
+  SymbolsNotice,
+  UserDataGate,
+} from '../../widgets';
 import { RANGE_NAMES, type RangeName, startOfRange } from './ranges';
 import { ReturnCards } from './ReturnCards';
 import { ValueCard } from './ValueCard';

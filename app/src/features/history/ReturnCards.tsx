@@ -1,6 +1,5 @@
 import type { Decimal, HistoryRange } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { formatPercent, useMessages } from '../../i18n';
 import { Card, Divider, FigureRow } from '../../ui';
 import { useHistoryMoney } from './useHistoryMoney';

@@ -2,7 +2,6 @@ import { type HistoryRange, toFloat } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { formatDate, useLanguage, useMessages } from '../../i18n';
 import { currencyAtom, hideAmountsAtom } from '../../state/preferences';
 import { Card, ChangeText, Row, Stack, Text, toneOf, useTheme } from '../../ui';

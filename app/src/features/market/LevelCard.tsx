@@ -1,7 +1,6 @@
 import { type Decimal, subtract, toFloat } from '@seohak/ledger';
 import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-
 import { formatChange, formatNumber, useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { optionalDecimal, percentAsFraction, useSparkline } from '../../state/market';

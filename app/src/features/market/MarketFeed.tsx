@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-
 import { useMessages } from '../../i18n';
 import { feedStateAtom, startFeed } from '../../state/market';
 import { toast } from '../../ui';

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-
 import { renderScreen, seedMarket, serve, setClock } from '../../testing';
 import { MarketScreen } from './MarketScreen';
 

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { Sections } from '../../navigation';
 import { feedStateAtom, overviewAtom, refreshMarket } from '../../state/market';

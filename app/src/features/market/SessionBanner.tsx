@@ -2,7 +2,6 @@ import { addDays } from '@seohak/contract';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import {
   formatDuration,
   formatKoreaDateTime,

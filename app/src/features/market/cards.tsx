@@ -1,7 +1,6 @@
 import type { Schemas } from '@seohak/contract';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatNumber, formatRate, useMessages } from '../../i18n';
 import {
   FX_SYMBOL,

@@ -1,5 +1,4 @@
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
-
 import type { Feature } from '../../navigation';
 import { MarketFeed } from './MarketFeed';
 import { MarketScreen } from './MarketScreen';

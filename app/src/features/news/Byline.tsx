@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatRelativeTime, useLanguage, useMessages } from '../../i18n';
 import { marketMinuteAtom } from '../../state/market';
 import { Badge, Row, Text } from '../../ui';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { useAppNavigation } from '../../navigation';
 import { Text, Touchable } from '../../ui';
 import { Byline } from './Byline';

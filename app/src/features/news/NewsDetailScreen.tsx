@@ -4,7 +4,6 @@ import { useAtomValue } from 'jotai';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useGoBack } from '../../navigation';
 import { onlineAtom } from '../../state/network';

@@ -4,7 +4,6 @@ import { holdingsOf } from '@seohak/ledger';
 import { atom, useAtom, useAtomValue } from 'jotai';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { ledgerAtom } from '../../state/ledger';

@@ -3,7 +3,6 @@ import { useAtomValue } from 'jotai';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
 import { type RefreshControlProps, ScrollView, StyleSheet, View } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import { onlineAtom } from '../../state/network';
 import { Button, Card, EmptyState, ErrorState, space, Text } from '../../ui';

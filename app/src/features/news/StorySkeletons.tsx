@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { Card, Skeleton, space, Stack } from '../../ui';
 

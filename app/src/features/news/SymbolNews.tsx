@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { Button, Card, Divider } from '../../ui';
 import { Headline } from './Headline';

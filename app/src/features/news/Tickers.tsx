@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Row, space } from '../../ui';
 import { TickerChip } from '../../widgets';
 

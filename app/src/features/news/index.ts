@@ -1,5 +1,4 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
-
 import type { Feature } from '../../navigation';
 import { NewsDetailScreen } from './NewsDetailScreen';
 import { NewsScreen } from './NewsScreen';

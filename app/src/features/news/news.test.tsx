@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
-
 import { renderScreen, seedMarket, serve } from '../../testing';
 import { layOut } from '../../testing/ledger';
 import { NewsDetailScreen } from './NewsDetailScreen';

@@ -2,7 +2,6 @@ import { answerOf, type Schemas } from '@seohak/contract';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
-
 import { api, queryClient } from '../../state/api';
 import { providerAtom, recentItems } from '../../state/market';
 

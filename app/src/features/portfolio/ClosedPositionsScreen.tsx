@@ -2,17 +2,24 @@ import type { Holding } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { holdingsAtom } from '../../state/ledger';
 import { useSymbolName } from '../../state/market';
 import { useMoney } from '../../state/money';
-import { Card, ChangeText, EmptyState, ListRow, Screen, space, Stack, Text } from '../../ui';
-import { CurrencyToggle } from '../../widgets';
-import { AccountFilter } from '../../widgets/AccountFilter';
-import { UserDataGate } from '../../widgets/UserDataGate';
-import { CARD_INSET, CardList } from '../../ui/CardList';
+import {
+  Card,
+  CARD_INSET,
+  CardList,
+  ChangeText,
+  EmptyState,
+  ListRow,
+  Screen,
+  space,
+  Stack,
+  Text,
+} from '../../ui';
+import { AccountFilter, CurrencyToggle, UserDataGate } from '../../widgets';
 
 function ClosedRow({ holding }: { holding: Holding }): ReactElement {
   const navigation = useAppNavigation();

@@ -1,5 +1,4 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
-
 import type { Feature } from '../../navigation';
 import { ClosedPositionsScreen } from './ClosedPositionsScreen';
 import { DemoPortfolio } from './demo/DemoPortfolio';

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 import { Profiler } from 'react';
-
 import { ledgerAtom } from '../../state/ledger';
 import { quotesAtom } from '../../state/market';
 import { documentsAtom, entriesAtom } from '../../state/user-data';

@@ -2,7 +2,6 @@ import { multiply } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { formatChange, formatKrw, formatPrice, useMessages } from '../../i18n';
 import {
   instrumentOf,

@@ -1,6 +1,5 @@
 import { toFloat } from '@seohak/ledger';
 import { memo, type ReactElement, useMemo } from 'react';
-
 import { formatCount, useLanguage, useMessages } from '../../i18n';
 import { useSymbolName } from '../../state/market';
 import { CandleChart, type ChartCandle, type Reading } from '../../ui/charts';

@@ -3,7 +3,6 @@ import { useAtomValue } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { quoteAtom } from '../../state/market';

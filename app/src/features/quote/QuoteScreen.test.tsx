@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { appleInPreMarket, renderScreen, seedMarket, serve, setClock } from '../../testing';
 import { QuoteScreen } from './QuoteScreen';
 

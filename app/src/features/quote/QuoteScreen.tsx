@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { type Routes, Sections } from '../../navigation';
 import { queryClient } from '../../state/api';
 import { instrumentOf, refreshMarket } from '../../state/market';

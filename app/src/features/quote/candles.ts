@@ -3,7 +3,6 @@ import { answerOf, type Schemas } from '@seohak/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
-
 import { api } from '../../state/api';
 import { providerAtom, recentItems } from '../../state/market';
 

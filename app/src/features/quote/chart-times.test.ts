@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import { timeMarks } from './chart-times';
 
 const marks = (range, ...times) =>

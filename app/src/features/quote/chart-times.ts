@@ -1,5 +1,4 @@
 import { usTradeDate } from '@seohak/contract';
-
 import {
   formatDate,
   formatKoreaDateTime,

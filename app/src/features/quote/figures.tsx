@@ -1,7 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import {
   formatCount,
   formatKoreaDateTime,

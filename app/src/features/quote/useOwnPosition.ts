@@ -2,7 +2,6 @@ import { tradingHours } from '@seohak/contract';
 import { type Decimal, restatedTrades } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
-
 import { holdingAtom } from '../../state/ledger';
 import { hideAmountsAtom } from '../../state/preferences';
 import type { ChartTrade } from '../../ui/charts';

@@ -1,6 +1,5 @@
 import { type Decimal, decimal, toFloat } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
-
 import { formatKrw, formatNumber, formatPrice, formatRate, type PriceOptions } from '../../i18n';
 import { instrumentOf, usdKrwAtom } from '../../state/market';
 import { useMoney } from '../../state/money';

@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { watchlistAtom } from '../../state/user-data';

@@ -1,9 +1,8 @@
-import type { Schemas } from '@seohak/contract';
 import { useIsFocused } from '@react-navigation/native';
+import type { Schemas } from '@seohak/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { credentialsAtom } from '../../state/session';

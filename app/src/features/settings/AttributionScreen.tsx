@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { providerAtom } from '../../state/market';
 import { Card, Notice, Screen, Text } from '../../ui';

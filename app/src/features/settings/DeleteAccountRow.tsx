@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import { deleteAccount, deletedAccountAtom } from '../../state/session';
 import { eraseCopy } from '../../state/user-data';

@@ -1,6 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import { cacheStorage, settingsStorage } from '../../platform/key-value';
 import { currencyAtom } from '../../state/preferences';
 import { credentialsAtom, startSessionAtom } from '../../state/session';

@@ -4,7 +4,6 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { Sections, useAppNavigation } from '../../navigation';
 import { profileAtom } from '../../state/session';

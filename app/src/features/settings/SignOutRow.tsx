@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-
 import { formatCount, useLanguage, useMessages } from '../../i18n';
 import { endSession } from '../../state/session';
 import { eraseCopy, sendUnsentEdits } from '../../state/user-data';

@@ -1,7 +1,6 @@
 import { answerOf, SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_LIFETIME_MINUTES } from '@seohak/contract';
 import { useForm } from '@tanstack/react-form';
 import { type ReactElement, useEffect, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { api } from '../../state/api';
 import type { Session } from '../../state/session';

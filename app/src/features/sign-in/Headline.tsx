@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { space, Stack, Text } from '../../ui';
 
 export function Headline({ title, detail }: { title: string; detail: string }): ReactElement {

@@ -2,7 +2,6 @@ import type { Entry } from '@seohak/contract';
 import { parseDecimal } from '@seohak/ledger';
 import type { MergePreview } from '@seohak/sync';
 import { type ReactElement, useState } from 'react';
-
 import {
   formatCount,
   formatDate,

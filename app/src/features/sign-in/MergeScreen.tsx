@@ -1,7 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useGoBack } from '../../navigation';
 import { credentialsAtom } from '../../state/session';

@@ -1,6 +1,5 @@
 import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import type { Session } from '../../state/session';
 import { Button, Row, Screen, space, Stack, Text, TextField, Touchable } from '../../ui';

@@ -1,7 +1,6 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { haptics } from '../../platform/haptics';
 import { changeNickname, profileAtom } from '../../state/session';

@@ -8,7 +8,6 @@ import {
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-
 import { useMessages } from '../../i18n';
 import { makeStyles, radius, space, Text, Touchable, useTheme } from '../../ui';
 

@@ -1,7 +1,6 @@
 import { answerOf } from '@seohak/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { askApple, askGoogle, clientIdsOf } from '../../platform/identity-providers';
 import { api } from '../../state/api';

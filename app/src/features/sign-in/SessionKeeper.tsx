@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-
 import { currencyAtom } from '../../state/preferences';
 import {
   credentialsAtom,

@@ -3,7 +3,6 @@ import * as AppleAuthentication from 'expo-apple-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { getDefaultStore } from 'jotai';
 import { Platform } from 'react-native';
-
 import { credentialsAtom, endSession } from '../../state/session';
 import { renderScreen, serve } from '../../testing';
 import { sessionOf } from '../../testing/session';

@@ -1,6 +1,5 @@
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { profileAtom, type Session, startSessionAtom } from '../../state/session';
 import { toast } from '../../ui';

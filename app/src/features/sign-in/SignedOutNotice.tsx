@@ -1,7 +1,6 @@
 import { useAtom, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { formatCount, useLanguage, useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { deletedAccountAtom, signedOutByServerAtom } from '../../state/session';

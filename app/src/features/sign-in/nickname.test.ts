@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import cases from '../../../../data/cases/nicknames.json';
 import { isWellFormedNickname } from './nickname';
 

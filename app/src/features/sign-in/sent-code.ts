@@ -3,7 +3,6 @@ import {
   SIGN_IN_CODE_COOLDOWN_SECONDS,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@seohak/contract';
-
 import { api } from '../../state/api';
 import { storedAtom } from '../../state/preferences';
 

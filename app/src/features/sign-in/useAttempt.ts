@@ -1,6 +1,5 @@
 import { ApiError, UnreachableError } from '@seohak/contract';
 import { useEffect, useRef, useState } from 'react';
-
 import { useMessages } from '../../i18n';
 import { toast } from '../../ui';
 

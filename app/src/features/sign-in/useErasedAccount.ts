@@ -1,6 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-
 import { deletedAccountAtom } from '../../state/session';
 import { eraseCopy } from '../../state/user-data';
 

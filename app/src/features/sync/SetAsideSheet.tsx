@@ -1,7 +1,6 @@
 import type { SetAside } from '@seohak/sync';
 import { useAtomValue } from 'jotai';
-import { Fragment, useState, type ReactElement } from 'react';
-
+import { Fragment, type ReactElement, useState } from 'react';
 import { MISSING, useMessages } from '../../i18n';
 import { setAsideAtom, UserDataError, useUserDataActions } from '../../state/user-data';
 import { Button, Divider, FigureRow, Notice, Row, Sheet, space, Stack, Text } from '../../ui';

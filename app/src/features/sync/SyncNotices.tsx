@@ -1,7 +1,6 @@
 import { useAtomValue } from 'jotai';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import {
   setAsideAtom,

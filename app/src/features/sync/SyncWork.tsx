@@ -1,6 +1,5 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
-
 import { useMessages } from '../../i18n';
 import { foregroundAtom, onlineAtom } from '../../state/network';
 import { credentialsAtom } from '../../state/session';

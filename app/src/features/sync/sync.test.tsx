@@ -3,7 +3,6 @@ import type { Edits } from '@seohak/sync';
 import { purchase } from '@seohak/sync/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import { credentialsAtom, startSessionAtom } from '../../state/session';
 import { entriesAtom, pendingAtom, syncNow } from '../../state/user-data';
 import { userDataActions } from '../../state/user-data/actions';

@@ -1,8 +1,7 @@
 import type { Entry, EntryKind, UserDocument } from '@seohak/contract';
 import { DEFAULT_ACCOUNT_ID, parseDecimal } from '@seohak/ledger';
-import { isEntry, symbolOfKey, type SetAside } from '@seohak/sync';
+import { isEntry, type SetAside, symbolOfKey } from '@seohak/sync';
 import { useAtomValue } from 'jotai';
-
 import { formatDate, formatQuantity, type Messages, useLanguage, useMessages } from '../../i18n';
 import { useAccountName } from '../../state/ledger';
 import { entriesAtom } from '../../state/user-data';

@@ -3,12 +3,10 @@ import { useAtomValue } from 'jotai';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { holdingAtom } from '../../state/ledger';
-import { LinkCard } from '../../ui/LinkCard';
-import { ShortcutTile } from '../../ui/ShortcutTile';
+import { LinkCard, ShortcutTile } from '../../ui';
 
 export function TaxLink(): ReactElement {
   const t = useMessages('tax');

@@ -1,6 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
-
 import { taxBookAtom } from '../../state/ledger';
 import { marketMinuteAtom, quotesAtom } from '../../state/market';
 import { documentsAtom } from '../../state/user-data';

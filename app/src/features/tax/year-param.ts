@@ -1,5 +1,4 @@
 import { useAtomValue } from 'jotai';
-
 import { currentYearAtom } from '../../state/ledger';
 
 /** The year in a link, or the current one where the link names none that can be read. */

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-
 import { useMessages } from '../../i18n';
 import { haptics } from '../../platform/haptics';
 import { useSymbolName } from '../../state/market';

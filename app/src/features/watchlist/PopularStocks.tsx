@@ -3,7 +3,6 @@ import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-
 import { useLanguage } from '../../i18n';
 import { displayName } from '../../state/market';
 import { watchlistAtom } from '../../state/user-data';

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
-
 import { useMessages } from '../../i18n';
 import { ErrorState } from '../../ui';
 import type * as Editing from './EditableList';

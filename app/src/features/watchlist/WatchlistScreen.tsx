@@ -4,7 +4,6 @@ import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { refreshMarket } from '../../state/market';

@@ -1,5 +1,4 @@
 import Star from 'lucide-react-native/icons/star';
-
 import type { Feature } from '../../navigation';
 import { Invitation } from './Invitation';
 import { WatchlistScreen } from './WatchlistScreen';

@@ -3,7 +3,6 @@ import { atomFamily } from 'jotai-family';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../../i18n';
 import { useSymbolName } from '../../state/market';
 import { pendingAtom } from '../../state/user-data';

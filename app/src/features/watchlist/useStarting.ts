@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useCallback, useState } from 'react';
-
 import { userDataStatusAtom, watchlistAtom } from '../../state/user-data';
 
 /**

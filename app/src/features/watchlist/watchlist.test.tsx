@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 import { Profiler } from 'react';
-
 import { refreshMarket } from '../../state/market';
 import { currencyAtom } from '../../state/preferences';
 import { useUserDataActions as userData } from '../../state/user-data';

@@ -1,5 +1,4 @@
 import { WATCHLIST_SYMBOLS } from '@seohak/contract';
-
 import type { watchlist as ko } from '../ko/watchlist';
 
 export const watchlist: typeof ko = {

@@ -5,7 +5,6 @@ import type {
   ProblemReason,
   SkipReason,
 } from '@seohak/importers';
-
 import { questions } from './import-questions';
 import { guides, layouts } from './import-sources';
 

@@ -1,6 +1,5 @@
 import { createClient } from '@seohak/contract';
 import { atom, getDefaultStore } from 'jotai';
-
 import { serverUrl } from '../../platform/server-address';
 import { serverReachableAtom } from '../network';
 

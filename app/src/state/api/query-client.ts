@@ -1,6 +1,5 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { type Atom, getDefaultStore } from 'jotai';
-
 import { foregroundAtom, onlineAtom } from '../network';
 
 function follow(source: Atom<boolean>) {

@@ -8,7 +8,6 @@ import {
 } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { selectAtom } from 'jotai/utils';
-
 import { useLanguage, useMessages } from '../../i18n';
 import { documentsAtom, entriesAtom } from '../user-data';
 import { demoEntriesAtom } from './demo';

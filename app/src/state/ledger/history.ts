@@ -1,12 +1,11 @@
 import { usTradeDate } from '@seohak/contract';
-import { portfolioHistory, type History, type HistoryCurrency } from '@seohak/ledger';
+import { type History, type HistoryCurrency, portfolioHistory } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
-
 import { marketMinuteAtom } from '../market';
 import { accountFilterAtom } from './accounts';
 import { savedClosesAtom, seriesOf } from './reference/closes';
-import { BENCHMARK_SYMBOL, useCloses, type ReferenceState } from './reference/queries';
+import { BENCHMARK_SYMBOL, type ReferenceState, useCloses } from './reference/queries';
 import { shownLedgerAtom } from './replay';
 
 /** The calendar date in New York. */

@@ -1,10 +1,17 @@
-import { allocation, decimal, holdingsOf, holdingsToPrice } from '@seohak/ledger';
-import { restatementQuestions, totalPortfolio, valueHolding } from '@seohak/ledger';
-import type { Price, RestatementQuestion } from '@seohak/ledger';
+import {
+  allocation,
+  decimal,
+  holdingsOf,
+  holdingsToPrice,
+  type Price,
+  type RestatementQuestion,
+  restatementQuestions,
+  totalPortfolio,
+  valueHolding,
+} from '@seohak/ledger';
 import { atom } from 'jotai';
-import { atomFamily } from 'jotai-family';
 import { selectAtom } from 'jotai/utils';
-
+import { atomFamily } from 'jotai-family';
 import { optionalDecimal, quoteAtom, usdKrwAtom } from '../market';
 import { accountFilterAtom } from './accounts';
 import { demoEntriesAtom } from './demo';

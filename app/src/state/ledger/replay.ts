@@ -1,8 +1,12 @@
-import { baseRates, readLoadedRates, replay, type KnownSplit } from '@seohak/ledger';
-import type { ReplayOptions } from '@seohak/ledger';
+import {
+  baseRates,
+  type KnownSplit,
+  readLoadedRates,
+  replay,
+  type ReplayOptions,
+} from '@seohak/ledger';
 import { atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
-
 import { providerAtom, sessionAtom } from '../market';
 import { documentsAtom, entriesAtom } from '../user-data';
 import { accountsAtom } from './accounts';

@@ -1,7 +1,6 @@
 import { readTypedAmounts, taxBook, taxYear, yearOf } from '@seohak/ledger';
 import { atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
-
 import { koreaDate } from '../../i18n';
 import { marketMinuteAtom } from '../market';
 import { documentsAtom } from '../user-data';

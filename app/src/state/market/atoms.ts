@@ -1,8 +1,7 @@
 import { decimal } from '@seohak/ledger';
 import { atom } from 'jotai';
-import { atomFamily } from 'jotai-family';
 import { selectAtom } from 'jotai/utils';
-
+import { atomFamily } from 'jotai-family';
 import type { MarketOverview, Quote } from './types';
 
 /** Every quote held. A quote keeps its identity for as long as its content is the same. */

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import { clockShift } from './clock-shift';
 
 const real = Date.parse('2027-01-06T06:00:00Z');

@@ -1,6 +1,5 @@
 import { sessionAt } from '@seohak/contract';
 import { atom, getDefaultStore } from 'jotai';
-
 import { overviewAtom } from './atoms';
 
 const MINUTE_MS = 60_000;

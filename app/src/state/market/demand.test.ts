@@ -1,5 +1,4 @@
 import { afterAll, expect, test, vi } from 'vitest';
-
 import { Demand } from './demand';
 
 vi.useFakeTimers();

@@ -1,6 +1,5 @@
 import { answerOf, MAX_QUOTE_SYMBOLS } from '@seohak/contract';
 import { getDefaultStore } from 'jotai';
-
 import { api } from '../api';
 import { foregroundAtom, onlineAtom, serverReachableAtom } from '../network';
 import {

@@ -1,5 +1,4 @@
 import { getDefaultStore } from 'jotai';
-
 import { quoteOf, seedMarket } from '../../testing';
 import { forgetViewedSymbols, providerCache, quotesAtom, refreshMarket } from '.';
 

@@ -1,5 +1,4 @@
 import { getDefaultStore } from 'jotai';
-
 import { cacheStorage } from '../../platform/key-value';
 import { answeredSymbolsAtom, quotesAtom } from './atoms';
 import { refreshMarket } from './feed';

@@ -1,5 +1,4 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-
 import type { Quote } from './types';
 
 /** Unchanged quotes keep their identity, and so does the map when nothing changed. */

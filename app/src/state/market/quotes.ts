@@ -2,7 +2,6 @@ import { type Decimal, decimal, ratio } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import { useEffect } from 'react';
-
 import { answeredSymbolsAtom, feedStateAtom, quoteAtom } from './atoms';
 import { extendedSinceAtom, sessionNameAtom } from './clock';
 import { quoteDemand } from './feed';

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-
 import { renderScreen, seedMarket } from '../../testing';
 import { Text } from '../../ui';
 import { queryClient } from '../api';

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { getDefaultStore, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-
 import { queryClient } from '../api';
 import { providerAtom, providerCache } from './provider-cache';
 

@@ -1,5 +1,4 @@
 import { MAX_SEARCH_RESULTS } from '@seohak/contract';
-
 import type { SymbolInfo } from './types';
 
 const NOT_INITIAL_CONSONANTS = /[^\u1100-\u1112]/g;

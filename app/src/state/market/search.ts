@@ -2,7 +2,6 @@ import { answerOf } from '@seohak/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useDebounce } from 'use-debounce';
-
 import { api } from '../api';
 import { searchKnown } from './search-known';
 import { knownSymbolsAtom } from './symbols';

@@ -1,5 +1,4 @@
 import { getDefaultStore } from 'jotai';
-
 import { answeredSymbolsAtom, overviewAtom, quotesAtom, updatedAtAtom } from './atoms';
 import { clockShiftAtom, tickClock } from './clock';
 import { providerAtom, providerCache } from './provider-cache';

@@ -3,7 +3,6 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import { useEffect } from 'react';
-
 import { api } from '../api';
 import { Demand, inBatches } from './demand';
 

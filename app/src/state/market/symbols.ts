@@ -3,7 +3,6 @@ import { bundledSymbols } from '@seohak/contract/symbols';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
 import { useEffect } from 'react';
-
 import { type Language, useLanguage } from '../../i18n';
 import { api } from '../api';
 import { onlineAtom } from '../network';

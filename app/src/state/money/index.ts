@@ -1,6 +1,5 @@
 import { type Decimal, multiply } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
-
 import { formatKrw, formatPrice, formatQuantity, formatUsd, type PriceOptions } from '../../i18n';
 import { usdKrwAtom } from '../market';
 import { type Currency, currencyAtom, hideAmountsAtom } from '../preferences';

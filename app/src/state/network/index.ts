@@ -1,6 +1,5 @@
 import { atom, getDefaultStore } from 'jotai';
 import { AppState } from 'react-native';
-
 import { watchConnection } from '../../platform/connection';
 
 const connectedAtom = atom(true);

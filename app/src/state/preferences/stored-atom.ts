@@ -1,6 +1,5 @@
 import type { SetStateAction, WritableAtom } from 'jotai';
 import { atomWithStorage, createJSONStorage } from 'jotai/utils';
-
 import { settingsStorage } from '../../platform/key-value';
 
 export type StoredAtom<Value> = WritableAtom<Value, [SetStateAction<Value>], void>;

@@ -1,7 +1,6 @@
 import type { Schemas } from '@seohak/contract';
 import { atom, getDefaultStore } from 'jotai';
 import { selectAtom } from 'jotai/utils';
-
 import { secretStorage } from '../../platform/secret-storage';
 import { tokenAtom } from '../api';
 import { currencyAtom, storedAtom } from '../preferences';

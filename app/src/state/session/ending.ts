@@ -1,6 +1,5 @@
 import { answerOf, ApiError, createClient } from '@seohak/contract';
 import { getDefaultStore } from 'jotai';
-
 import { secretStorage } from '../../platform/secret-storage';
 import { api, serverUrl } from '../api';
 import { storedAtom } from '../preferences';

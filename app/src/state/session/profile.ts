@@ -1,6 +1,5 @@
 import { answerOf, type Schemas } from '@seohak/contract';
 import { atom, getDefaultStore } from 'jotai';
-
 import { api } from '../api';
 import { currencyAtom } from '../preferences';
 import { storedSessionAtom } from './atoms';

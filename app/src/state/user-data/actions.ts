@@ -1,4 +1,4 @@
-import { Editor, isStoreFailure, type Edits } from '@seohak/sync';
+import { Editor, type Edits, isStoreFailure } from '@seohak/sync';
 import { getDefaultStore } from 'jotai';
 import { openStoreAtom, storeFailuresAtom } from './atoms';
 import { syncNow } from './link';

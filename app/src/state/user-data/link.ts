@@ -3,11 +3,10 @@ import {
   clearMergedGuest,
   httpTransport,
   isStoreFailure,
-  SyncClient,
   type Replica,
+  SyncClient,
 } from '@seohak/sync';
 import { getDefaultStore } from 'jotai';
-
 import { fetchAndReport, serverUrl } from '../api';
 import { credentialsAtom, endSessionIfRefused } from '../session';
 import { openStoreAtom, syncBlockedByStoreAtom } from './atoms';

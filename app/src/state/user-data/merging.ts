@@ -1,6 +1,5 @@
-import { hasUnmergedData, mergeGuest, previewMerge, type MergePreview } from '@seohak/sync';
+import { hasUnmergedData, mergeGuest, type MergePreview, previewMerge } from '@seohak/sync';
 import { getDefaultStore } from 'jotai';
-
 import type { Credentials } from '../session';
 import { openStoreAtom } from './atoms';
 import { syncNow, syncOrFail } from './link';

@@ -1,11 +1,11 @@
 import {
   NO_USER_DATA,
-  pendingOf,
-  viewOf,
   type Pending,
+  pendingOf,
   type Replica,
   type SyncProgress,
   type UserData,
+  viewOf,
 } from '@seohak/sync';
 import { atom, getDefaultStore } from 'jotai';
 import { GUEST, replicaOf } from './replicas';

@@ -1,4 +1,4 @@
-import { Replica, UserDataError, type Device } from '@seohak/sync';
+import { type Device, Replica, UserDataError } from '@seohak/sync';
 import { randomUUID } from 'expo-crypto';
 import { openJournal } from '../../platform/store';
 

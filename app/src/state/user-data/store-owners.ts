@@ -1,6 +1,5 @@
 import { mergeGuest } from '@seohak/sync';
 import { getDefaultStore } from 'jotai';
-
 import { storedAtom } from '../preferences';
 import type { Credentials } from '../session';
 import { device, GUEST, replicaOf } from './replicas';

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { type DimensionValue, View } from 'react-native';
 import { useMessages } from '../../i18n';
-import { Skeleton } from '../Skeleton';
+import { Skeleton } from '../status/Skeleton';
 import { Text } from '../Text';
 import { useAfterPaint } from '../useAfterPaint';
 import { loadPlots } from './load-plots';

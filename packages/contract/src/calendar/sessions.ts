@@ -1,5 +1,5 @@
 import calendar from '../generated/calendar.json' with { type: 'json' };
-import { dateOf, isListed, startOf, type DatesByYear } from './dates';
+import { dateOf, type DatesByYear, isListed, startOf } from './dates';
 import { isTradingDay, nextTradingDay, previousTradingDay } from './trading-days';
 
 export type Session = 'PRE' | 'REGULAR' | 'POST' | 'CLOSED';

@@ -1,4 +1,4 @@
-import { negate, parseDecimal, parseTypedNumber, decimal, type Decimal } from '@seohak/ledger';
+import { decimal, type Decimal, negate, parseDecimal, parseTypedNumber } from '@seohak/ledger';
 import { plainText } from './text';
 
 /** `mixed`: each number shows its own. */

@@ -1,4 +1,4 @@
-import { ONE, ZERO, type Decimal } from '@seohak/ledger';
+import { type Decimal, ONE, ZERO } from '@seohak/ledger';
 import type { Ratio } from '../reading/activity';
 import { readNumber } from './numbers';
 import { plainText } from './text';

@@ -4,10 +4,10 @@ import {
   accountKey,
   baseRates,
   blankAccount,
+  type RateTable,
   replay,
   taxBook,
   taxYear,
-  type RateTable,
 } from '@seohak/ledger';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';

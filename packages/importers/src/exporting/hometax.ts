@@ -1,5 +1,5 @@
 import { bundledSymbols } from '@seohak/contract/symbols';
-import { divide, toPlain, truncate, type Decimal, type TaxLine } from '@seohak/ledger';
+import { type Decimal, divide, type TaxLine, toPlain, truncate } from '@seohak/ledger';
 
 // prettier-ignore
 const HEADER = [

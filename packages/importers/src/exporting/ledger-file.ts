@@ -1,14 +1,14 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import {
   DEFAULT_ACCOUNT_ID,
-  methodOf,
-  taxRate,
-  toPlain,
-  yearOf,
   type Ledger,
+  methodOf,
   type Movement,
   type ParsedEntry,
   type Security,
+  taxRate,
+  toPlain,
+  yearOf,
 } from '@seohak/ledger';
 import Papa from 'papaparse';
 import { guardFormula } from '../cells/text';

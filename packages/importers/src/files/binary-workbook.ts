@@ -1,5 +1,5 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
-import { readXls, type Cell } from 'xls-reader';
+import { type Cell, readXls } from 'xls-reader';
 import { FileError } from '../file-error';
 import { numberText } from './cell-text';
 import { isCutShort } from './compound-file';

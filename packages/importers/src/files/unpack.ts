@@ -5,7 +5,7 @@ import { readBinaryWorkbook } from './binary-workbook';
 import { decodeText } from './decode';
 import { readDelimited } from './delimited';
 import { readHtml } from './html';
-import { readPdf, type PdfReader } from './pdf';
+import { type PdfReader, readPdf } from './pdf';
 import type { Source } from './source';
 
 const ZIP = 'PK\x03\x04';

@@ -1,4 +1,4 @@
-import { read, SSF, utils, write, type CellObject, type WorkBook } from '@e965/xlsx';
+import { type CellObject, read, SSF, utils, type WorkBook, write } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
 import { FileError } from '../file-error';
 import { FILE_LIMITS, MAX_GRID_ROWS } from '../limits';

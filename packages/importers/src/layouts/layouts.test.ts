@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { openFile } from '../index';
 import { pdfText } from '../files/pdf-text';
+import { openFile } from '../index';
 import { Device, fixture, fixtureText, imported } from '../testing/device';
 
 const FIFO = [[2024, '18976634', '3295320', '329530']];

@@ -1,4 +1,4 @@
-import { isNothing, type Cells, type Layout } from './layout';
+import { type Cells, isNothing, type Layout } from './layout';
 
 /** A row holds a day's purchases and sales of one security, side by side. */
 export const miraeJournal: Layout = {

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { decimal, holdingsOf, toFloat, toPlain } from '@seohak/ledger';
 import { describe, expect, it } from 'vitest';
-import { openFile, readRates, type Question } from '../index';
+import { openFile, type Question, readRates } from '../index';
 import { Device, imported } from '../testing/device';
 
 const FOLDER = new URL('../../../../../shared/data/brokers/public/', import.meta.url);

@@ -1,14 +1,14 @@
 import {
+  type Account,
   accountKey,
   blankAccount,
   BROKER_IDS,
+  type BrokerId,
   brokerName,
   COST_METHODS,
+  type Documents,
   methodOf,
   readAccounts,
-  type Account,
-  type BrokerId,
-  type Documents,
 } from '@seohak/ledger';
 import { keyOf } from '../cells/text';
 import { derivedId } from '../derived-id';

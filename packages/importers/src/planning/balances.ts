@@ -3,18 +3,18 @@ import {
   abs,
   dayOf,
   decimal,
+  type Decimal,
   groupBy,
+  type Ledger,
   round,
+  type Security,
   subtract,
   toShares,
   toUnits,
   ZERO,
-  type Decimal,
-  type Ledger,
-  type Security,
 } from '@seohak/ledger';
 import { compareText } from '../compare-text';
-import { positionKey, type Draft, type Placed, type StatedBalance } from './draft';
+import { type Draft, type Placed, positionKey, type StatedBalance } from './draft';
 import { securityFinder, unitsAfter, unitsMoved } from './positions';
 
 /** Some brokers count shares to eight decimals, and the ledger to six. */

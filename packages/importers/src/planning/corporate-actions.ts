@@ -4,18 +4,18 @@ import {
   add,
   BOOKING_DELAY_DAYS,
   dayOf,
+  type Decimal,
   groupBy,
+  type KnownSplit,
   ONE,
   prorate,
   subtract,
   truncate,
   ZERO,
-  type Decimal,
-  type KnownSplit,
 } from '@seohak/ledger';
 import { ratioOf } from '../cells/ratios';
 import { countSkip, type Ratio } from '../reading/activity';
-import { draftOf, positionKey, type Draft, type Placed, type Workspace } from './draft';
+import { type Draft, draftOf, type Placed, positionKey, type Workspace } from './draft';
 
 /** Ratios such as 3:2 and 5:4 have small terms; 2:25 is what a dropped fraction leaves. */
 const SMALL_TERM = 10;

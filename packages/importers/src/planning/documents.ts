@@ -1,8 +1,8 @@
-import { readDocuments, type Documents } from '@seohak/ledger';
+import { type Documents, readDocuments } from '@seohak/ledger';
 import * as v from 'valibot';
 import { keyOf } from '../cells/text';
 import { derivedId } from '../derived-id';
-import { MAPPED_FIELDS, type ColumnMapping } from '../layouts/mapped';
+import { type ColumnMapping, MAPPED_FIELDS } from '../layouts/mapped';
 
 export interface StoredDocument {
   key: string;

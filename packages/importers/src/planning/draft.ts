@@ -1,5 +1,5 @@
-import { NOTE_CHARACTERS, type Entry, type EntryKind } from '@seohak/contract';
-import { toPlain, toStoredAccountId, type Decimal, type KnownSplit } from '@seohak/ledger';
+import { type Entry, type EntryKind, NOTE_CHARACTERS } from '@seohak/contract';
+import { type Decimal, type KnownSplit, toPlain, toStoredAccountId } from '@seohak/ledger';
 import type { Activity, Problem, Skipped } from '../reading/activity';
 import { NO_FIGURES } from '../reading/figures';
 import type { AccountBook } from './accounts';

@@ -1,6 +1,6 @@
-import { abs, add, toShares, ZERO, type Ledger } from '@seohak/ledger';
+import { abs, add, type Ledger, toShares, ZERO } from '@seohak/ledger';
 import { DUST } from './balances';
-import { stored, type Draft } from './draft';
+import { type Draft, stored } from './draft';
 import { unitsMoved } from './positions';
 
 /**

@@ -1,5 +1,5 @@
 import { checkEntry, type Entry } from '@seohak/contract';
-import { replay, type Ledger } from '@seohak/ledger';
+import { type Ledger, replay } from '@seohak/ledger';
 import { forEachPaced, type OnProgress } from '../progress';
 import type { Draft, Workspace } from './draft';
 import type { Duplicates } from './duplicates';

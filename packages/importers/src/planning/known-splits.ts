@@ -8,7 +8,7 @@ import {
   type Ledger,
   type Security,
 } from '@seohak/ledger';
-import { bare, draftOf, type Draft, type Workspace } from './draft';
+import { bare, type Draft, draftOf, type Workspace } from './draft';
 import { securityFinder, unitsAfter } from './positions';
 
 export type SplitsBySymbol = ReadonlyMap<string, readonly KnownSplit[]>;

@@ -1,7 +1,6 @@
-import type { Ledger } from '@seohak/ledger';
-import { groupBy } from '@seohak/ledger';
+import { groupBy, type Ledger } from '@seohak/ledger';
 import { findGaps } from './balances';
-import { bare, draftOf, positionKey, stored, type Draft, type Workspace } from './draft';
+import { bare, type Draft, draftOf, positionKey, stored, type Workspace } from './draft';
 
 /** Opening positions for a history that starts midway, at the broker's own average where it gives one. */
 export function openingDrafts(ledger: Ledger, added: readonly Draft[], work: Workspace): Draft[] {

@@ -1,5 +1,5 @@
 import { yearOf } from '@seohak/ledger';
-import { countSkip, type Activity } from '../reading/activity';
+import { type Activity, countSkip } from '../reading/activity';
 import type { Placed, Workspace } from './draft';
 import type { SecurityResolver } from './securities';
 

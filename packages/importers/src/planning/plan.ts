@@ -1,11 +1,11 @@
 import type { Entry } from '@seohak/contract';
-import { holdingsOf, type Decimal, type Holding, type Documents } from '@seohak/ledger';
+import { type Decimal, type Documents, type Holding, holdingsOf } from '@seohak/ledger';
 import { batchDocument, readBatches } from '../batches';
-import { within, type OnProgress } from '../progress';
+import { type OnProgress, within } from '../progress';
 import type { Problem, Skipped } from '../reading/activity';
 import type { Statement } from '../reading/read-statement';
 import { AccountBook, type AccountChoice } from './accounts';
-import { checkBalances, type BalanceCheck } from './balances';
+import { type BalanceCheck, checkBalances } from './balances';
 import { addedSplit, cashInLieu } from './corporate-actions';
 import { rememberedSecurities, securityDocument, type StoredDocument } from './documents';
 import type { Placed, Workspace } from './draft';
@@ -17,7 +17,7 @@ import { markRestated, missingSplits, splitLookUp, type SplitsBySymbol } from '.
 import { buyBeforeSelling, openingDrafts, overlappedOpenings } from './openings';
 import { place } from './place';
 import { securityFinder, sharesAtOpen } from './positions';
-import { Interview, type AnswerSource, type Question } from './questions';
+import { type AnswerSource, Interview, type Question } from './questions';
 import { SecurityResolver } from './securities';
 import { rowsOf, toDrafts } from './to-drafts';
 

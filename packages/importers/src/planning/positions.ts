@@ -1,11 +1,11 @@
 import {
   dayOf,
-  DEFAULT_ACCOUNT_ID,
-  toShares,
   type Decimal,
+  DEFAULT_ACCOUNT_ID,
   type Ledger,
   type Movement,
   type Security,
+  toShares,
 } from '@seohak/ledger';
 
 /** What a movement asks of an account, in its security's units, whether or not the shares were there. */

@@ -3,7 +3,7 @@ import { tickerOf } from '../cells/tickers';
 import type { Action, Layout } from '../layouts/layout';
 import { forEachPaced, type OnProgress } from '../progress';
 import { exchanges, pairedSplits } from './corporate-actions';
-import { draftOf, type Draft, type Placed, type Workspace } from './draft';
+import { type Draft, draftOf, type Placed, type Workspace } from './draft';
 import { sharesMoved } from './transfers';
 import { attachWithholding } from './withholding';
 

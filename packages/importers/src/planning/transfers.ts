@@ -2,7 +2,7 @@ import type { Entry } from '@seohak/contract';
 import { abs, decimal, DEFAULT_ACCOUNT_ID, toStoredAccountId, ZERO } from '@seohak/ledger';
 import { countSkip } from '../reading/activity';
 import { isNear } from './corporate-actions';
-import { draftOf, stored, type Draft, type Placed, type Workspace } from './draft';
+import { type Draft, draftOf, type Placed, stored, type Workspace } from './draft';
 
 /**
  * Rows that move shares with no trade. Each is one half of a transfer that the other account's

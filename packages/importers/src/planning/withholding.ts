@@ -1,6 +1,6 @@
 import { dayOf, decimal, groupBy, subtract, ZERO } from '@seohak/ledger';
 import { isNear } from './corporate-actions';
-import { positionKey, stored, type Draft, type Placed, type Workspace } from './draft';
+import { type Draft, type Placed, positionKey, stored, type Workspace } from './draft';
 
 /** Moves tax that a file lists in rows of its own onto the nearest dividend of that security. */
 export function attachWithholding(

@@ -1,6 +1,6 @@
-import { findDateOrder, type DateDoubt, type DateOrder } from '../cells/dates';
-import { MarkEvidence, type DecimalMark } from '../cells/numbers';
-import { DATE_FIELDS, NUMBER_FIELDS, type Cells } from '../layouts/layout';
+import { type DateDoubt, type DateOrder, findDateOrder } from '../cells/dates';
+import { type DecimalMark, MarkEvidence } from '../cells/numbers';
+import { type Cells, DATE_FIELDS, NUMBER_FIELDS } from '../layouts/layout';
 
 export interface SpellingAnswers {
   dateOrder?: DateOrder;

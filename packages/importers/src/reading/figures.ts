@@ -1,15 +1,15 @@
 import {
-  isWonRate,
   abs,
   add,
   decimal,
+  type Decimal,
   divide,
+  isWonRate,
   max,
   multiply,
   round,
   subtract,
   ZERO,
-  type Decimal,
 } from '@seohak/ledger';
 import type { Action, Field, NumberField } from '../layouts/layout';
 import type { Activity, ProblemReason } from './activity';

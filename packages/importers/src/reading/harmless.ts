@@ -1,4 +1,4 @@
-import { isNothing, type Cells, type Layout } from '../layouts/layout';
+import { type Cells, isNothing, type Layout } from '../layouts/layout';
 import type { RowFault } from './figures';
 
 /** Whether holdings and gains are the same without a row that was not understood. */

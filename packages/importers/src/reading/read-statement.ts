@@ -1,7 +1,7 @@
-import { countSkip, type Activity, type Problem, type Skipped } from './activity';
 import type { Cells, Layout } from '../layouts/layout';
-import { forEachPaced, within, type OnProgress } from '../progress';
-import { SpellingEvidence, type SpellingAnswers, type SpellingQuestion } from './conventions';
+import { forEachPaced, type OnProgress, within } from '../progress';
+import { type Activity, countSkip, type Problem, type Skipped } from './activity';
+import { type SpellingAnswers, SpellingEvidence, type SpellingQuestion } from './conventions';
 import { RowFault } from './figures';
 import { isHarmless } from './harmless';
 import { inTimeOrder } from './order';

@@ -5,7 +5,7 @@ import { LAYOUTS } from '../layouts';
 import type { Layout } from '../layouts/layout';
 import { guessMapping, type MappedField } from '../layouts/mapped';
 import { FILE_LIMITS } from '../limits';
-import { findHeader, HEADER_SEARCH_ROWS, isBlank, tableAt, type Table } from './table';
+import { findHeader, HEADER_SEARCH_ROWS, isBlank, type Table, tableAt } from './table';
 
 /** Tables that look like a history but hold no US trade. */
 const REFUSED: [FileFault, string[]][] = [

@@ -1,12 +1,12 @@
 import { memoize } from '@seohak/ledger';
 import { keyOf, plainText } from '../cells/text';
 import {
-  isNothing,
-  SKIP_REASONS,
   type Action,
   type Cells,
   type Field,
+  isNothing,
   type Layout,
+  SKIP_REASONS,
   type SkipReason,
 } from '../layouts/layout';
 import type { Table, TableRecord } from './table';

@@ -1,20 +1,20 @@
 import { tradeDateOfSettlement } from '@seohak/contract';
 import { memoize, toPlain } from '@seohak/ledger';
-import { readDate, type DateOrder } from '../cells/dates';
-import { readNumber, type DecimalMark } from '../cells/numbers';
+import { type DateOrder, readDate } from '../cells/dates';
+import { type DecimalMark, readNumber } from '../cells/numbers';
 import { readRatio } from '../cells/ratios';
 import { freeText, keyOf, plainText } from '../cells/text';
 import { tickerOf } from '../cells/tickers';
 import {
-  isNegative,
   type Action,
   type Cells,
   type DateField,
+  isNegative,
   type Layout,
   type SkipReason,
 } from '../layouts/layout';
-import { readFigures, RowFault, type NumberOf } from './figures';
 import type { Activity, SecurityName } from './activity';
+import { type NumberOf, readFigures, RowFault } from './figures';
 import { isSkip, type Meaning, type RecordReader } from './records';
 
 export interface Conventions {

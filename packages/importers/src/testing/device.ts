@@ -2,7 +2,11 @@ import { readFileSync } from 'node:fs';
 import type { Entry } from '@seohak/contract';
 import {
   baseRates,
+  type CostMethod,
+  type DatedValue,
   holdingsOf,
+  type KnownSplit,
+  type Ledger,
   readAccounts,
   replay,
   taxBook,
@@ -11,25 +15,22 @@ import {
   toFixed,
   toPlain,
 } from '@seohak/ledger';
-import type { CostMethod, DatedValue, KnownSplit, Ledger } from '@seohak/ledger';
 import { pdfText } from '../files/pdf-text';
 import {
+  type AccountChoice,
+  type AnswerSource,
   guessMapping,
   mappedLayout,
   openFile,
+  type OpenQuestions,
+  type Plan,
   planImport,
+  type Planned,
   readStatement,
+  type SpellingAnswers,
+  type SpellingQuestion,
+  type StoredDocument,
   suggestAccount,
-} from '../index';
-import type {
-  AccountChoice,
-  AnswerSource,
-  OpenQuestions,
-  Plan,
-  Planned,
-  SpellingAnswers,
-  SpellingQuestion,
-  StoredDocument,
 } from '../index';
 
 export const NOW = '2027-01-06T00:00:00.000Z';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { readDocuments, type Documents } from '../documents';
+import { type Documents, readDocuments } from '../documents';
 import { BROKER_IDS, BROKERS, COST_METHODS, type CostMethod } from './brokers';
 
 /** Stands for an entry's null `account_id`. */

@@ -3,8 +3,17 @@ import { isForeignAccount } from '../accounts/accounts';
 import { addKnown, doubtOf, inWon, subtractKnown, worseDoubt } from '../holdings/position';
 import type { Ledger, Movement, RateDoubt } from '../holdings/types';
 import { dayOf, yearOf } from '../market/days';
-import { add, decimal, max, multiply, ratio, subtract, sum, ZERO } from '../numbers/decimal';
-import type { Decimal } from '../numbers/decimal';
+import {
+  add,
+  decimal,
+  type Decimal,
+  max,
+  multiply,
+  ratio,
+  subtract,
+  sum,
+  ZERO,
+} from '../numbers/decimal';
 import { wholeWon } from '../tax/lines';
 import { taxRules } from '../tax/rules';
 

@@ -1,11 +1,11 @@
-import { isForeignAccount, type Account } from '../accounts/accounts';
+import { type Account, isForeignAccount } from '../accounts/accounts';
 import { survivorDay } from '../entries/mergers';
 import { toShares } from '../entries/share-scale';
 import { receivingAccountOf } from '../holdings/position';
 import type { Ledger, Movement, Security } from '../holdings/types';
 import { dayOf, yearOf } from '../market/days';
 import { defaultSettlementDate, koreanBankDayFrom } from '../market/settlement';
-import { decimal, multiply, round, subtract, ZERO, type Decimal } from '../numbers/decimal';
+import { decimal, type Decimal, multiply, round, subtract, ZERO } from '../numbers/decimal';
 
 export interface KnownDividend {
   /** The ex-date. */

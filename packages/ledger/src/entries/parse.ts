@@ -7,12 +7,12 @@ import { isWonRate } from '../market/won-rate';
 import { memoize } from '../memoize';
 import {
   add,
+  type Decimal,
   divide,
   multiply,
   parseDecimal,
   truncate,
   ZERO,
-  type Decimal,
 } from '../numbers/decimal';
 import { QUANTITY_PLACES, toUnits, UNSPLIT_SHARE } from './share-scale';
 

@@ -1,5 +1,5 @@
 import { countThrough, dayOf } from '../market/days';
-import { ONE, prorate, type Decimal } from '../numbers/decimal';
+import { type Decimal, ONE, prorate } from '../numbers/decimal';
 import type { Conversions } from './mergers';
 import type { ParsedEntry } from './parse';
 import type { KnownSplit } from './splits';

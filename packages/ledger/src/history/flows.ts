@@ -3,7 +3,7 @@ import { addKnown, cashRate, covered, inWon, toWon } from '../holdings/position'
 import { shareOfCloses } from '../holdings/restatement';
 import type { Ledger, Movement, Security } from '../holdings/types';
 import { valueOn } from '../market/series';
-import { add, negate, prorate, subtract, ZERO, type Decimal } from '../numbers/decimal';
+import { add, type Decimal, negate, prorate, subtract, ZERO } from '../numbers/decimal';
 import { directionOf } from './timelines';
 import type { Closes } from './values';
 

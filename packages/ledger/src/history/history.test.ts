@@ -1,6 +1,15 @@
 import { describe, expect, test } from 'vitest';
-import { ALL_ACCOUNTS, dailySeries, dayOf, decimal, historyRange } from '..';
-import { portfolioHistory, replay, toFloat, ZERO } from '..';
+import {
+  ALL_ACCOUNTS,
+  dailySeries,
+  dayOf,
+  decimal,
+  historyRange,
+  portfolioHistory,
+  replay,
+  toFloat,
+  ZERO,
+} from '..';
 import {
   buy,
   dividend,

@@ -1,13 +1,27 @@
 import { addKnown, doubtOf, inWon, subtractKnown, worseDoubt } from '../holdings/position';
 import type { Ledger, RateDoubt } from '../holdings/types';
 import { countThrough, dateOfDay, dayOf } from '../market/days';
-import { valueOn, type DailySeries } from '../market/series';
-import { add, max, negate, ONE, prorate, ratio, subtract, ZERO } from '../numbers/decimal';
-import type { Decimal } from '../numbers/decimal';
-import { flowsByDay, NO_FLOWS, type DayFlows, type HistoryCurrency } from './flows';
-import { moneyWeightedReturn, timeWeightedReturn } from './returns';
-import type { CashFlow, MoneyWeightedReturn, Period } from './returns';
-import { dailyValues, type Closes } from './values';
+import { type DailySeries, valueOn } from '../market/series';
+import {
+  add,
+  type Decimal,
+  max,
+  negate,
+  ONE,
+  prorate,
+  ratio,
+  subtract,
+  ZERO,
+} from '../numbers/decimal';
+import { type DayFlows, flowsByDay, type HistoryCurrency, NO_FLOWS } from './flows';
+import {
+  type CashFlow,
+  moneyWeightedReturn,
+  type MoneyWeightedReturn,
+  type Period,
+  timeWeightedReturn,
+} from './returns';
+import { type Closes, dailyValues } from './values';
 
 export interface HistoryInput {
   ledger: Ledger;

@@ -1,12 +1,12 @@
 import {
   add,
   decimal,
+  type Decimal,
   ONE,
   prorate,
   subtract,
   toFloat,
   ZERO,
-  type Decimal,
 } from '../numbers/decimal';
 
 export interface Period {

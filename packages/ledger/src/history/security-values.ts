@@ -1,5 +1,5 @@
 import type { Movement } from '../holdings/types';
-import { LONGEST_GAP_DAYS, type DailySeries } from '../market/series';
+import { type DailySeries, LONGEST_GAP_DAYS } from '../market/series';
 import { prorate } from '../numbers/decimal';
 import { directionOf, type Timeline } from './timelines';
 

@@ -2,7 +2,7 @@ import { groupBy } from '../group-by';
 import { shareOfCloses } from '../holdings/restatement';
 import type { Ledger } from '../holdings/types';
 import { calendarSeries, type DailySeries } from '../market/series';
-import { add, prorate, ZERO, type Decimal } from '../numbers/decimal';
+import { add, type Decimal, prorate, ZERO } from '../numbers/decimal';
 import { addValues, type PricedSecurity } from './security-values';
 import { timelinesOf } from './timelines';
 

@@ -1,4 +1,4 @@
-import { divide, sum, ZERO, type Decimal } from '../numbers/decimal';
+import { type Decimal, divide, sum, ZERO } from '../numbers/decimal';
 import type { ValuedHolding } from './valuation';
 
 export interface AllocationSlice {

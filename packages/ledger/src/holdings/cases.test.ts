@@ -1,9 +1,24 @@
 import { tradeDateOfSettlement } from '@seohak/contract';
 import { describe, expect, test, vi } from 'vitest';
-import { ALL_ACCOUNTS, dailySeries, dailyValues, dayOf, holdingsOf, replay } from '..';
-import { taxBook, taxYear } from '..';
-import { buy, officialRates, plain, portfolioOf, providerSplit } from '../testing/entries';
-import { sell, split } from '../testing/entries';
+import {
+  ALL_ACCOUNTS,
+  dailySeries,
+  dailyValues,
+  dayOf,
+  holdingsOf,
+  replay,
+  taxBook,
+  taxYear,
+} from '..';
+import {
+  buy,
+  officialRates,
+  plain,
+  portfolioOf,
+  providerSplit,
+  sell,
+  split,
+} from '../testing/entries';
 
 const holding = (entries, options) => plain(holdingsOf(replay(entries, options)).open[0]);
 

@@ -1,7 +1,7 @@
 import { ALL_ACCOUNTS } from '../accounts/accounts';
 import { toShares } from '../entries/share-scale';
 import type { AppliedSplit } from '../entries/splits';
-import { prorate, ratio, sum, ZERO, type Decimal } from '../numbers/decimal';
+import { type Decimal, prorate, ratio, sum, ZERO } from '../numbers/decimal';
 import { addKnown, toWon, worseDoubt } from './position';
 import type { Ledger, Oversale, PaidDoubt, Position, Security } from './types';
 

@@ -2,12 +2,12 @@ import { DEFAULT_ACCOUNT_ID } from '../accounts/accounts';
 import type { Rate } from '../market/base-rates';
 import {
   add,
+  type Decimal,
   fromProduct,
   multiply,
   prorate,
   subtract,
   ZERO,
-  type Decimal,
 } from '../numbers/decimal';
 import type { Basis, Movement, PaidDoubt, Position, RateDoubt, WonProduct } from './types';
 

@@ -1,6 +1,16 @@
 import { describe, expect, test } from 'vitest';
-import { allocation, baseRates, dailySeries, decimal, holdingsOf, oversaleCausedBy } from '..';
-import { quantityForAmount, replay, restatedTrades, restatementQuestions } from '..';
+import {
+  allocation,
+  baseRates,
+  dailySeries,
+  decimal,
+  holdingsOf,
+  oversaleCausedBy,
+  quantityForAmount,
+  replay,
+  restatedTrades,
+  restatementQuestions,
+} from '..';
 import {
   buy,
   dividend,
@@ -9,8 +19,11 @@ import {
   opening,
   plain,
   portfolioOf,
+  providerSplit,
+  sell,
+  split,
+  transfer,
 } from '../testing/entries';
-import { providerSplit, sell, split, transfer } from '../testing/entries';
 
 const holdings = (entries, options, filter) => plain(holdingsOf(replay(entries, options), filter));
 

@@ -1,13 +1,13 @@
 import type { Entry } from '@seohak/contract';
-import { isForeignAccount, type Account } from '../accounts/accounts';
+import { type Account, isForeignAccount } from '../accounts/accounts';
 import { mergerConversions } from '../entries/mergers';
-import { isMovement, parseEntries, type ParsedEntry } from '../entries/parse';
+import { isMovement, type ParsedEntry, parseEntries } from '../entries/parse';
 import { followRenames } from '../entries/renames';
-import { mergeSplits, type KnownSplit } from '../entries/splits';
+import { type KnownSplit, mergeSplits } from '../entries/splits';
 import { groupBy } from '../group-by';
 import { baseRates, type BaseRates } from '../market/base-rates';
 import { ReplayedSecurity } from './replayed-security';
-import { settling, type Settle } from './settling';
+import { type Settle, settling } from './settling';
 import type { Ledger } from './types';
 
 export interface ReplayOptions {

@@ -1,8 +1,8 @@
 import type { Entry } from '@seohak/contract';
 import type { KnownSplit } from '../entries/splits';
 import { dayOf } from '../market/days';
-import { valueOn, type DailySeries } from '../market/series';
-import { decimal, divide, max, min, prorate, ZERO, type Decimal } from '../numbers/decimal';
+import { type DailySeries, valueOn } from '../market/series';
+import { decimal, type Decimal, divide, max, min, prorate, ZERO } from '../numbers/decimal';
 import type { Security } from './types';
 
 /**

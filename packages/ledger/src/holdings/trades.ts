@@ -1,6 +1,6 @@
 import { toShares } from '../entries/share-scale';
-import { ratio, type Decimal } from '../numbers/decimal';
-import { isInFilter, type Holding } from './holdings';
+import { type Decimal, ratio } from '../numbers/decimal';
+import { type Holding, isInFilter } from './holdings';
 
 export interface RestatedTrade {
   entryId: string;

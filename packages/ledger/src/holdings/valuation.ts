@@ -1,7 +1,7 @@
 import { toShares } from '../entries/share-scale';
 import { dayOf } from '../market/days';
-import { add, multiply, ratio, subtract, sum, ZERO, type Decimal } from '../numbers/decimal';
-import { isInFilter, type Holding, type Holdings } from './holdings';
+import { add, type Decimal, multiply, ratio, subtract, sum, ZERO } from '../numbers/decimal';
+import { type Holding, type Holdings, isInFilter } from './holdings';
 import { addKnown, covered, inWon, subtractKnown, worseDoubt } from './position';
 import type { Movement, PaidDoubt } from './types';
 

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { readDocuments, type Documents } from '../documents';
+import { type Documents, readDocuments } from '../documents';
 import { memoize } from '../memoize';
 import type { Decimal } from '../numbers/decimal';
 import { dayOf } from './days';
-import { LONGEST_GAP_DAYS, parsePositive, type CalendarValues, type DatedValue } from './series';
+import { type CalendarValues, type DatedValue, LONGEST_GAP_DAYS, parsePositive } from './series';
 
 /** `entry`: typed or imported with the entry. `estimated`: a market rate standing in for 기준환율. */
 export type RateSource = 'entry' | 'official' | 'estimated' | 'sample';

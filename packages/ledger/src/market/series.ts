@@ -1,4 +1,4 @@
-import { parseDecimal, stepOf, ZERO, type Decimal } from '../numbers/decimal';
+import { type Decimal, parseDecimal, stepOf, ZERO } from '../numbers/decimal';
 import { countThrough, dayOf } from './days';
 
 /**

@@ -1,4 +1,4 @@
-import { parseDecimal, type Decimal } from './decimal';
+import { type Decimal, parseDecimal } from './decimal';
 
 const FULL_WIDTH = /[！-～]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;

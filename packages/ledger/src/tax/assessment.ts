@@ -1,6 +1,7 @@
 import {
   add,
   decimal,
+  type Decimal,
   divide,
   max,
   min,
@@ -8,7 +9,6 @@ import {
   subtract,
   truncate,
   ZERO,
-  type Decimal,
 } from '../numbers/decimal';
 import type { TaxRules } from './rules';
 

@@ -1,8 +1,27 @@
 import { describe, expect, test } from 'vitest';
-import { decimal, dividendYear, dueDates, lastTradeDate, readTypedAmounts } from '..';
-import { receivedDividends, replay, taxBook, taxYear, typedAmountKey, ZERO } from '..';
-import { account, buy, dividend, officialRates, plain, sell, split } from '../testing/entries';
-import { transfer } from '../testing/entries';
+import {
+  decimal,
+  dividendYear,
+  dueDates,
+  lastTradeDate,
+  readTypedAmounts,
+  receivedDividends,
+  replay,
+  taxBook,
+  taxYear,
+  typedAmountKey,
+  ZERO,
+} from '..';
+import {
+  account,
+  buy,
+  dividend,
+  officialRates,
+  plain,
+  sell,
+  split,
+  transfer,
+} from '../testing/entries';
 
 const yearOf = (entries, year, { method, typed, ...options } = {}) =>
   plain(taxYear(taxBook(replay(entries, options), method), year, typed));

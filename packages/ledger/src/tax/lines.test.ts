@@ -1,6 +1,16 @@
 import { expect, test } from 'vitest';
-import { accountKey, decimal, loadedRateDocuments, methodOf, readAccounts } from '..';
-import { readLoadedRates, replay, taxBook, taxYear, taxYears } from '..';
+import {
+  accountKey,
+  decimal,
+  loadedRateDocuments,
+  methodOf,
+  readAccounts,
+  readLoadedRates,
+  replay,
+  taxBook,
+  taxYear,
+  taxYears,
+} from '..';
 import { account, buy, opening, plain, sell, transfer } from '../testing/entries';
 
 const inAccount = (account_id) => ({ base_rate: '1000', account_id });

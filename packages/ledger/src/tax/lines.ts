@@ -8,9 +8,9 @@ import type { Ledger, Movement, Security } from '../holdings/types';
 import { lazyMap, type LazyMap } from '../lazy-map';
 import { dayOf, yearOf } from '../market/days';
 import { memoize } from '../memoize';
-import { round, truncate, type Decimal } from '../numbers/decimal';
-import { doubtsOf, mergeDoubts, taxRate, type TaxDoubt } from './doubts';
-import { LotQueue, prorateKnown, type Lot } from './lots';
+import { type Decimal, round, truncate } from '../numbers/decimal';
+import { doubtsOf, mergeDoubts, type TaxDoubt, taxRate } from './doubts';
+import { type Lot, LotQueue, prorateKnown } from './lots';
 
 /** Whole won; null without a rate, or for shares that were never bought. */
 export interface LineAmounts {

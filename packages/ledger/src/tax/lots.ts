@@ -1,6 +1,6 @@
 import type { CostMethod } from '../accounts/brokers';
 import { addKnown, subtractKnown } from '../holdings/position';
-import { prorate, ZERO, type Decimal } from '../numbers/decimal';
+import { type Decimal, prorate, ZERO } from '../numbers/decimal';
 import { mergeDoubts, type TaxDoubt } from './doubts';
 
 /** Shares with one acquisition. Won amounts are unrounded, and null without a rate. */

@@ -3,6 +3,7 @@ import type { Ledger, Security } from '../holdings/types';
 import { dayOf, yearOf } from '../market/days';
 import {
   add,
+  type Decimal,
   max,
   min,
   multiply,
@@ -10,9 +11,8 @@ import {
   subtract,
   sum,
   ZERO,
-  type Decimal,
 } from '../numbers/decimal';
-import { wholeWon, type TaxLine } from './lines';
+import { type TaxLine, wholeWon } from './lines';
 import type { RiaRules } from './rules';
 import type { TypedAmounts } from './settings';
 

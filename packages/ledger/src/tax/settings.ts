@@ -1,5 +1,5 @@
-import { decimalText, readDocuments, type Documents } from '../documents';
-import { abs, decimal, decimalPlaces, ZERO, type Decimal } from '../numbers/decimal';
+import { decimalText, type Documents, readDocuments } from '../documents';
+import { abs, decimal, type Decimal, decimalPlaces, ZERO } from '../numbers/decimal';
 import { parseTypedNumber } from '../numbers/typed-number';
 
 const KEY_PREFIX = 'tax/year/';

@@ -3,11 +3,11 @@ import { toShares, toUnits, UNSPLIT_SHARE } from '../entries/share-scale';
 import { addKnown, subtractKnown } from '../holdings/position';
 import { yearOf } from '../market/days';
 import { defaultSettlementDate } from '../market/settlement';
-import { multiply, ONE, prorate, subtract, ZERO, type Decimal } from '../numbers/decimal';
+import { type Decimal, multiply, ONE, prorate, subtract, ZERO } from '../numbers/decimal';
 import type { Assessment } from './assessment';
 import { mergeDoubts, type TaxDoubt } from './doubts';
 import { lineAmounts, type TaxBook } from './lines';
-import { partOf, type Lot } from './lots';
+import { type Lot, partOf } from './lots';
 import { withRiaSales } from './ria';
 import { assessYear, type TaxYear } from './year';
 

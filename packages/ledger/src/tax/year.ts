@@ -1,11 +1,11 @@
 import type { CostMethod } from '../accounts/brokers';
 import { groupBy } from '../group-by';
 import { addKnown } from '../holdings/position';
-import { ZERO, type Decimal } from '../numbers/decimal';
+import { type Decimal, ZERO } from '../numbers/decimal';
 import { assess, type Assessment } from './assessment';
 import { mergeDoubts, type TaxDoubt } from './doubts';
 import type { LineAmounts, TaxBook, TaxLine } from './lines';
-import { riaDeduction, riaPurchases, withRiaSales, type RiaTotals } from './ria';
+import { riaDeduction, riaPurchases, type RiaTotals, withRiaSales } from './ria';
 import { LAST_CONFIRMED_YEAR, taxRules, type TaxRules } from './rules';
 import type { TypedAmounts } from './settings';
 

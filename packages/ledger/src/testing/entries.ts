@@ -1,6 +1,14 @@
 import { BLANK_ENTRY } from '@seohak/contract';
-import { baseRates, blankAccount, decimal, holdingsOf, holdingsToPrice, toPlain } from '..';
-import { totalPortfolio, valueHolding } from '..';
+import {
+  baseRates,
+  blankAccount,
+  decimal,
+  holdingsOf,
+  holdingsToPrice,
+  toPlain,
+  totalPortfolio,
+  valueHolding,
+} from '..';
 
 let count = 0;
 

@@ -3,7 +3,6 @@ import { useAtom } from 'jotai';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactElement, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
-
 import { formatKoreaDateTime, useLanguage, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { storedAtom } from '../../../state/preferences';

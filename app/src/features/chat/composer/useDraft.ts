@@ -3,7 +3,6 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useSetAtom } from 'jotai';
 import { useRef, useState } from 'react';
-
 import { api } from '../../../state/api';
 import { refreshProfileAtom } from '../../../state/session';
 import { STANDING_KEY } from '../standing';

@@ -1,6 +1,5 @@
 import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
-
 import { formatKoreaTime, useMessages } from '../../../i18n';
 import { Badge, makeStyles, Row, space, Text, Touchable } from '../../../ui';
 import { TickerChip } from '../../../widgets';

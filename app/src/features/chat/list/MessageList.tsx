@@ -9,7 +9,6 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { formatDate, useLanguage, useMessages } from '../../../i18n';
 import { Button, space, Text, TOUCH_TARGET } from '../../../ui';
 import type { Room, RoomState } from '../room/room';

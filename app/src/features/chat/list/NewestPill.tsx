@@ -1,7 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../../../i18n';
 import { makeStyles, radius, space, Text, Touchable, useTheme } from '../../../ui';
 import { isBefore } from '../room/history';

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import type { History } from '../room/history';
 import type { ChatMessage, Standing } from '../wire';
 import { limitLines, toRows } from './rows';

@@ -1,7 +1,6 @@
 import { answerOf, type Schemas } from '@seohak/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-
 import { formatKoreaDateTime, useLanguage, useMessages } from '../../../i18n';
 import { api } from '../../../state/api';
 import { Badge, Button, Chip, Row, Stack, Text } from '../../../ui';

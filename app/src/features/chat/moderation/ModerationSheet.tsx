@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-
 import { useMessages } from '../../../i18n';
 import { Notice, Segmented, Sheet, space, Stack } from '../../../ui';
 import { useErrorText } from '../useErrorText';

@@ -1,5 +1,4 @@
 import { Fragment, type ReactElement } from 'react';
-
 import { Divider, EmptyState, ErrorState, SkeletonRows } from '../../../ui';
 import { useErrorText } from '../useErrorText';
 import type { Decision } from './requests';

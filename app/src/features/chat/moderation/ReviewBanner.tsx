@@ -1,7 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../../../i18n';
 import { ListRow, makeStyles, radius, space } from '../../../ui';
 import { useReviewQueue } from './requests';

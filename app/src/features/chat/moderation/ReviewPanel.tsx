@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { formatKoreaDateTime, useLanguage, useMessages } from '../../../i18n';
 import { Button, Chip, Row, Stack, Text } from '../../../ui';
 import { limitLines, nicknameOf } from '../list/rows';

@@ -7,7 +7,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-
 import { api } from '../../../state/api';
 
 export const MODERATION_KEY = ['chat', 'moderation'];

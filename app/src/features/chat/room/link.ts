@@ -1,5 +1,4 @@
 import { CHAT_HEARTBEAT_SECONDS } from '@seohak/contract';
-
 import type { ChatEvent } from '../wire';
 
 export interface SocketHandlers {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-
 import type { ChatEvent, ChatMessage } from '../wire';
 import type { SocketHandlers } from './link';
 import { Room } from './room';

@@ -1,5 +1,5 @@
 import type { ChatEvent, ChatMessage, ChatPage } from '../wire';
-import { applyEvent, isBefore, keepNewest, type History } from './history';
+import { applyEvent, type History, isBefore, keepNewest } from './history';
 import { Link, type OpenSocket } from './link';
 
 export interface RoomTransport {

@@ -1,5 +1,4 @@
 import { answerOf } from '@seohak/contract';
-
 import { api, serverUrl } from '../../../state/api';
 import type { ChatEvent } from '../wire';
 import type { RoomTransport } from './room';

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-
 import { foregroundAtom, onlineAtom } from '../../../state/network';
 import { Room, type RoomState } from './room';
 import { transport } from './transport';

@@ -1,6 +1,5 @@
 import type { EntryKind } from '@seohak/contract';
 import { type Ledger, parseTypedNumber, toPlain, usWithholding } from '@seohak/ledger';
-
 import type { Field, FormValues } from './values';
 
 function usualWithholding(amount: string): string {

@@ -1,6 +1,5 @@
 import { BLANK_ENTRY, type EntryDraft, type EntryKind } from '@seohak/contract';
 import { describe, expect, test } from 'vitest';
-
 import { withField, withKind } from './changes';
 import { draftOf, problemsOf } from './draft';
 import { type FormValues, valuesOf } from './values';

@@ -9,7 +9,6 @@ import {
   toStoredAccountId,
   ZERO,
 } from '@seohak/ledger';
-
 import {
   type Field,
   type FormValues,

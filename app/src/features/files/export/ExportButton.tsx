@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import type { OutgoingFile } from '../../../platform/file-types';
 import { deliverFile } from '../../../platform/files';

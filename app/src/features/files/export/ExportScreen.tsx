@@ -1,12 +1,11 @@
 import { writeBackup, writeLedgerFile } from '@seohak/importers';
 import { useAtomValue, useStore } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { koreaDate, useMessages } from '../../../i18n';
 import { ledgerAtom } from '../../../state/ledger';
 import { documentsAtom, entriesAtom, watchlistAtom } from '../../../state/user-data';
 import { Card, Screen, Text } from '../../../ui';
-import { UserDataGate } from '../../../widgets/UserDataGate';
+import { UserDataGate } from '../../../widgets';
 import { ExportButton } from './ExportButton';
 import { HometaxCard } from './HometaxCard';
 

@@ -2,13 +2,12 @@ import { hometaxBlockers, writeHometaxRows } from '@seohak/importers';
 import { taxYears } from '@seohak/ledger';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { pickFile } from '../../../platform/files';
 import { taxBookAtom } from '../../../state/ledger';
 import { Button, Card, Notice, Row, Text, toast } from '../../../ui';
-import { YearPicker } from '../../../widgets/YearPicker';
+import { YearPicker } from '../../../widgets';
 import { counted } from '../counted';
 import { handedFileAtom } from '../handed-file';
 import { ExportButton } from './ExportButton';

@@ -3,7 +3,6 @@ import type { BrokerId } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { accountsAtom, useAccountName } from '../../../state/ledger';
 import { Button, Divider, ListRow, PickerField, Sheet, TextField, useTheme } from '../../../ui';

@@ -1,7 +1,6 @@
 import { WATCHLIST_SYMBOLS } from '@seohak/contract';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useUserDataActions, watchlistAtom } from '../../../state/user-data';
 import { Button, Card, FigureRow, Notice, toast } from '../../../ui';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { type Messages, useMessages } from '../../../i18n';
 import { Card, Chip, Row, Text } from '../../../ui';
 

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { Button, Card, EmptyState, ListRow, Screen } from '../../../ui';

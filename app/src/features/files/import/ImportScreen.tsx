@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtom } from 'jotai';
 import { type ReactElement, useEffect, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useFileDrop } from '../../../platform/files';
 import { useDiscardGuard } from '../../../ui';
-import { UserDataGate } from '../../../widgets/UserDataGate';
+import { UserDataGate } from '../../../widgets';
 import { handedFileAtom } from '../handed-file';
 import { BackupStep } from './BackupStep';
 import { DoneStep } from './DoneStep';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { Button, Card } from '../../../ui';
 import { counted } from '../counted';

@@ -1,7 +1,6 @@
-import { MAPPED_FIELDS, missingFields, type MappedField } from '@seohak/importers';
+import { MAPPED_FIELDS, type MappedField, missingFields } from '@seohak/importers';
 import { useForm, useStore } from '@tanstack/react-form';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { ActionMenu, Button, Card, ListRow, Notice } from '../../../ui';
 import type { Step } from './steps';

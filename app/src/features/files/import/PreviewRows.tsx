@@ -1,8 +1,7 @@
 import type { Entry, EntryKind } from '@seohak/contract';
 import type { BalanceCheck } from '@seohak/importers';
-import { decimal, entryAmount, ZERO, type Holding } from '@seohak/ledger';
+import { decimal, entryAmount, type Holding, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { formatDate, formatQuantity, useLanguage, useMessages } from '../../../i18n';
 import { useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';

@@ -1,8 +1,7 @@
 import type { Entry } from '@seohak/contract';
-import { mappingDocument, SKIP_REASONS, type Plan } from '@seohak/importers';
+import { mappingDocument, type Plan, SKIP_REASONS } from '@seohak/importers';
 import type { Holding } from '@seohak/ledger';
 import { type ReactElement, useMemo } from 'react';
-
 import { formatDate, useLanguage, useMessages } from '../../../i18n';
 import { Button, Card, FigureRow, ListRow, Notice } from '../../../ui';
 import { counted } from '../counted';

@@ -1,6 +1,5 @@
 import type { Problem } from '@seohak/importers';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { ListRow } from '../../../ui';
 import { counted } from '../counted';

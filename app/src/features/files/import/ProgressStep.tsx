@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { Button, Card, ProgressBar, Screen, Text } from '../../../ui';
 import type { Stage } from './steps';

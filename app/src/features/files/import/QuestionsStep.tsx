@@ -1,6 +1,5 @@
 import type { Answer, Question } from '@seohak/importers';
 import { type ReactElement, useState } from 'react';
-
 import { formatDate, formatQuantity, useLanguage, useMessages } from '../../../i18n';
 import { useSymbolName } from '../../../state/market';
 import { Button, Row } from '../../../ui';

@@ -1,12 +1,11 @@
 import { loadedRateDocuments } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatDate, useLanguage, useMessages } from '../../../i18n';
 import { useGoBack } from '../../../navigation';
 import { documentsAtom } from '../../../state/user-data';
 import { Button, Notice, toast } from '../../../ui';
-import { useSaveEdits } from '../../../widgets/useSaveEdits';
+import { useSaveEdits } from '../../../widgets';
 import { counted } from '../counted';
 import { Problems } from './Problems';
 import type { Step } from './steps';

@@ -1,7 +1,6 @@
-import { readBatches, type Batch, type LayoutId } from '@seohak/importers';
+import { type Batch, type LayoutId, readBatches } from '@seohak/importers';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
-
 import { formatKoreaDateTime, useLanguage, useMessages } from '../../../i18n';
 import { documentsAtom } from '../../../state/user-data';
 import { Button, ListRow } from '../../../ui';

@@ -1,6 +1,5 @@
 import type { SpellingAnswers } from '@seohak/importers';
 import type { ReactElement } from 'react';
-
 import { formatDate, useLanguage, useMessages } from '../../../i18n';
 import { Card, ListRow } from '../../../ui';
 import type { Step } from './steps';

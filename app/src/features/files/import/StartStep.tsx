@@ -3,7 +3,6 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../../../i18n';
 import type { FileDrop } from '../../../platform/file-types';
 import { pickFile } from '../../../platform/files';
@@ -20,8 +19,8 @@ import {
   TextField,
   useTheme,
 } from '../../../ui';
-import { BrokerGuides } from './BrokerGuides';
 import { counted } from '../counted';
+import { BrokerGuides } from './BrokerGuides';
 import { RecentImports } from './RecentImports';
 import type { Step } from './steps';
 import type { ImportFlow } from './useImportFlow';

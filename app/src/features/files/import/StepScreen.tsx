@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { IconButton, Screen, space, Stack, Text, useConfirm } from '../../../ui';
 import { holdsInput } from './steps';

@@ -1,8 +1,6 @@
 import type { KnownSplit } from '@seohak/ledger';
 import { getDefaultStore } from 'jotai';
-
-import { corporateActionsAtom, replayOptionsAtom } from '../../../state/ledger';
-import { refreshActions } from '../../../state/ledger/reference/actions';
+import { corporateActionsAtom, refreshActions, replayOptionsAtom } from '../../../state/ledger';
 import { providerAtom } from '../../../state/market';
 import { onlineAtom } from '../../../state/network';
 

@@ -1,35 +1,32 @@
 import {
+  type AccountChoice,
+  type Answer,
+  type Batch,
+  type ColumnMapping,
   FILE_LIMITS,
   FileError,
+  type FileFault,
   guessMapping,
   mappedLayout,
+  type OpenedFile,
   openFile,
+  type OpenQuestions,
+  type Plan,
   planImport,
   planRestore,
+  type RateFile,
   readRates,
   readStatement,
   rememberedMapping,
+  type Restoration,
+  type SpellingAnswers,
+  type SpellingQuestion,
+  type Statement,
   suggestAccount,
-} from '@seohak/importers';
-import type {
-  AccountChoice,
-  Answer,
-  Batch,
-  ColumnMapping,
-  FileFault,
-  OpenedFile,
-  OpenQuestions,
-  Plan,
-  RateFile,
-  Restoration,
-  SpellingAnswers,
-  SpellingQuestion,
-  Statement,
-  Table,
+  type Table,
 } from '@seohak/importers';
 import { DEFAULT_ACCOUNT_ID } from '@seohak/ledger';
 import { getDefaultStore } from 'jotai';
-
 import type { Language } from '../../../i18n';
 import type { ChosenFile } from '../../../platform/file-types';
 import { usDateAtom } from '../../../state/ledger';

@@ -1,8 +1,7 @@
 import { readBatches } from '@seohak/importers';
 import type { Edits } from '@seohak/sync';
-
 import { haptics } from '../../../platform/haptics';
-import { useSaveEdits } from '../../../widgets/useSaveEdits';
+import { useSaveEdits } from '../../../widgets';
 import type { ImportFlow } from './useImportFlow';
 
 /** Saves an import in one transaction and goes on to its receipt. A failed save keeps the preview. */

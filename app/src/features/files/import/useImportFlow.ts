@@ -1,11 +1,10 @@
 import { FileError } from '@seohak/importers';
 import { useEffect, useRef, useState } from 'react';
-
 import { useLanguage } from '../../../i18n';
 import type { ChosenFile } from '../../../platform/file-types';
 import { useUserDataActions } from '../../../state/user-data';
 import { nextFrame } from '../next-frame';
-import { advance, openJob, type Job, type Stage, type Step, type Tools } from './steps';
+import { advance, type Job, openJob, type Stage, type Step, type Tools } from './steps';
 
 /** The longest that the work holds the screen, where it can be interrupted at all. */
 const SLICE_MS = 120;

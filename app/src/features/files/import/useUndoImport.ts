@@ -1,10 +1,9 @@
-import { undoBatch, type Batch } from '@seohak/importers';
+import { type Batch, undoBatch } from '@seohak/importers';
 import { getDefaultStore } from 'jotai';
-
 import { useMessages } from '../../../i18n';
 import { documentsAtom, entriesAtom } from '../../../state/user-data';
 import { offerUndo } from '../../../ui';
-import { useSaveEdits } from '../../../widgets/useSaveEdits';
+import { useSaveEdits } from '../../../widgets';
 import { counted } from '../counted';
 
 const atoms = getDefaultStore();

@@ -4,7 +4,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { formatChange, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
 import { hideAmountsAtom } from '../../../state/preferences';

@@ -1,6 +1,5 @@
 import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { feedStateAtom, usdKrwAtom } from '../../../state/market';
 import { currencyAtom } from '../../../state/preferences';

@@ -1,7 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../../../i18n';
 import { useTheme } from '../../../ui';
 

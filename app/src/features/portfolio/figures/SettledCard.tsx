@@ -1,6 +1,5 @@
 import { type Settled, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
 import { Card, FigureRow } from '../../../ui';

@@ -1,6 +1,5 @@
 import type { Valuation } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { formatChange, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
 import { Divider, FigureRow, Stack, Text } from '../../../ui';

@@ -1,7 +1,6 @@
 import type { Valuation } from '@seohak/ledger';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-
 import { formatPercent, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
 import { COLUMN_WIDTH, Figure, FigureRow, Row, Stack } from '../../../ui';

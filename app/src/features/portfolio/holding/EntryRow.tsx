@@ -2,14 +2,12 @@ import { useAtomValue } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { isDemoAtom } from '../../../state/ledger';
 import { pendingAtom } from '../../../state/user-data';
-import { Row, SwipeToDelete, Text, Touchable, useTheme } from '../../../ui';
-import { useDeleteEntry } from '../../../widgets/useDeleteEntry';
-import { CARD_INSET } from '../../../ui/CardList';
+import { CARD_INSET, Row, SwipeToDelete, Text, Touchable, useTheme } from '../../../ui';
+import { useDeleteEntry } from '../../../widgets';
 import { PendingIcon } from '../figures/PendingIcon';
 import type { EntryLine } from './entry-lines';
 import { useEntryText } from './useEntryText';

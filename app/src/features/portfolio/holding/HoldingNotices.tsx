@@ -1,14 +1,13 @@
 import { type Holding, ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatDate, useLanguage, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { priceAtom } from '../../../state/ledger';
 import { quoteLoadingAtom } from '../../../state/market';
 import { currencyAtom } from '../../../state/preferences';
 import { Notice } from '../../../ui';
-import { OnceRatesArrive } from '../../../widgets/OnceRatesArrive';
+import { OnceRatesArrive } from '../../../widgets';
 import { MissingRateNotice } from '../figures/MissingRateNotice';
 
 function AverageRateNotice({ holding }: { holding: Holding }): ReactElement {

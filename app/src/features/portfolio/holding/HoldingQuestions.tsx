@@ -1,6 +1,5 @@
 import type { Holding } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { formatDate, formatQuantity, useLanguage, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { Notice } from '../../../ui';

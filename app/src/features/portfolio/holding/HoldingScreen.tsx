@@ -2,16 +2,12 @@ import { decimal, type Security, ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import { type ReactElement, useMemo } from 'react';
-
 import { formatQuantity, useMessages } from '../../../i18n';
 import { Sections, useAppNavigation } from '../../../navigation';
 import { accountFilterAtom, holdingAtom, isDemoAtom, shownLedgerAtom } from '../../../state/ledger';
 import { useLiveQuotes, useSymbolName } from '../../../state/market';
-import { Button, Card, EmptyState, IconButton, Row, Screen, Text } from '../../../ui';
-import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
-import { AccountFilter } from '../../../widgets/AccountFilter';
-import { UserDataGate } from '../../../widgets/UserDataGate';
-import { CardList } from '../../../ui/CardList';
+import { Button, Card, CardList, EmptyState, IconButton, Row, Screen, Text } from '../../../ui';
+import { AccountFilter, CurrencyToggle, MarketStatusBar, UserDataGate } from '../../../widgets';
 import { DemoNotice } from '../demo/DemoPortfolio';
 import { SettledCard } from '../figures/SettledCard';
 import { entryLines, findSecurity } from './entry-lines';

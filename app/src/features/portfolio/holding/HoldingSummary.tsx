@@ -1,7 +1,6 @@
 import { ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatRate, useMessages } from '../../../i18n';
 import { useAccountName, valuedHoldingAtom } from '../../../state/ledger';
 import { quoteLoadingAtom } from '../../../state/market';

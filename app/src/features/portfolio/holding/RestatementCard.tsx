@@ -1,11 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatDate, formatPrice, useLanguage, useMessages } from '../../../i18n';
 import { restatementQuestionsAtom } from '../../../state/ledger';
 import { optionalDecimal } from '../../../state/market';
 import { Button, Card, Row, Text } from '../../../ui';
-import { useSaveEdits } from '../../../widgets/useSaveEdits';
+import { useSaveEdits } from '../../../widgets';
 
 /** Asks once for all the entries whose prices fit the shares after the same split. */
 export function RestatementCard({ symbol }: { symbol: string }): ReactElement | null {

@@ -1,6 +1,5 @@
 import { cashRate, inWon, receivingAccountOf, ZERO } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
-
 import { formatDate, formatPrice, formatRate, useLanguage, useMessages } from '../../../i18n';
 import { hasAccountsAtom, useAccountName } from '../../../state/ledger';
 import { optionalDecimal } from '../../../state/market';

@@ -2,7 +2,6 @@ import { toFloat } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { formatPercent, useMessages } from '../../../i18n';
 import { allocationAtom } from '../../../state/ledger';
 import { Card, Row, Stack, Text, useTheme } from '../../../ui';

@@ -5,7 +5,6 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { Sections, useAppNavigation } from '../../../navigation';
 import { hasAccountsAtom } from '../../../state/ledger';

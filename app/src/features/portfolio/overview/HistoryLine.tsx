@@ -3,13 +3,11 @@ import { historyRange, toFloat, ZERO } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { holdingsAtom, tradingDayAtom, useHistory } from '../../../state/ledger';
 import { currencyAtom } from '../../../state/preferences';
-import { AreaSparkline, Skeleton, Touchable } from '../../../ui';
-import { useAfterPaint } from '../../../ui/useAfterPaint';
+import { AreaSparkline, Skeleton, Touchable, useAfterPaint } from '../../../ui';
 
 const HEIGHT = 64;
 const DAYS_SHOWN = 365;

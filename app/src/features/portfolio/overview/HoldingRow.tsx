@@ -2,14 +2,12 @@ import { useAtomValue } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { formatPercent, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { valuedHoldingAtom } from '../../../state/ledger';
 import { useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { ChangeText, Row, Text, TickTint, Touchable, useTheme } from '../../../ui';
-import { CARD_INSET } from '../../../ui/CardList';
+import { CARD_INSET, ChangeText, Row, Text, TickTint, Touchable, useTheme } from '../../../ui';
 import { PendingIcon } from '../figures/PendingIcon';
 import { holdingPendingAtom } from './atoms';
 

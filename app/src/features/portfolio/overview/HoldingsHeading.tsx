@@ -1,7 +1,6 @@
 import { useAtom } from 'jotai';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { ActionMenu, Row, Text, Touchable, useTheme } from '../../../ui';
 import { orderAtom } from './atoms';

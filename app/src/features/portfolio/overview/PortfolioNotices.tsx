@@ -1,12 +1,9 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { holdingsAtom, portfolioAtom } from '../../../state/ledger';
 import { currencyAtom } from '../../../state/preferences';
-import { EntryDoubts } from '../../../widgets/EntryDoubts';
-import { OnceRatesArrive } from '../../../widgets/OnceRatesArrive';
-import { SymbolsNotice } from '../../../widgets/SymbolsNotice';
+import { EntryDoubts, OnceRatesArrive, SymbolsNotice } from '../../../widgets';
 import { MissingRateNotice } from '../figures/MissingRateNotice';
 import { unpricedSymbolsAtom } from './atoms';
 

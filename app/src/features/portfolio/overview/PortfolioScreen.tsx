@@ -1,17 +1,13 @@
 import { atom, useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { holdingsAtom, pricedSymbolsAtom, shownLedgerAtom } from '../../../state/ledger';
 import { useLiveQuotes } from '../../../state/market';
 import { syncProgressAtom } from '../../../state/user-data';
-import { Card, EmptyState, IconButton, Screen, SkeletonRows } from '../../../ui';
-import { CurrencyToggle, MarketStatusBar } from '../../../widgets';
-import { AccountFilter } from '../../../widgets/AccountFilter';
-import { UserDataGate } from '../../../widgets/UserDataGate';
-import { CardList } from '../../../ui/CardList';
+import { Card, CardList, EmptyState, IconButton, Screen, SkeletonRows } from '../../../ui';
+import { AccountFilter, CurrencyToggle, MarketStatusBar, UserDataGate } from '../../../widgets';
 import { DemoNotice } from '../demo/DemoPortfolio';
 import { SettledCard } from '../figures/SettledCard';
 import { AllocationCard } from './AllocationCard';

@@ -1,12 +1,10 @@
 import { useAtomValue } from 'jotai';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { Sections, useAppNavigation } from '../../../navigation';
 import { isDemoAtom } from '../../../state/ledger';
-import { Row, space } from '../../../ui';
-import { ShortcutTile } from '../../../ui/ShortcutTile';
+import { Row, ShortcutTile, space } from '../../../ui';
 
 /** History, and what other features add. It stands above the holdings, however many they are. */
 export function Shortcuts(): ReactElement | null {

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { portfolioAtom } from '../../../state/ledger';
 import { Card } from '../../../ui';

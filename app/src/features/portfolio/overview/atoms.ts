@@ -1,7 +1,6 @@
 import { type Atom, atom } from 'jotai';
-import { atomFamily } from 'jotai-family';
 import { selectAtom } from 'jotai/utils';
-
+import { atomFamily } from 'jotai-family';
 import { holdingAtom, portfolioAtom } from '../../../state/ledger';
 import { quoteLoadingAtom } from '../../../state/market';
 import { storedAtom } from '../../../state/preferences';

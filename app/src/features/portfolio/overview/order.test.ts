@@ -1,6 +1,5 @@
 import { decimal, type ValuedHolding } from '@seohak/ledger';
 import { expect, test } from 'vitest';
-
 import { symbolsInOrder } from './order';
 
 const holdings = Object.entries({ A: null, B: -5, C: 7, D: 7, E: 0 }).map(

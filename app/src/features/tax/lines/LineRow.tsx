@@ -2,14 +2,12 @@ import type { Decimal, TaxLine } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { formatRate, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { hasAccountsAtom, useAccountName } from '../../../state/ledger';
 import { useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { Badge, ChangeText, Row, space, Text, Touchable } from '../../../ui';
-import { CARD_INSET } from '../../../ui/CardList';
+import { Badge, CARD_INSET, ChangeText, Row, space, Text, Touchable } from '../../../ui';
 
 export function LineRow({ line }: { line: TaxLine }): ReactElement {
   const t = useMessages('tax');

@@ -2,15 +2,12 @@ import { ALL_ACCOUNTS, isInFilter, totalOfLines } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { type ReactElement, useMemo, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { taxYearAtom, useAccountName } from '../../../state/ledger';
 import { useMoney } from '../../../state/money';
-import { Card, EmptyState, FigureRow, Screen, Text } from '../../../ui';
-import { ChipGroup } from '../../../ui/ChipGroup';
-import { CardList } from '../../../ui/CardList';
-import { UserDataGate } from '../../../widgets/UserDataGate';
+import { Card, CardList, ChipGroup, EmptyState, FigureRow, Screen, Text } from '../../../ui';
+import { UserDataGate } from '../../../widgets';
 import { useYearParam } from '../year-param';
 import { LineRow } from './LineRow';
 

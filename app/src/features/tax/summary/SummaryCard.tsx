@@ -9,7 +9,6 @@ import {
   ZERO,
 } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { formatDate, formatPercent, useLanguage, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
 import { Badge, Card, Divider, FigureRow, ProgressBar, Row, Stack, Text } from '../../../ui';

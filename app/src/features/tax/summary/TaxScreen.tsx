@@ -1,7 +1,6 @@
 import { dueDates, taxYears, ZERO } from '@seohak/ledger';
 import { atom, useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import {
@@ -11,13 +10,9 @@ import {
   taxYearAtom,
   typedAmountsAtom,
 } from '../../../state/ledger';
-import { Button, Screen, Text } from '../../../ui';
-import { LinkCard } from '../../../ui/LinkCard';
-import { MarketStatusBar } from '../../../widgets';
-import { EntryDoubts } from '../../../widgets/EntryDoubts';
-import { UserDataGate } from '../../../widgets/UserDataGate';
-import { YearPicker } from '../../../widgets/YearPicker';
-import { TypedAmountsCard, RiaCard } from '../typed/cards';
+import { Button, LinkCard, Screen, Text } from '../../../ui';
+import { EntryDoubts, MarketStatusBar, UserDataGate, YearPicker } from '../../../widgets';
+import { RiaCard, TypedAmountsCard } from '../typed/cards';
 import { WhatIfCard } from '../what-if/WhatIfCard';
 import { AccountsCard, BrokerQuestion } from './accounts';
 import { ProvisionalCard, UnknownTaxNotices } from './doubts';

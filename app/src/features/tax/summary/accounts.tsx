@@ -1,7 +1,6 @@
 import { type TaxYear } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import { type ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { accountsAtom, useAccountName } from '../../../state/ledger';
 import { useMoney } from '../../../state/money';

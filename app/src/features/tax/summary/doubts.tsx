@@ -1,10 +1,9 @@
 import type { TaxDoubt, TaxYear } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { Card, ListRow, Notice, Stack, Text } from '../../../ui';
-import { OnceRatesArrive } from '../../../widgets/OnceRatesArrive';
+import { OnceRatesArrive } from '../../../widgets';
 
 const FATAL: readonly TaxDoubt[] = ['missingRate', 'oversold'];
 const OF_RATES: readonly TaxDoubt[] = ['sampleRate', 'estimatedRate', 'provisionalRate'];

@@ -11,11 +11,10 @@ import {
 import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
-
 import { useLanguage, useMessages } from '../../../i18n';
 import { accountsAtom } from '../../../state/ledger';
 import { ListRow, Sheet, Text, useTheme } from '../../../ui';
-import { useSaveEdits } from '../../../widgets/useSaveEdits';
+import { useSaveEdits } from '../../../widgets';
 
 interface MethodSheetProps {
   account: Account;

@@ -12,12 +12,10 @@ import {
 import { useForm, useStore } from '@tanstack/react-form';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatKrw, formatNumber, useMessages } from '../../../i18n';
 import { typedAmountsAtom } from '../../../state/ledger';
 import { Button, Screen, Segmented, Text, TextField, useDiscardGuard } from '../../../ui';
-import { UserDataGate } from '../../../widgets/UserDataGate';
-import { useSaveEdits } from '../../../widgets/useSaveEdits';
+import { UserDataGate, useSaveEdits } from '../../../widgets';
 import { useYearParam } from '../year-param';
 
 function AmountForm({ year, name }: { year: number; name: TypedAmount }): ReactElement {

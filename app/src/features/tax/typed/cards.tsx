@@ -1,11 +1,10 @@
 import { RIA_OUTSIDE_AMOUNTS, type TaxYear } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { useMoney } from '../../../state/money';
 import { Card, Divider, FigureRow, ListRow, Text } from '../../../ui';
-import { TypedAmountRow } from '../../../widgets/TypedAmountRow';
+import { TypedAmountRow } from '../../../widgets';
 
 export function TypedAmountsCard({ tax: { year, rules, ria } }: { tax: TaxYear }): ReactElement {
   const t = useMessages('tax');

@@ -1,7 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { Holding } from '@seohak/ledger';
 import { type ReactElement, useState } from 'react';
-
 import { formatQuantity, useMessages } from '../../../i18n';
 import { useSymbolName } from '../../../state/market';
 import { ListRow, PickerField, Sheet } from '../../../ui';

@@ -9,7 +9,6 @@ import {
 } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-
 import { formatPrice, formatQuantity, useMessages } from '../../../i18n';
 import { priceAtom } from '../../../state/ledger';
 import { useLiveQuotes } from '../../../state/market';

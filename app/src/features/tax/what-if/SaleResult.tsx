@@ -1,6 +1,5 @@
 import { lastTradeDate, type SaleContext, type SalePreview, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { formatDate, formatMonthDay, formatRate, useLanguage, useMessages } from '../../../i18n';
 import { useMoney } from '../../../state/money';
 import { Card, FigureRow, Notice, Stack, Text } from '../../../ui';

@@ -8,14 +8,12 @@ import {
 } from '@seohak/ledger';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-
 import { formatMonthDay, useLanguage, useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { hasAccountsAtom, useAccountName } from '../../../state/ledger';
 import { useLiveQuotes, useSymbolName } from '../../../state/market';
 import { useMoney } from '../../../state/money';
-import { Card, Divider, ListRow, Row, space, Text, Touchable } from '../../../ui';
-import { LinkCard } from '../../../ui/LinkCard';
+import { Card, Divider, LinkCard, ListRow, Row, space, Text, Touchable } from '../../../ui';
 import { lossesAtom, ownHoldingsAtom, saleContextAtom, saleYearAtom } from './atoms';
 
 const MOST_SUGGESTIONS = 5;

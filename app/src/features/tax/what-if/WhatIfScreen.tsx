@@ -1,14 +1,11 @@
 import { useAtomValue } from 'jotai';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { type ReactElement, useState } from 'react';
-
 import { useMessages } from '../../../i18n';
 import { type Routes, useAppNavigation } from '../../../navigation';
 import { useAccountName } from '../../../state/ledger';
-import { EmptyState, Screen } from '../../../ui';
-import { ChipGroup } from '../../../ui/ChipGroup';
-import { MarketStatusBar } from '../../../widgets';
-import { UserDataGate } from '../../../widgets/UserDataGate';
+import { ChipGroup, EmptyState, Screen } from '../../../ui';
+import { MarketStatusBar, UserDataGate } from '../../../widgets';
 import { ownHoldingsAtom } from './atoms';
 import { HoldingPicker } from './HoldingPicker';
 import { SaleForm } from './SaleForm';

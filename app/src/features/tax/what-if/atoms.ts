@@ -6,7 +6,6 @@ import {
   yearOf,
 } from '@seohak/ledger';
 import { atom } from 'jotai';
-
 import { ledgerAtom, priceAtom, taxBookAtom, taxYearAtom } from '../../../state/ledger';
 import { sessionAtom, usdKrwAtom } from '../../../state/market';
 

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-
 import { providerAtom } from '../../market';
 import { loadActions } from './actions';
 import { useBaseRates, useCloses, useCorporateActions } from './queries';

@@ -1,6 +1,5 @@
 import { answerOf, MAX_HISTORY_SYMBOLS, type Schemas } from '@seohak/contract';
 import { atom } from 'jotai';
-
 import { api } from '../../api';
 import { inBatches } from '../../market/demand';
 import { deviceCache } from './device-cache';

@@ -1,7 +1,10 @@
 import { addDays, answerOf, MAX_HISTORY_SYMBOLS, type Schemas } from '@seohak/contract';
-import { calendarSeries, extendCalendar } from '@seohak/ledger';
-import type { CalendarValues, DailySeries } from '@seohak/ledger';
-
+import {
+  calendarSeries,
+  type CalendarValues,
+  type DailySeries,
+  extendCalendar,
+} from '@seohak/ledger';
 import { api } from '../../api';
 import { inBatches } from '../../market/demand';
 import { deviceCache, isSameJson } from './device-cache';

@@ -1,6 +1,5 @@
-import { atom, getDefaultStore, type Atom } from 'jotai';
+import { atom, type Atom, getDefaultStore } from 'jotai';
 import { atomFamily } from 'jotai-family';
-
 import { providerAtom, providerCache } from '../../market';
 import { credentialsAtom } from '../../session';
 

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { atom, useAtomValue } from 'jotai';
 import { selectAtom } from 'jotai/utils';
-
 import { feedStateAtom, marketMinuteAtom, providerAtom, sessionAtom } from '../../market';
 import { entriesAtom } from '../../user-data';
 import { demoEntriesAtom } from '../demo';

@@ -1,7 +1,6 @@
 import { addDays, answerOf, type Schemas } from '@seohak/contract';
-import { extendCalendar, type CalendarValues, type RateTable } from '@seohak/ledger';
+import { type CalendarValues, extendCalendar, type RateTable } from '@seohak/ledger';
 import { atom } from 'jotai';
-
 import { api } from '../../api';
 import { deviceCache } from './device-cache';
 

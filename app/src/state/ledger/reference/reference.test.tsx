@@ -1,5 +1,4 @@
 import { getDefaultStore } from 'jotai';
-
 import { serve } from '../../../testing';
 import { sessionOf } from '../../../testing/session';
 import { providerAtom } from '../../market';

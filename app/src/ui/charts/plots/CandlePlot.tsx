@@ -1,14 +1,14 @@
 import { Canvas, Path } from '@shopify/react-native-skia';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { Candlestick, type PointsArray } from 'victory-native';
 import { Text } from '../../Text';
 import { makeStyles, radius, useTheme } from '../../theme';
 import type { CandleSeries, ChartCandle, Size } from '../types';
 import { TimeAxis, ValueAxis } from './Axes';
-import { layOutCandles, type CandleLayout } from './candle-layout';
+import { type CandleLayout, layOutCandles } from './candle-layout';
 import { Crosshair } from './Crosshair';
-import { tradeMarks, type TradeMark } from './geometry';
+import { type TradeMark, tradeMarks } from './geometry';
 import { Rule } from './Rule';
 
 const COST_LABEL_HEIGHT = 17;

@@ -1,5 +1,5 @@
 import { Canvas, DashPathEffect, Group } from '@shopify/react-native-skia';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { Area, Line } from 'victory-native';
 import { useTheme } from '../../theme';

@@ -1,5 +1,5 @@
 import type { CandleSeries, Size } from '../types';
-import { axisWidth, slotScale, TIME_AXIS_HEIGHT, valueScale, type Scale } from './geometry';
+import { axisWidth, type Scale, slotScale, TIME_AXIS_HEIGHT, valueScale } from './geometry';
 
 const VOLUME_SHARE = 0.14;
 /** Room above and below the candles for the marks of trades. */

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { renderScreen } from '../../../testing';
 import { CandlePlot, DonutPlot, HistoryPlot } from '.';
 

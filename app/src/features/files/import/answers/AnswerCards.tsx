@@ -1,6 +1,5 @@
 import type { AccountChoice, Answer, Question } from '@seohak/importers';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../../i18n';
 import { Card, ListRow } from '../../../../ui';
 import { AccountPicker } from '../AccountPicker';

@@ -2,7 +2,6 @@ import type { Answer } from '@seohak/importers';
 import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
-
 import { useMessages } from '../../../../i18n';
 import { Button, TextField } from '../../../../ui';
 

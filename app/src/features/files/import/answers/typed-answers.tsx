@@ -1,8 +1,7 @@
 import { BLANK_ENTRY, checkEntry, type EntryDraft } from '@seohak/contract';
-import { readRatio, tickerOf, type Answer } from '@seohak/importers';
+import { type Answer, readRatio, tickerOf } from '@seohak/importers';
 import { isWonRate, parseTypedNumber, toPlain, ZERO } from '@seohak/ledger';
 import type { ReactElement } from 'react';
-
 import { useMessages } from '../../../../i18n';
 import { SymbolPicker } from '../../../../widgets';
 import { AnswerForm } from './AnswerForm';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
@@ -31,10 +31,16 @@ async function hashOfSources(): Promise<string> {
 /** The server sends these copies, so that it never compresses the same file twice. */
 async function precompress(): Promise<void> {
   const files = await glob('**/*.{js,wasm,ttf,otf}', { cwd: DIST, absolute: true });
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
+  const page = await readFile(join(DIST, 'index.html'), 'utf8');
   await Promise.all(
     files.map(async (file) => {
       const content = await readFile(file);
+      // The best quality is 8% smaller and 20 times slower, so only the first screen's code gets it.
+      const quality = page.includes(basename(file)) ? 11 : 9;
+      const params = {
+        [constants.BROTLI_PARAM_QUALITY]: quality,
+        [constants.BROTLI_PARAM_LGWIN]: 24,
+      };
       await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }));
       await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
     }),

@@ -1,10 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDefaultStore } from 'jotai';
 import { cacheStorage, settingsStorage } from '../../platform/key-value';
+import { knownSymbolsAtom, quotesAtom, rememberSymbols } from '../../state/market';
 import { currencyAtom } from '../../state/preferences';
 import { credentialsAtom, startSessionAtom } from '../../state/session';
 import { useUserDataActions as userDataActions } from '../../state/user-data';
-import { renderScreen } from '../../testing';
+import { quoteOf, renderScreen } from '../../testing';
 import { sessionOf } from '../../testing/session';
 import { AttributionScreen } from './AttributionScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -49,14 +50,18 @@ test('unsent edits are dropped only when the user says so', async () => {
   });
 });
 
-test('signing out clears the cached prices, and no setting', async () => {
+test('signing out clears the cached prices and names, and no setting', async () => {
   store.set(startSessionAtom, sessionOf());
   await cacheStorage.write('cache/sample/closes', { AAPL: [] });
+  store.set(quotesAtom, new Map([['RARE', quoteOf('RARE')]]));
+  rememberSymbols([{ ...store.get(knownSymbolsAtom).get('AAPL'), symbol: 'RARE' }]);
   await renderScreen(<SettingsScreen />, { language: 'en' });
   await press('Sign out');
   await agree();
   await screen.findByText('Signed out');
   expect(await cacheStorage.read('cache/sample/closes')).toBeUndefined();
+  expect(store.get(quotesAtom).has('RARE')).toBe(false);
+  expect(settingsStorage.getItem('seohak.symbols')).not.toContain('RARE');
   expect(settingsStorage.getItem('seohak.currency')).not.toBeNull();
 });
 

@@ -44,6 +44,11 @@ export function recentItems<Item>(
   };
 }
 
+/** In memory only. Other queries are left alone, since screens may be waiting for them. */
+export function emptyRecentItems(): void {
+  queryClient.setQueriesData({ queryKey: [getDefaultStore().get(providerAtom), 'recent'] }, []);
+}
+
 /** An item does not say whose it is, so the last ones filed under a provider may be its successor's. */
 export function forgetRecentItems(provider: string): void {
   for (const name of names) void providerCache(name).write(provider, null);

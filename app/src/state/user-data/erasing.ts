@@ -1,4 +1,4 @@
-import { cacheStorage } from '../../platform/key-value';
+import { forgetViewedSymbols } from '../market';
 import { syncNow } from './link';
 import { replicaOf } from './replicas';
 
@@ -16,6 +16,6 @@ export async function eraseCopy(userId: string, unsent: 'keep' | 'discard'): Pro
   const replica = await replicaOf(userId);
   await replica.keepOnly((state) => (unsent === 'keep' ? state.unsent() : {}));
   // Cached prices show which symbols were held.
-  await cacheStorage.clear();
+  await forgetViewedSymbols();
   return replica.state.unsentCount;
 }

@@ -7,6 +7,7 @@ export {
   hasUnmergedData,
   mergeGuest,
   type MergePreview,
+  passToGuest,
   previewMerge,
 } from './merge';
 export { isEntry } from './record';

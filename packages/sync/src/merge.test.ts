@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { clearMergedGuest, hasUnmergedData, mergeGuest, previewMerge } from './merge';
+import { clearMergedGuest, hasUnmergedData, mergeGuest, passToGuest, previewMerge } from './merge';
 import { State } from './state';
 import { openEditor, purchase } from './testing';
 
@@ -75,4 +75,18 @@ test("a lost account's store passes on its differing and set-aside versions, by 
   await clearMergedGuest(account.replica, async () => guest.replica);
   expect(account.view().setAside.map(({ id }) => id)).toEqual(['refused', 'synced']);
   expect(guest.view().setAside).toEqual([]);
+});
+
+test("a lost account's symbols that the guest has no room for are set aside, and can be added later", async () => {
+  const { guest, account: lost } = await guestAndAccount();
+  for (let index = 0; index < 49; index += 1) await guest.editor.addSymbol(`S${index}`);
+  for (const symbol of ['AAPL', 'S3', 'MSFT']) await lost.editor.addSymbol(symbol);
+  await passToGuest(lost.replica, guest.replica, guest.device);
+  expect(lost.view().watchlist).toEqual([]);
+  const { setAside } = guest.view();
+  expect(setAside).toMatchObject([{ reason: 'watchlist_full', record: { key: 'watchlist/MSFT' } }]);
+
+  await guest.editor.removeSymbol('S0');
+  await guest.editor.restore(setAside[0].id);
+  expect(guest.view().watchlist.slice(-2)).toEqual(['AAPL', 'MSFT']);
 });

@@ -71,18 +71,23 @@ export function previewMerge(guest: State, account: State): MergePreview {
   return { symbols, overflow, entries: count, duplicates };
 }
 
+function asSetAside(state: State, key: string, reason: string): NonNullable<Patch['setAside']> {
+  const { pending, confirmed } = state.slots.get(key) ?? {};
+  const id = pending?.operation_id ?? confirmed?.version;
+  const record = state.live(key);
+  return id && record ? [[id, { id, reason, record }]] : [];
+}
+
 /** Where both hold a record and differ, the account's stays and the guest's is set aside. */
 function differing(guest: State, account: State): NonNullable<Patch['setAside']> {
   const { entries, documents } = viewOf(guest);
   return [...entries.map(({ id }) => id), ...documents.keys()].flatMap((key) => {
-    const { pending, confirmed } = guest.slots.get(key) ?? {};
-    const id = pending?.operation_id ?? confirmed?.version;
     const [record, held] = [guest.live(key), account.live(key)];
-    if (!id || !record || !held) return [];
+    if (!record || !held) return [];
     // One file imported on both sides gives the same entries, numbered and stamped differently.
     const incidental = { sequence: 0, import_id: 0, created_at: 0, updated_at: 0 };
     if (sameJson({ ...record, ...incidental }, { ...held, ...incidental })) return [];
-    return [[id, { id, reason: 'superseded', record }] as const];
+    return asSetAside(guest, key, 'superseded');
   });
 }
 
@@ -113,6 +118,17 @@ export async function mergeGuest(
       bookmarks: { merged: [...merged, ...guest.setAside.keys()] },
     };
   });
+}
+
+/** Empties a lost account's store into the guest's. Symbols that find no room are set aside. */
+export async function passToGuest(lost: Replica, guest: Replica, device: Device): Promise<void> {
+  await mergeGuest(lost.state, guest, device, { skipDuplicates: false });
+  await guest.transact((state) => ({
+    setAside: compare(lost.state, state).overflow.flatMap((symbol) =>
+      asSetAside(lost.state, watchlistKey(symbol), 'watchlist_full'),
+    ),
+  }));
+  await lost.keepOnly(() => ({}));
 }
 
 /** Once the server has answered for all that a merge queued, removes the guest's copies. */

@@ -1,4 +1,4 @@
-import { mergeGuest } from '@seohak/sync';
+import { passToGuest } from '@seohak/sync';
 import { getDefaultStore } from 'jotai';
 import { storedAtom } from '../preferences';
 import type { Credentials } from '../session';
@@ -25,7 +25,6 @@ export async function rescueEarlierAccount(person: Credentials): Promise<void> {
   const earlier = atoms.get(accountsAtom)[person.identity];
   if (!earlier || earlier === person.userId) return;
   const [stranded, guest] = await Promise.all([replicaOf(earlier), replicaOf(GUEST)]);
-  await mergeGuest(stranded.state, guest, device, { skipDuplicates: false });
-  await stranded.keepOnly(() => ({}));
+  await passToGuest(stranded, guest, device);
   remember(person);
 }

@@ -3,9 +3,11 @@ import { getDefaultStore } from 'jotai';
 import { Profiler } from 'react';
 import { ledgerAtom } from '../../state/ledger';
 import { quotesAtom } from '../../state/market';
-import { documentsAtom, entriesAtom } from '../../state/user-data';
+import { endSession, startSessionAtom } from '../../state/session';
+import { documentsAtom, entriesAtom, syncNow } from '../../state/user-data';
 import { quoteOf, renderScreen, seedMarket } from '../../testing';
 import { layOut, seedLedger } from '../../testing/ledger';
+import { sessionOf } from '../../testing/session';
 import { AccountFormScreen } from '../broker-accounts/AccountFormScreen';
 import { AccountsScreen } from '../broker-accounts/AccountsScreen';
 import { EntryFormScreen } from '../entry-form/EntryFormScreen';
@@ -35,6 +37,16 @@ test('an empty portfolio invites a first step', async () => {
   const { navigated } = await renderScreen(<PortfolioScreen />);
   fireEvent.press(await screen.findByText('보유 종목 빠르게 입력'));
   expect(navigated).toEqual([{ name: 'EntryForm', params: { kind: 'opening' } }]);
+});
+
+test('a newly signed-in device does not call the portfolio empty before its first sync ends', async () => {
+  atoms.set(startSessionAtom, sessionOf());
+  await renderScreen(<PortfolioScreen />);
+  await screen.findByTestId('add-entry');
+  expect(screen.queryByTestId('portfolio-empty')).toBeNull();
+  await act(syncNow);
+  expect(screen.getByTestId('portfolio-empty')).toBeOnTheScreen();
+  await act(async () => endSession());
 });
 
 test('Portfolio shows totals, allocation and holdings', async () => {

@@ -22,6 +22,12 @@ export const pendingAtom = part('pending');
 export const setAsideAtom = part('setAside');
 export const syncProgressAtom = part('progress');
 
+/** While it is true, a store that looks empty is not known to be. */
+export const isArrivingAtom = atom((get) => {
+  const { awaitsFirstSync, progress } = get(snapshotAtom);
+  return awaitsFirstSync || progress?.direction === 'down';
+});
+
 /** Counts writes that the device's storage refused, so that each can be announced. */
 export const storeFailuresAtom = atom(0);
 

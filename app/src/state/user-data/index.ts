@@ -3,6 +3,7 @@ export { useUserDataActions } from './actions';
 export {
   documentsAtom,
   entriesAtom,
+  isArrivingAtom,
   pendingAtom,
   setAsideAtom,
   storeFailuresAtom,

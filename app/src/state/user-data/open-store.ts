@@ -14,6 +14,8 @@ export interface Snapshot extends UserData {
   status: 'loading' | 'ready' | 'failed';
   pending: Pending;
   progress: SyncProgress | null;
+  /** The account's records have never been pulled here, and the first try has yet to end. */
+  awaitsFirstSync: boolean;
 }
 
 const LOADING: Snapshot = {
@@ -21,6 +23,7 @@ const LOADING: Snapshot = {
   status: 'loading',
   pending: pendingOf([]),
   progress: null,
+  awaitsFirstSync: false,
 };
 
 /** Mirrors one owner's replica into an atom, for as long as anything reads that atom. */
@@ -51,6 +54,9 @@ export class OpenStore {
       this.update({ status: 'failed' });
       throw error;
     }
+    this.update({
+      awaitsFirstSync: this.owner !== GUEST && this.replica.state.bookmarks.cursor === 0,
+    });
     this.publish();
     return this.replica;
   }
@@ -63,9 +69,10 @@ export class OpenStore {
     this.update({ ...viewOf(state, this.snapshot), status: 'ready', pending });
   }
 
+  /** Null once a round has ended, well or not. */
   showProgress(progress: SyncProgress | null): void {
     if (!progress && this.snapshot.progress) this.publish();
-    this.update({ progress });
+    this.update(progress ? { progress } : { progress, awaitsFirstSync: false });
   }
 
   private get snapshot(): Snapshot {

@@ -5,7 +5,7 @@ import { useMessages } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import { holdingsAtom, pricedSymbolsAtom, shownLedgerAtom } from '../../../state/ledger';
 import { useLiveQuotes } from '../../../state/market';
-import { syncProgressAtom } from '../../../state/user-data';
+import { isArrivingAtom } from '../../../state/user-data';
 import { Card, CardList, EmptyState, IconButton, Screen, SkeletonRows } from '../../../ui';
 import { AccountFilter, CurrencyToggle, MarketStatusBar, UserDataGate } from '../../../widgets';
 import { DemoNotice } from '../demo/DemoPortfolio';
@@ -72,9 +72,8 @@ function Holdings(): ReactElement {
   );
 }
 
-/** While a first sync is still bringing entries, the portfolio is not known to be empty. */
 function NoEntries(): ReactElement {
-  const isArriving = useAtomValue(syncProgressAtom)?.direction === 'down';
+  const isArriving = useAtomValue(isArrivingAtom);
   return isArriving ? (
     <Card>
       <SkeletonRows />

@@ -50,7 +50,7 @@ test('a year at two brokers, with a loss to realise and an RIA', async ({
 test('a tax that cannot be worked out', async ({ page, context, server }) => {
   await openLedger(context, server, [
     entry('buy', 'KO', '1995-03-06', '5', '14', { account_id: null }),
-    entry('sell', 'KO', '2026-03-06', '8', '64', { account_id: null }),
+    entry('sell', 'KO', '2026-03-06', '80', '64', { account_id: null }),
   ]);
   const device = deviceOf(page);
   await visit(page, 'tax');

@@ -1,4 +1,4 @@
-// What a browser adds to the app: installing, addresses, and code that arrives late.
+// The app as a whole in a browser: installing, addresses, and getting over failures.
 import { recordPurchase } from '../acceptance/steps/portfolio';
 import { expect, test } from '../support/browser-test';
 import { openApp } from '../support/open-app';
@@ -51,4 +51,26 @@ test('a screen whose code did not arrive opens on a retry', async ({ page, conte
   await app.tapText('다시 시도');
   await expect(page).toHaveTitle(/가져오기 · 서학$/);
   await app.seeNo('not-loaded');
+});
+
+test('a crash stays in its screen, and a retry mends it', async ({ page, context }) => {
+  await context.route(
+    ({ pathname }) => pathname === '/news',
+    async (route) => {
+      const answer = await (await route.fetch()).json();
+      const items = answer.items.map((story) => ({ ...story, tickers: null }));
+      await route.fulfill({ json: { ...answer, items } });
+    },
+  );
+  const app = await openApp(page);
+  await recordPurchase(app, 'AAPL', '10', '100');
+  await app.tap('tab-News');
+  await app.see('crash');
+  await app.tap('tab-Portfolio');
+  await app.see('total-cost', '$1,000.00');
+
+  await context.unrouteAll();
+  await app.tap('tab-News');
+  await app.tapText('다시 시도');
+  await app.see('ticker-chip-NVDA');
 });

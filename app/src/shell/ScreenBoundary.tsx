@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, Suspense } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useMessages } from '../i18n';
+import { forgetIdleAnswers } from '../state/market';
 import { ErrorState, Screen, SkeletonRows } from '../ui';
 
 export function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactElement {
@@ -26,6 +27,8 @@ interface ScreenBoundaryProps {
 export function ScreenBoundary({ tab, children }: ScreenBoundaryProps): ReactElement {
   return (
     <ErrorBoundary
+      // A kept answer may be the cause, and would crash the screen again.
+      onReset={forgetIdleAnswers}
       fallbackRender={(fallback) => (
         <Screen tab={tab}>
           <CrashNotice {...fallback} />

@@ -5,7 +5,7 @@ export { forgetViewedSymbols } from './forget';
 export { FX_SYMBOL, type Instrument, instrumentOf } from './instruments';
 export { providerAtom, providerCache } from './provider-cache';
 export * from './quotes';
-export { recentItems } from './recent-items';
+export { forgetIdleAnswers, recentItems } from './recent-items';
 export { useSymbolSearch } from './search';
 export { useSparkline } from './sparklines';
 export {

@@ -49,6 +49,15 @@ export function emptyRecentItems(): void {
   queryClient.setQueriesData({ queryKey: [getDefaultStore().get(providerAtom), 'recent'] }, []);
 }
 
+/** Drops the answers that no screen is showing. Recent items stay empty, or they would be read back. */
+export function forgetIdleAnswers(): void {
+  emptyRecentItems();
+  void queryClient.resetQueries({
+    type: 'inactive',
+    predicate: ({ queryKey }) => queryKey[1] !== 'recent',
+  });
+}
+
 /** An item does not say whose it is, so the last ones filed under a provider may be its successor's. */
 export function forgetRecentItems(provider: string): void {
   for (const name of names) void providerCache(name).write(provider, null);

@@ -16,7 +16,7 @@ interface NoticeProps {
   testID?: string;
 }
 
-const FAINT = '1A';
+const FAINT = '1F';
 
 export function Notice({
   tone = 'info',
@@ -25,14 +25,17 @@ export function Notice({
   action,
   testID,
 }: NoticeProps): ReactElement {
-  const color = useTheme().colors[tone === 'info' ? 'muted' : tone];
+  const { colors } = useTheme();
+  const color = colors[tone === 'info' ? 'muted' : tone];
+  // The warning's own colour is dark enough for text, and turns muddy as a tint.
+  const tint = tone === 'warning' ? colors.preMarket : color;
   const Icon = tone === 'info' ? Info : TriangleAlert;
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
       align="flex-start"
       testID={testID}
-      style={[styles.notice, { backgroundColor: color + FAINT }]}
+      style={[styles.notice, { backgroundColor: tint + FAINT }]}
     >
       <View style={styles.icon}>
         <Icon size={16} color={color} />

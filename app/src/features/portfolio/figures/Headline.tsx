@@ -64,8 +64,7 @@ export function Headline({
         {action}
         <IconButton
           icon={isHidden ? EyeOff : Eye}
-          size={18}
-          tone="muted"
+          size={20}
           label={isHidden ? t.showAmounts : t.hideAmounts}
           testID={`${scope}-hide-amounts`}
           onPress={() => setHidden(!isHidden)}

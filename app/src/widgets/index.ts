@@ -11,6 +11,7 @@ export { SymbolsNotice } from './SymbolsNotice';
 export { TickerChip } from './TickerChip';
 export { TypedAmountRow } from './TypedAmountRow';
 export { useDeleteEntry } from './useDeleteEntry';
+export { useFullRefresh } from './useFullRefresh';
 export { useLegalPages } from './useLegalPages';
 export { UserDataGate } from './UserDataGate';
 export { useSaveEdits } from './useSaveEdits';

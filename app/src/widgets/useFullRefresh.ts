@@ -1,7 +1,8 @@
-import { refreshMarket } from '../../../state/market';
-import { syncNow } from '../../../state/user-data';
-import { useRefresh } from '../../../ui';
+import { refreshMarket } from '../state/market';
+import { syncNow } from '../state/user-data';
+import { useRefresh } from '../ui';
 
-export function usePortfolioRefresh(): ReturnType<typeof useRefresh> {
+/** A refresh of both the prices and the user's records. */
+export function useFullRefresh(): ReturnType<typeof useRefresh> {
   return useRefresh(() => Promise.all([refreshMarket(), syncNow()]));
 }

@@ -6,9 +6,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useMessages } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { refreshMarket } from '../../state/market';
 import {
-  syncNow,
+  isArrivingAtom,
   userDataStatusAtom,
   useUserDataActions,
   watchlistAtom,
@@ -23,9 +22,8 @@ import {
   space,
   Stack,
   Text,
-  useRefresh,
 } from '../../ui';
-import { CurrencyToggle, MarketStatusBar } from '../../widgets';
+import { CurrencyToggle, MarketStatusBar, useFullRefresh } from '../../widgets';
 import { PopularStocks } from './PopularStocks';
 import { Rows } from './Rows';
 import { useStarting } from './useStarting';
@@ -35,11 +33,13 @@ export function WatchlistScreen(): ReactElement {
   const common = useMessages('common');
   const navigation = useAppNavigation();
   const actions = useUserDataActions();
-  const status = useAtomValue(userDataStatusAtom);
   const symbols = useAtomValue(watchlistAtom);
+  const isAwaited = useAtomValue(isArrivingAtom) && symbols.length === 0;
+  const stored = useAtomValue(userDataStatusAtom);
+  const status = isAwaited ? 'loading' : stored;
   const { isStarting, stay } = useStarting();
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const refresh = useRefresh(() => Promise.all([refreshMarket(), syncNow()]));
+  const refresh = useFullRefresh();
   const [isEditing, setEditing] = useState(false);
   if (isEditing && symbols.length === 0) setEditing(false);
 

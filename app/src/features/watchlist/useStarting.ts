@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useCallback, useState } from 'react';
-import { userDataStatusAtom, watchlistAtom } from '../../state/user-data';
+import { isArrivingAtom, userDataStatusAtom, watchlistAtom } from '../../state/user-data';
 
 /**
  * Starting lasts while the watchlist is empty and, after `stay`, until the user leaves the screen:
@@ -9,7 +9,8 @@ import { userDataStatusAtom, watchlistAtom } from '../../state/user-data';
  */
 export function useStarting(): { isStarting: boolean; stay: () => void } {
   const isReady = useAtomValue(userDataStatusAtom) === 'ready';
-  const isEmpty = useAtomValue(watchlistAtom).length === 0 && isReady;
+  const isArriving = useAtomValue(isArrivingAtom);
+  const isEmpty = useAtomValue(watchlistAtom).length === 0 && isReady && !isArriving;
   const [isStaying, setStaying] = useState(false);
   useFocusEffect(useCallback(() => () => setStaying(false), []));
   return { isStarting: isEmpty || isStaying, stay: () => setStaying(true) };

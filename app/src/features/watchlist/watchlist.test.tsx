@@ -3,7 +3,8 @@ import { getDefaultStore } from 'jotai';
 import { Profiler } from 'react';
 import { refreshMarket } from '../../state/market';
 import { currencyAtom } from '../../state/preferences';
-import { useUserDataActions as userData } from '../../state/user-data';
+import { endSession, startSessionAtom } from '../../state/session';
+import { syncNow, userDataStatusAtom, useUserDataActions as userData } from '../../state/user-data';
 import {
   appleInPreMarket,
   quoteOf,
@@ -12,6 +13,7 @@ import {
   serve,
   setClock,
 } from '../../testing';
+import { sessionOf } from '../../testing/session';
 import { QuoteRow } from './QuoteRow';
 import { WatchlistScreen } from './WatchlistScreen';
 
@@ -101,4 +103,15 @@ test('sample prices are gone once the server serves real ones', async () => {
 
   seedMarket([]);
   await act(refreshMarket);
+});
+
+test('a newly signed-in device invites a first stock only once its first sync ends', async () => {
+  getDefaultStore().set(startSessionAtom, sessionOf());
+  await renderScreen(<WatchlistScreen />, { language: 'en' });
+  await waitFor(() => expect(getDefaultStore().get(userDataStatusAtom)).toBe('ready'));
+  expect(screen.queryByText('Add your first stock')).toBeNull();
+  expect(screen.queryByTestId('popular-AAPL')).toBeNull();
+  await act(syncNow);
+  expect(screen.getByText('Add your first stock')).toBeOnTheScreen();
+  await act(async () => endSession());
 });

@@ -7,7 +7,13 @@ import { holdingsAtom, pricedSymbolsAtom, shownLedgerAtom } from '../../../state
 import { useLiveQuotes } from '../../../state/market';
 import { isArrivingAtom } from '../../../state/user-data';
 import { Card, CardList, EmptyState, IconButton, Screen, SkeletonRows } from '../../../ui';
-import { AccountFilter, CurrencyToggle, MarketStatusBar, UserDataGate } from '../../../widgets';
+import {
+  AccountFilter,
+  CurrencyToggle,
+  MarketStatusBar,
+  useFullRefresh,
+  UserDataGate,
+} from '../../../widgets';
 import { DemoNotice } from '../demo/DemoPortfolio';
 import { SettledCard } from '../figures/SettledCard';
 import { AllocationCard } from './AllocationCard';
@@ -19,7 +25,6 @@ import { PortfolioLinks } from './PortfolioLinks';
 import { PortfolioNotices } from './PortfolioNotices';
 import { Shortcuts } from './Shortcuts';
 import { SummaryCard } from './SummaryCard';
-import { usePortfolioRefresh } from './usePortfolioRefresh';
 
 const isEmptyAtom = atom((get) => get(shownLedgerAtom).securities.size === 0);
 
@@ -57,7 +62,7 @@ const More = memo(function More(): ReactElement {
 function Holdings(): ReactElement {
   useLiveQuotes(useAtomValue(pricedSymbolsAtom));
   const symbols = useAtomValue(orderedSymbolsAtom);
-  const refresh = usePortfolioRefresh();
+  const refresh = useFullRefresh();
   return (
     <CardList
       testID="holdings-list"

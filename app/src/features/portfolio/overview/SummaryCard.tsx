@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { useMessages } from '../../../i18n';
 import { portfolioAtom } from '../../../state/ledger';
 import { Card } from '../../../ui';
+import { useFullRefresh } from '../../../widgets';
 import { Headline } from '../figures/Headline';
 import { ValuationFigures } from '../figures/ValuationFigures';
 import { pricesLoadingAtom } from './atoms';
 import { HistoryLine } from './HistoryLine';
-import { usePortfolioRefresh } from './usePortfolioRefresh';
 
 export function SummaryCard(): ReactElement {
   const t = useMessages('portfolio');
   const portfolio = useAtomValue(portfolioAtom);
   const isLoading = useAtomValue(pricesLoadingAtom);
   // The header has no room for it on a narrow screen.
-  const refresh = usePortfolioRefresh();
+  const refresh = useFullRefresh();
   return (
     <Card testID="summary">
       <Headline

@@ -52,6 +52,8 @@ function PlainText({ variant, tone, align, style, children, ...props }: TextProp
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_SCALE}
+      // Otherwise iOS breaks a line inside a Korean word.
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[
         styles.tabular,

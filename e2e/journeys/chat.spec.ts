@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect } from '../support/browser-test';
 import { decide, readHistory, say, seedHistory, signInModerator } from '../support/chat';
-import { messageWith, press, test } from '../support/chat-page';
+import { interceptSocket, messageWith, press, test } from '../support/chat-page';
 import { signIn } from '../support/sign-in';
 
 const numbered = (page: Page, n: number) => messageWith(page, new RegExp(`message ${n}(?!\\d)`));
@@ -61,22 +61,15 @@ test('after "Reconnecting…" nothing is missing, doubled or wrongly shown', asy
   await say(server, moderator, '남는 글');
   const doomed = await say(server, moderator, '숨길 글');
   const page = await openChat();
-  let isCut = false;
-  let cut = () => {};
-  await page.routeWebSocket('**/chat/ws', (socket) => {
-    cut = () => void socket.close();
-    if (isCut) cut();
-    else socket.connectToServer();
-  });
+  const socket = await interceptSocket(page);
   await page.reload();
   await expect(messageWith(page, '숨길 글')).toBeVisible();
 
-  isCut = true;
-  cut();
+  socket.cut();
   await expect(page.getByTestId('offline-bar')).toHaveText('다시 연결하는 중…');
   await say(server, moderator, '놓친 글');
   await decide(moderator, 'hide', doomed);
-  isCut = false;
+  socket.mend();
   await expect(page.getByTestId('offline-bar')).toHaveCount(0);
   await expect(page.getByTestId('chat-body')).toHaveText(['남는 글', '놓친 글']);
 });

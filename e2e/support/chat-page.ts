@@ -40,3 +40,23 @@ export async function openMenu(page: Page, text: string) {
   await touch(page, await centreOf(body), { holdMs: 700 });
   await expect(page.getByTestId('chat-menu')).toBeVisible();
 }
+
+/** Call it before the page opens its socket. After `cut`, reconnecting fails until `mend`. */
+export async function interceptSocket(page: Page) {
+  let isCut = false;
+  let close = () => {};
+  await page.routeWebSocket('**/chat/ws', (socket) => {
+    close = () => void socket.close();
+    if (isCut) close();
+    else socket.connectToServer();
+  });
+  return {
+    cut() {
+      isCut = true;
+      close();
+    },
+    mend() {
+      isCut = false;
+    },
+  };
+}

@@ -1,7 +1,7 @@
 // The states of Chat that a visit does not reach. Each is reached by keyboard.
 import type { Page } from '@playwright/test';
 import { report, say, seedHistory, signInMany, signInModerator } from '../support/chat';
-import { messageWith } from '../support/chat-page';
+import { interceptSocket, messageWith } from '../support/chat-page';
 import { signIn } from '../support/sign-in';
 import { openSignedIn } from '../support/sign-in-page';
 import { inspect } from './inspect';
@@ -50,13 +50,7 @@ test('typing goes on through new messages, until a mute and a lost socket', asyn
   ];
   await seedHistory(server, user, 30);
   await openSignedIn(context, user);
-  let isCut = false;
-  let cut = () => {};
-  await page.routeWebSocket('**/chat/ws', (socket) => {
-    cut = () => void socket.close();
-    if (isCut) cut();
-    else socket.connectToServer();
-  });
+  const socket = await interceptSocket(page);
   await visit(page, 'chat');
 
   await page.getByTestId('chat-input').pressSequentially('하나');
@@ -72,8 +66,7 @@ test('typing goes on through new messages, until a mute and a lost socket', asyn
   });
   await page.keyboard.press('Enter');
   await expect(page.getByText('까지 채팅이 제한됐어요')).toBeVisible();
-  isCut = true;
-  cut();
+  socket.cut();
   await expect(page.getByText('다시 연결하는 중…')).toBeVisible();
   await inspect(page, 'chat/muted');
 });
